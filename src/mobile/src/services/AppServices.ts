@@ -1,0 +1,39 @@
+import type { AxiosInstance } from 'axios'
+import type { Clipboard } from './Clipboard'
+import type { Database } from './Database'
+import type { Device } from './Device'
+import type { ErrorReporter } from './ErrorReporter'
+import type { FileStore } from './FileStore'
+import type { Haptics } from './Haptics'
+import type { KeyValueStorage } from './KeyValueStorage'
+import type { Lifecycle } from './Lifecycle'
+import type { Links } from './Links'
+import type { Microphone } from './Microphone'
+import type { MicrophoneService } from './MicrophoneService'
+import type { Network } from './Network'
+import type { Permissions } from './Permissions'
+import type { SharedContainer } from './SharedContainer'
+import type { SystemKeyboard } from './SystemKeyboard'
+import type { Transcriber } from './Transcriber'
+
+/** Everything that the app needs from outside JavaScript. The entry point supplies it. */
+export interface AppServices {
+  clipboard: Clipboard
+  database: Database
+  device: Device
+  errorReporter: ErrorReporter
+  fileStore: FileStore
+  haptics: Haptics
+  /** Its `baseURL` is the backend's address. */
+  httpClient: AxiosInstance
+  keyValueStorage: KeyValueStorage
+  lifecycle: Lifecycle
+  links: Links
+  microphone: Microphone
+  microphoneService: MicrophoneService
+  network: Network
+  permissions: Permissions
+  sharedContainer: SharedContainer
+  systemKeyboard: SystemKeyboard
+  transcriber: Transcriber
+}

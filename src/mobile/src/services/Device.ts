@@ -1,0 +1,12 @@
+export interface Device {
+  platform: 'ios' | 'android'
+  appVersion: string
+  /** BCP 47 tags, most preferred first. Never empty. */
+  languageTags: string[]
+  uses24HourClock: boolean
+  processorCount: number
+  totalMemoryBytes: number
+  getFreeStorageBytes(): Promise<number>
+  /** User and system CPU time that the app's process has used. */
+  getProcessCpuSeconds(): Promise<number>
+}
