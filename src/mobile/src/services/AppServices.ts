@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios'
 import type { Clipboard } from './Clipboard'
 import type { Database } from './Database'
 import type { Device } from './Device'
+import type { Dialogs } from './Dialogs'
 import type { ErrorReporter } from './ErrorReporter'
 import type { FileStore } from './FileStore'
 import type { Haptics } from './Haptics'
@@ -13,6 +14,7 @@ import type { MicrophoneService } from './MicrophoneService'
 import type { Network } from './Network'
 import type { Permissions } from './Permissions'
 import type { SharedContainer } from './SharedContainer'
+import type { ShareSheet } from './ShareSheet'
 import type { SystemKeyboard } from './SystemKeyboard'
 import type { Transcriber } from './Transcriber'
 
@@ -21,6 +23,7 @@ export interface AppServices {
   clipboard: Clipboard
   database: Database
   device: Device
+  dialogs: Dialogs
   errorReporter: ErrorReporter
   fileStore: FileStore
   haptics: Haptics
@@ -34,6 +37,7 @@ export interface AppServices {
   network: Network
   permissions: Permissions
   sharedContainer: SharedContainer
+  shareSheet: ShareSheet
   systemKeyboard: SystemKeyboard
   transcriber: Transcriber
 }

@@ -1,0 +1,5 @@
+/** The statements that take the schema from one version to the next. */
+export type Migration = string[]
+
+/** A database's `user_version` counts the entries applied to it. Never edit a released entry. */
+export const MIGRATIONS: Migration[] = []

@@ -1,0 +1,9 @@
+/** `0:07`, `12:40` or `1:02:03`. */
+export function formatElapsedTime(totalSeconds: number): string {
+  const hours = Math.floor(totalSeconds / 3600)
+  const minutes = String(Math.floor(totalSeconds / 60) % 60)
+  const seconds = String(Math.floor(totalSeconds) % 60).padStart(2, '0')
+  return hours > 0
+    ? `${hours}:${minutes.padStart(2, '0')}:${seconds}`
+    : `${minutes}:${seconds}`
+}
