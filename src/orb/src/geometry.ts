@@ -54,19 +54,6 @@ export function createSmoothNode(
   }
 }
 
-/** A node in polar coordinates whose tangent runs clockwise around the origin. */
-export function createPolarNode(
-  angle: number,
-  radius: number,
-  handleLength: number
-): CurveNode {
-  return createSmoothNode(
-    movePoint(ORIGIN, angle, radius),
-    angle + FULL_TURN / 4,
-    handleLength
-  )
-}
-
 function formatPoint(point: Point): string {
   return `${scaleCoordinate(point.x)} ${scaleCoordinate(point.y)}`
 }

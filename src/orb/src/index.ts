@@ -1,4 +1,4 @@
-export { splitAlpha } from './color'
+export { addAlpha, splitAlpha } from './color'
 export { drawOrb, ORB_STYLES } from './drawOrb'
 export type { OrbOptions, OrbStyle } from './drawOrb'
 export { smoothLevel } from './level'

@@ -1,11 +1,9 @@
 import { addAlpha } from './color'
-import { formatCircle, ORIGIN, scaleCoordinate, scaleLength } from './geometry'
+import { scaleCoordinate, scaleLength } from './geometry'
 import type { Point } from './geometry'
-import type { GradientStop, HexColor, Paint, Shape } from './shapes'
+import type { GradientStop, HexColor, Paint } from './shapes'
 
 type StopTuple = [offset: number, color: HexColor]
-
-const HALO_PATH = formatCircle(ORIGIN, 1)
 
 function createStops(stops: StopTuple[]): GradientStop[] {
   return stops.map(([offset, color]) => ({ offset, color }))
@@ -54,29 +52,4 @@ export function createGlowPaint(
     [0.82, addAlpha(color, opacity * 0.07)],
     [1, addAlpha(color, 0)],
   ])
-}
-
-export function drawGlow(
-  center: Point,
-  radius: number,
-  color: HexColor,
-  opacity: number
-): Shape {
-  return {
-    path: formatCircle(center, radius),
-    fill: createGlowPaint(center, radius, color, opacity),
-  }
-}
-
-/** The light behind a style. It is fully transparent at the edge of the view box. */
-export function drawHalo(color: HexColor, opacity: number): Shape {
-  return {
-    path: HALO_PATH,
-    fill: createRadialPaint(ORIGIN, 1, [
-      [0.45, addAlpha(color, opacity)],
-      [0.72, addAlpha(color, opacity * 0.42)],
-      [0.88, addAlpha(color, opacity * 0.11)],
-      [1, addAlpha(color, 0)],
-    ]),
-  }
 }

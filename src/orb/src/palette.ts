@@ -17,6 +17,9 @@ export const WHITE = '#FFFFFF'
 /** Wide enough to look iridescent, narrow enough to read as one color. */
 const COMPANION_HUE_SHIFT_DEGREES = 38
 
+/** Lime hues overpower a yellow or green base and turn olive when translucent. */
+const LIME_HUE_DEGREES = { start: 52, end: 138 }
+
 /** `#RRGGBB` colors derived from the user's color. */
 export interface Palette {
   base: HexColor
@@ -27,6 +30,12 @@ export interface Palette {
   shade: HexColor
 }
 
+function avoidLimeHue(hueDegrees: number): number {
+  const { start, end } = LIME_HUE_DEGREES
+  if (hueDegrees <= start || hueDegrees >= end) return hueDegrees
+  return hueDegrees < (start + end) / 2 ? start : end
+}
+
 export function createPalette(colorHex: HexColor): Palette {
   if (!/^#[0-9a-f]{6}$/i.test(colorHex)) {
     throw new RangeError(`colorHex must be #RRGGBB, received ${colorHex}`)
@@ -34,7 +43,9 @@ export function createPalette(colorHex: HexColor): Palette {
   const { hueDegrees, saturation, lightness } = convertToHsl(colorHex)
   const createCompanion = (direction: number): HexColor =>
     convertToHex({
-      hueDegrees: hueDegrees + direction * COMPANION_HUE_SHIFT_DEGREES,
+      hueDegrees: avoidLimeHue(
+        hueDegrees + direction * COMPANION_HUE_SHIFT_DEGREES
+      ),
       saturation: Math.min(saturation * 1.25, 1),
       lightness: 0.5 + 0.27 * lightness,
     })

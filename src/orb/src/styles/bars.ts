@@ -22,7 +22,7 @@ function drawBar(palette: Palette, x: number, halfLength: number): Shape[] {
       path,
       stroke: createLinearPaint(top, bottom, [
         [0, palette.bright],
-        [0.5 - (0.25 * Math.round(x * 100)) / 100, palette.base],
+        [0.5, palette.base],
         [1, palette.accent],
       ]),
       strokeWidth: scaleLength(BAR_WIDTH),
@@ -48,7 +48,7 @@ export function drawBars({ palette, level, timeSeconds }: Frame): Shape[] {
     const fastWave = Math.cos((6 + 0.7 * index) * timeSeconds)
     const halfLength =
       relativeHeight *
-      (0.3 + 0.04 * slowWave + level * (0.38 + 0.14 * fastWave))
+      (0.44 + 0.04 * slowWave + level * (0.27 + 0.15 * fastWave))
     const x = (index - (RELATIVE_HEIGHTS.length - 1) / 2) * BAR_SPACING
     return drawBar(palette, x, halfLength)
   })

@@ -52,7 +52,7 @@ function drawRing({ level, timeSeconds }: Frame, ring: Ring): Shape[] {
   const fill = createRadialPaint(ORIGIN, ring.radius, [
     [0.2, addAlpha(ring.innerColor, 0.9)],
     [0.6, addAlpha(ring.middleColor, 0.72)],
-    [0.97, addAlpha(ring.tipColor, 0.85)],
+    [0.97, addAlpha(ring.tipColor, 0.95)],
   ])
   const stroke = createRadialPaint(ORIGIN, ring.radius, [
     [0.2, addAlpha(WHITE, 0)],

@@ -2,7 +2,6 @@ import { addAlpha } from '../color'
 import {
   createSmoothNode,
   formatClosedCurve,
-  formatEllipse,
   FULL_TURN,
   getArcHandleLength,
   movePoint,
@@ -10,22 +9,21 @@ import {
   scaleLength,
 } from '../geometry'
 import type { CurveNode } from '../geometry'
-import {
-  createGlowPaint,
-  createLinearPaint,
-  createRadialPaint,
-  drawGlow,
-  drawHalo,
-} from '../paint'
+import { createGlowPaint, createLinearPaint, createRadialPaint } from '../paint'
 import { WHITE } from '../palette'
 import type { HexColor, Shape } from '../shapes'
 import type { Frame } from './frame'
+import {
+  drawGlow,
+  drawHalo,
+  drawHighlight,
+  getLightAxisPoint,
+  LIGHT_ANGLE,
+} from './lighting'
 
 /** The fewest nodes that follow three lobes without flat spots. */
 const NODE_COUNT = 8
 const NODE_ANGLE = FULL_TURN / NODE_COUNT
-/** Light comes from above and slightly to the left. */
-const LIGHT_ANGLE = -2.1
 
 /** A circle deformed by a two-lobed and a three-lobed wave that travel in opposite directions. */
 function createOutline(
@@ -98,14 +96,14 @@ function drawBody(
   const rotation = 0.35 * timeSeconds
   const outline = createOutline(
     radius,
-    0.014 + 0.03 * level,
+    0.014 + 0.026 * level,
     1.2 * timeSeconds,
     rotation
   )
   const oppositeOutline = [...outline.slice(NODE_COUNT / 2), outline[0]]
   const path = formatClosedCurve(outline)
-  const litPoint = movePoint(ORIGIN, LIGHT_ANGLE, radius)
-  const unlitPoint = movePoint(ORIGIN, LIGHT_ANGLE, -radius)
+  const litPoint = getLightAxisPoint(radius)
+  const unlitPoint = getLightAxisPoint(-radius)
   const brightCenter = movePoint(
     ORIGIN,
     LIGHT_ANGLE - 0.4 + 0.6 * Math.sin(0.5 * timeSeconds),
@@ -143,15 +141,11 @@ function drawBody(
     ),
     {
       path,
-      fill: createRadialPaint(
-        movePoint(ORIGIN, LIGHT_ANGLE, radius * 0.1),
-        radius * 1.15,
-        [
-          [0.6, addAlpha(WHITE, 0)],
-          [0.82, addAlpha(WHITE, 0.08)],
-          [1, addAlpha(WHITE, 0.42)],
-        ]
-      ),
+      fill: createRadialPaint(getLightAxisPoint(radius * 0.1), radius * 1.15, [
+        [0.6, addAlpha(WHITE, 0)],
+        [0.82, addAlpha(WHITE, 0.08)],
+        [1, addAlpha(WHITE, 0.42)],
+      ]),
       stroke: createLinearPaint(litPoint, unlitPoint, [
         [0, addAlpha(WHITE, 0.75)],
         [0.5, addAlpha(WHITE, 0.15)],
@@ -162,35 +156,12 @@ function drawBody(
   ]
 }
 
-function drawHighlight(radius: number): Shape[] {
-  const center = movePoint(ORIGIN, LIGHT_ANGLE, radius * 0.64)
-  return [
-    drawGlow(
-      movePoint(ORIGIN, LIGHT_ANGLE, radius * 0.56),
-      radius * 0.42,
-      WHITE,
-      0.4
-    ),
-    {
-      path: formatEllipse(center, radius * 0.2, radius * 0.36, LIGHT_ANGLE),
-      fill: createLinearPaint(
-        movePoint(center, LIGHT_ANGLE, radius * 0.2),
-        movePoint(center, LIGHT_ANGLE, -radius * 0.16),
-        [
-          [0, addAlpha(WHITE, 0.72)],
-          [1, addAlpha(WHITE, 0)],
-        ]
-      ),
-    },
-  ]
-}
-
 /** The Orbs style: a glass sphere that swells and deforms with the voice. */
 export function drawSphere(frame: Frame): Shape[] {
   const { palette, level, timeSeconds } = frame
-  const radius = 0.66 + 0.07 * level + 0.008 * Math.sin(1.4 * timeSeconds)
+  const radius = 0.68 + 0.06 * level + 0.008 * Math.sin(1.4 * timeSeconds)
   const layerRadius = radius + 0.055 + 0.045 * level
-  const layerAmplitude = 0.034 + 0.036 * level
+  const layerAmplitude = 0.034 + 0.034 * level
   return [
     drawHalo(palette.base, 0.42 + 0.3 * level),
     drawOuterLayer(
@@ -204,6 +175,7 @@ export function drawSphere(frame: Frame): Shape[] {
       0.16
     ),
     ...drawBody(frame, radius),
-    ...drawHighlight(radius),
+    drawGlow(getLightAxisPoint(radius * 0.54), radius * 0.45, WHITE, 0.36),
+    drawHighlight(radius, 0.66),
   ]
 }

@@ -1,5 +1,5 @@
 import type { Drawing, Paint } from '@orbquill/orb'
-import { useId } from 'react'
+import { memo, useId } from 'react'
 import type { ReactElement } from 'react'
 import Svg, { Defs, Path } from 'react-native-svg'
 import { renderGradient } from './renderGradient'
@@ -15,7 +15,10 @@ function formatPaint(paint: Paint | undefined, gradientId: string): string {
   return paint.type === 'solid' ? paint.color : `url(#${gradientId})`
 }
 
-export function DrawingView({ drawing, size }: DrawingViewProps): ReactElement {
+export const DrawingView = memo(function DrawingView({
+  drawing,
+  size,
+}: DrawingViewProps): ReactElement {
   const instanceId = useId()
   const getFillId = (index: number): string => `${instanceId}fill${index}`
   const getStrokeId = (index: number): string => `${instanceId}stroke${index}`
@@ -47,4 +50,4 @@ export function DrawingView({ drawing, size }: DrawingViewProps): ReactElement {
       ))}
     </Svg>
   )
-}
+})
