@@ -1,10 +1,11 @@
 import { addAlpha } from '../color'
 import { formatLine, ORIGIN, scaleLength } from '../geometry'
-import { createLinearPaint, drawGlow } from '../paint'
+import { createLinearPaint } from '../paint'
 import { WHITE } from '../palette'
 import type { Palette } from '../palette'
 import type { Shape } from '../shapes'
 import type { Frame } from './frame'
+import { drawGlow } from './lighting'
 
 /** Uneven, so that a still frame reads as a waveform. */
 const RELATIVE_HEIGHTS = [0.2, 0.55, 1, 0.68, 0.86, 0.46, 0.18]

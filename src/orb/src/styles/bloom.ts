@@ -6,10 +6,11 @@ import {
   ORIGIN,
   scaleLength,
 } from '../geometry'
-import { createRadialPaint, drawGlow, drawHalo } from '../paint'
+import { createRadialPaint } from '../paint'
 import { WHITE } from '../palette'
 import type { HexColor, Shape } from '../shapes'
 import type { Frame } from './frame'
+import { drawGlow, drawHalo } from './lighting'
 
 /**
  * Alternate petals share a path. Neighbors still blend where they overlap, and
