@@ -1,0 +1,60 @@
+import { applyVocabulary, type VocabularyTerm } from './applyVocabulary'
+import { cleanTranscript } from './cleanTranscript'
+import { applyCommands } from './commands/applyCommands'
+import { getLanguageRules } from './languages/getLanguageRules'
+import type { Command } from './languages/types'
+import { removeFillers } from './removeFillers'
+import { joinTokens, tokenizeCompoundWords } from './tokens'
+
+export interface FormattingSettings {
+  spokenPunctuation: boolean
+  spokenLineBreaks: boolean
+  fillerRemoval: boolean
+}
+
+export interface FormattingOptions extends FormattingSettings {
+  /** The transcript's ISO 639-1 code. With `auto`, only cleanup and vocabulary apply. */
+  language: string
+  terms: readonly VocabularyTerm[]
+}
+
+export const DEFAULT_FORMATTING_SETTINGS: FormattingSettings = {
+  spokenPunctuation: true,
+  spokenLineBreaks: true,
+  fillerRemoval: true,
+}
+
+/** Spanish "punto y aparte" writes a mark and a line break, so it needs both settings. */
+function isCommandEnabled(
+  { kind, symbol }: Command,
+  settings: FormattingSettings
+): boolean {
+  return (
+    (settings.spokenPunctuation || kind === 'lineBreak') &&
+    (settings.spokenLineBreaks || !symbol.includes('\n'))
+  )
+}
+
+function applyLanguageRules(text: string, options: FormattingOptions): string {
+  const rules = getLanguageRules(options.language)
+  if (!rules) return text
+
+  const spokenTokens = tokenizeCompoundWords(text)
+  const tokens = options.fillerRemoval
+    ? removeFillers(spokenTokens, rules)
+    : spokenTokens
+  return joinTokens(
+    applyCommands(tokens, rules, (command) =>
+      isCommandEnabled(command, options)
+    )
+  )
+}
+
+/** Turns a speech engine's output into the text that the user meant to write. */
+export function formatTranscript(
+  transcript: string,
+  options: FormattingOptions
+): string {
+  const text = applyLanguageRules(cleanTranscript(transcript), options)
+  return applyVocabulary(text, options.terms)
+}

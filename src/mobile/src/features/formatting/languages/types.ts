@@ -1,0 +1,62 @@
+import type { PhraseSet } from '../parsePhrases'
+
+/** Decides the spacing around a command's symbol and the case of the next word. */
+export type CommandKind =
+  | 'sentenceEnd'
+  | 'clauseEnd'
+  | 'lineBreak'
+  | 'opening'
+  | 'closing'
+  | 'connector'
+
+/** Every phrase is in lower case. Context phrases have one or two words. */
+export interface Command {
+  phrases: PhraseSet
+  /** Includes the spaces that the language's typography adds, as in French " ?". */
+  symbol: string
+  kind: CommandKind
+  /** The words are literal directly after one of these: "trial period". */
+  literalPrefixes?: PhraseSet
+  /** The words are literal directly before one of these: "period drama". */
+  literalSuffixes?: PhraseSet
+  /** Whether it can open a sentence as an ordinary word: "Coma despacio". */
+  isCommonWord?: boolean
+  /** Whether it can end a compound noun that `literalPrefixes` does not list. */
+  formsCompounds?: boolean
+  /** Whether it is literal between two numbers: "drei Komma fünf". */
+  isDecimalSeparator?: boolean
+  /** Whether it is literal before a number: "Punkt acht". */
+  isNumberLabel?: boolean
+}
+
+export interface LanguageRules {
+  commands: Command[]
+  /** Phrases that make a noun of any command after them: "a comma", "the word comma". */
+  determiners: PhraseSet
+  /** Determiners that can also end a clause: "I know that". */
+  demonstratives: PhraseSet
+  /** Matches a noun that acts as a determiner: "Apple's". */
+  possessivePattern?: RegExp
+  /** Whether `word`, as written, can stand between a determiner and its noun. */
+  isAdjective(word: string): boolean
+  numberWords: PhraseSet
+  /** Words that often open a sentence and are never names. */
+  sentenceStarters: PhraseSet
+  /** Words that continue a sentence after a noun, unless a subject pronoun follows them. */
+  continuationWords: PhraseSet
+  subjectPronouns: PhraseSet
+  fillerPattern: RegExp
+  /** Words that keep their comma at the start of a clause: "Well, um, yes". */
+  interjections: PhraseSet
+  /** Words that keep a comma before them: "I tried, um, but". */
+  clauseStarters: PhraseSet
+  /** Words that no comma follows: "and, um, we". */
+  linkingWords: PhraseSet
+  /** Present in a language that opens questions and exclamations with ¿ and ¡. */
+  invertedMarks?: {
+    /** Matches a clause that starts with a question word. */
+    openingClausePattern: RegExp
+    /** Matches a clause that only trails a question: a name, or "por favor". */
+    trailingClausePattern: RegExp
+  }
+}
