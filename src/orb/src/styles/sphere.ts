@@ -56,8 +56,6 @@ function drawOuterLayer(
   return {
     path: formatClosedCurve(outline),
     fill: { type: 'solid', color: addAlpha(color, opacity) },
-    stroke: { type: 'solid', color: addAlpha(color, opacity) },
-    strokeWidth: scaleLength(0.006),
   }
 }
 

@@ -12,7 +12,12 @@ import { createLinearPaint, createRadialPaint } from '../paint'
 import { WHITE } from '../palette'
 import type { Shape } from '../shapes'
 import type { Frame } from './frame'
-import { drawHalo, drawHighlight, getLightAxisPoint } from './lighting'
+import {
+  drawGlow,
+  drawHalo,
+  drawHighlight,
+  getLightAxisPoint,
+} from './lighting'
 
 /** Odd, so that the outline is never symmetric, and few enough to resolve at 44 points. */
 const SPIKE_COUNT = 11
@@ -30,7 +35,7 @@ function createSpikes({ level, timeSeconds }: Frame): Spike[] {
     const fastWave = Math.sin(4.1 * index + (3 + 0.23 * index) * timeSeconds)
     return {
       angle: index * SPIKE_ANGLE + 0.12 * timeSeconds,
-      height: 0.12 + 0.04 * slowWave + level * (0.18 + 0.075 * fastWave),
+      height: 0.16 + 0.05 * slowWave + level * (0.135 + 0.075 * fastWave),
     }
   })
 }
@@ -72,7 +77,7 @@ function formatOutline(
 /** A glossy black ferrofluid whose spikes rise with the voice. */
 export function drawVenom(frame: Frame): Shape[] {
   const { palette, level } = frame
-  const radius = 0.63 - 0.07 * level
+  const radius = 0.6 - 0.05 * level
   const spikes = createSpikes(frame)
   const body: Shape = {
     path: formatOutline(spikes, radius, 1),
@@ -89,7 +94,7 @@ export function drawVenom(frame: Frame): Shape[] {
         [1, palette.accent],
       ]
     ),
-    strokeWidth: scaleLength(0.032),
+    strokeWidth: scaleLength(0.036),
   }
   // Reflections on an inset outline make the surface look rounded and wet.
   const insetPath = formatOutline(spikes, radius - 0.055, 0.72)
@@ -100,8 +105,8 @@ export function drawVenom(frame: Frame): Shape[] {
       path: insetPath,
       fill: createRadialPaint(getLightAxisPoint(0.26), 1, [
         [0.45, addAlpha(palette.shade, 0)],
-        [0.7, addAlpha(palette.shade, 0.22 + 0.15 * level)],
-        [0.87, addAlpha(palette.base, 0.55 + 0.2 * level)],
+        [0.7, addAlpha(palette.shade, 0.28 + 0.12 * level)],
+        [0.87, addAlpha(palette.base, 0.75 + 0.15 * level)],
         [1, addAlpha(palette.accent, 0.9)],
       ]),
     },
@@ -113,6 +118,12 @@ export function drawVenom(frame: Frame): Shape[] {
         [1, addAlpha(WHITE, 0.55)],
       ]),
     },
-    drawHighlight(radius * 0.8, 0.9),
+    drawGlow(
+      getLightAxisPoint(radius * 0.38),
+      radius * 0.58,
+      palette.base,
+      0.3 + 0.2 * level
+    ),
+    drawHighlight(radius * 0.88, 0.85),
   ]
 }

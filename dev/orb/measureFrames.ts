@@ -1,0 +1,44 @@
+// Runs inside QuickJS; benchmark.ts bundles and starts it.
+import { drawOrb, ORB_COLORS, ORB_STYLES } from '@orbquill/orb'
+import type { OrbStyle } from '@orbquill/orb'
+
+/** One minute of animation. */
+const FRAME_COUNT = 1800
+const FRAME_INTERVAL_MS = 1000 / 30
+
+function getPercentile(values: number[], fraction: number): number {
+  const sortedValues = values.toSorted((left, right) => left - right)
+  return Number(sortedValues[Math.floor(values.length * fraction)].toFixed(2))
+}
+
+function measureStyle(style: OrbStyle): Record<string, number> {
+  const geometryDurationsMs: number[] = []
+  const jsonDurationsMs: number[] = []
+  let maxJsonBytes = 0
+  const epochMs = Date.now()
+  for (let index = 0; index < FRAME_COUNT; index++) {
+    const startMs = performance.now()
+    const drawing = drawOrb({
+      style,
+      colorHex: ORB_COLORS[index % ORB_COLORS.length],
+      level: Math.abs(Math.sin(index / 10)),
+      timeMs: epochMs + index * FRAME_INTERVAL_MS,
+    })
+    const drawnMs = performance.now()
+    maxJsonBytes = Math.max(maxJsonBytes, JSON.stringify(drawing).length)
+    jsonDurationsMs.push(performance.now() - drawnMs)
+    geometryDurationsMs.push(drawnMs - startMs)
+  }
+  return {
+    geometryMedianMs: getPercentile(geometryDurationsMs, 0.5),
+    geometryP95Ms: getPercentile(geometryDurationsMs, 0.95),
+    jsonMedianMs: getPercentile(jsonDurationsMs, 0.5),
+    maxJsonBytes,
+  }
+}
+
+console.log(
+  JSON.stringify(
+    Object.fromEntries(ORB_STYLES.map((style) => [style, measureStyle(style)]))
+  )
+)
