@@ -1,0 +1,22 @@
+import type { RemoteFile, SpeechModel } from '@orbquill/contracts/catalog'
+
+/**
+ * Points `file` at `storageUrl/SHA256`, or leaves the publisher's URL when there is
+ * no `storageUrl`. Publishers reuse file names; a checksum is unique and immutable.
+ */
+export function relocateFile<File extends RemoteFile>(
+  file: File,
+  storageUrl: string | undefined
+): File {
+  return storageUrl ? { ...file, url: `${storageUrl}/${file.sha256}` } : file
+}
+
+export function relocateModel(
+  model: SpeechModel,
+  storageUrl: string | undefined
+): SpeechModel {
+  return {
+    ...relocateFile(model, storageUrl),
+    voiceDetector: relocateFile(model.voiceDetector, storageUrl),
+  }
+}
