@@ -1,0 +1,48 @@
+import { fitCase } from './fitCase'
+import {
+  fitFinalPunctuation,
+  removeDuplicateMark,
+  removeFinalPeriod,
+} from './fitPunctuation'
+import { fitSpacing } from './fitSpacing'
+import { formatEmailAddress, formatUrl } from './formatAddress'
+import { formatNumber, formatPhoneNumber } from './formatNumber'
+import type { DictationContext } from './types'
+
+function fitProse(text: string, context: DictationContext): string {
+  const casedText = fitCase(
+    removeDuplicateMark(text, context.textBefore ?? ''),
+    context
+  )
+  return fitSpacing(fitFinalPunctuation(casedText, context), context)
+}
+
+function fitQuery(text: string, context: DictationContext): string {
+  return fitProse(removeFinalPeriod(text.replace(/\s+/g, ' ').trim()), context)
+}
+
+/** Returns the string to insert at the cursor for the formatted dictation `text`. */
+export function fitDictation({
+  text: paddedText,
+  ...context
+}: DictationContext & { text: string }): string {
+  const text = paddedText.replace(/^ +| +$/g, '')
+  switch (context.fieldType) {
+    case 'text':
+      return fitProse(text, context)
+    case 'search':
+      return fitQuery(text, context)
+    case 'email':
+      return formatEmailAddress(text, context.language)
+    case 'url':
+      return formatUrl(text, context) ?? fitQuery(text, context)
+    case 'number':
+      return formatNumber(text, context.language) ?? fitQuery(text, context)
+    case 'phone':
+      return (
+        formatPhoneNumber(text, context.language) ?? fitQuery(text, context)
+      )
+    case 'password':
+      return ''
+  }
+}
