@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import type { Device } from '@/services/Device'
 
 export function createFakeDevice(overrides: Partial<Device> = {}): Device {
@@ -10,6 +11,7 @@ export function createFakeDevice(overrides: Partial<Device> = {}): Device {
     totalMemoryBytes: 6e9,
     getFreeStorageBytes: async () => 32e9,
     getProcessCpuSeconds: async () => 0,
+    createSecureToken: randomUUID,
     ...overrides,
   }
 }

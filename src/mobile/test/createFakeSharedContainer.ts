@@ -16,6 +16,7 @@ export function createFakeSharedContainer(): FakeSharedContainer {
       changes.emit(name)
     },
     deleteDocument: async (name) => void documents.delete(name),
+    reloadWidgets: () => {},
     subscribe: (name, listener) =>
       changes.subscribe((changedName) => {
         if (changedName === name) listener()

@@ -9,4 +9,6 @@ export interface Device {
   getFreeStorageBytes(): Promise<number>
   /** User and system CPU time that the app's process has used. */
   getProcessCpuSeconds(): Promise<number>
+  /** A UUID from the secure random source, for values that another app must not guess. */
+  createSecureToken(): string
 }

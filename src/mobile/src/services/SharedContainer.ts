@@ -9,4 +9,6 @@ export interface SharedContainer {
   deleteDocument(name: string): Promise<void>
   /** Notifications can be repeated, and are lost while the app is suspended. */
   subscribe(name: string, listener: () => void): Unsubscribe
+  /** Makes the widgets, the Control Center control and the tile reread their documents. */
+  reloadWidgets(): void
 }

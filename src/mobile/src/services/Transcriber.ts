@@ -5,16 +5,30 @@ export interface SampleRange {
   endSample: number
 }
 
+export interface RecognitionOptions {
+  /** An ISO 639-1 code, or `auto`. */
+  language: string
+  /** The words spoken just before the samples. */
+  precedingText: string
+}
+
+export interface Recognition {
+  text: string
+  /** The requested or detected language; null when the model does not report one. */
+  language: string | null
+}
+
 export interface SpeechRecognizer {
-  /** One call at a time. `language` is an ISO 639-1 code, or `auto`. */
+  /** One call at a time. */
   transcribe(
     samples: Int16Array,
-    options: { language: string }
-  ): Promise<string>
+    options: RecognitionOptions
+  ): Promise<Recognition>
   release(): Promise<void>
 }
 
 export interface VoiceDetector {
+  /** One call at a time. Keeps no state between calls. */
   detectSpeech(samples: Int16Array): Promise<SampleRange[]>
   release(): Promise<void>
 }

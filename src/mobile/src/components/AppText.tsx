@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, Text } from 'react-native'
+import type { TextProps, TextStyle } from 'react-native'
+import { useColors } from './colors'
+import type { ColorName } from './colors'
+import { MAX_TEXT_SCALE } from './metrics'
+
+// Headings start large, so they grow less than body text, as the systems' own do.
+const MAX_HEADING_SCALE = 1.3
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof typography
+  color?: ColorName
+  align?: TextStyle['textAlign']
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'textPrimary',
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const colors = useColors()
+  return (
+    <Text
+      maxFontSizeMultiplier={
+        textProps.role === 'heading' ? MAX_HEADING_SCALE : MAX_TEXT_SCALE
+      }
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
+      {...textProps}
+    />
+  )
+}
+
+const typography = StyleSheet.create({
+  title: {
+    fontSize: 30,
+    lineHeight: 36,
+    fontWeight: '700',
+    letterSpacing: -0.6,
+  },
+  heading: {
+    fontSize: 25,
+    lineHeight: 31,
+    fontWeight: '700',
+    letterSpacing: -0.4,
+  },
+  header: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
+  bodyLarge: { fontSize: 17, lineHeight: 25 },
+  body: { fontSize: 15, lineHeight: 21 },
+  bodyStrong: { fontSize: 15, lineHeight: 21, fontWeight: '600' },
+  caption: { fontSize: 13, lineHeight: 18 },
+  captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
+})

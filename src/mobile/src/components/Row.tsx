@@ -1,0 +1,96 @@
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { AppPressable } from './AppPressable'
+import { AppText } from './AppText'
+import type { Tone } from './colors'
+import { Icon } from './Icon'
+import type { IconName } from './Icon'
+import { IconTile } from './IconTile'
+import { GAP } from './metrics'
+
+export interface RowProps {
+  title: ReactNode
+  subtitle?: ReactNode
+  titleLineCount?: number
+  icon?: IconName
+  tone?: Tone
+  /** Shown after the title, and wraps below it. */
+  badge?: ReactNode
+  /** A switch or button with its own touch target. It replaces the chevron. */
+  control?: ReactNode
+  onPress?(): void
+}
+
+export function Row({
+  title,
+  subtitle,
+  titleLineCount,
+  icon,
+  tone,
+  badge,
+  control,
+  onPress,
+}: RowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <AppText
+            variant="bodyStrong"
+            numberOfLines={titleLineCount}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {badge}
+        </View>
+        {subtitle ? (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+    </>
+  )
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <AppPressable onPress={() => onPress()} style={styles.content}>
+          {content}
+          {!control && (
+            <Icon name="chevron-right" color="textSecondary" size={18} />
+          )}
+        </AppPressable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {control}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 14,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    minHeight: 54,
+    paddingVertical: 12,
+  },
+  texts: { flex: 1, gap: 2 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
+  title: { flexShrink: 1, maxWidth: '100%' },
+})

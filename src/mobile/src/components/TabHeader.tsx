@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from './AppText'
+import { SCREEN_PADDING } from './metrics'
+
+interface TabHeaderProps {
+  title: string
+  actions?: ReactNode
+}
+
+export function TabHeader({ title, actions }: TabHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <AppText role="heading" variant="title" style={styles.title}>
+        {title}
+      </AppText>
+      {actions}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingHorizontal: SCREEN_PADDING,
+    paddingVertical: 6,
+  },
+  title: { flexGrow: 1, paddingVertical: 6 },
+})

@@ -1,0 +1,23 @@
+import { NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import type { ReactElement } from 'react'
+import { useServices } from '@/runtime/RuntimeContext'
+import { TabNavigator } from './TabNavigator'
+import type { RootStackParamList } from './types'
+import { useNavigationTheme } from './useNavigationTheme'
+
+const Stack = createNativeStackNavigator<RootStackParamList>()
+
+export function RootNavigator(): ReactElement {
+  const { lifecycle } = useServices()
+  return (
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      onReady={() => void lifecycle.hideSplashScreen()}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

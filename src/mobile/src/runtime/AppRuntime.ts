@@ -1,0 +1,20 @@
+import type { Appearance } from '@orbquill/contracts/appearance'
+import type { QueryClient } from '@tanstack/react-query'
+import type { i18n as I18n } from 'i18next'
+import type { StoreApi } from 'zustand/vanilla'
+import type { Toasts } from '@/components/createToasts'
+import type { AccessStore } from '@/features/subscription/types'
+import type { AppServices } from '@/services/AppServices'
+import type { Emitter } from '@/utils/createEmitter'
+
+/** The app's stores and controllers. They live outside React, because Android runs them with no screen. */
+export interface AppRuntime {
+  services: AppServices
+  i18n: I18n
+  queryClient: QueryClient
+  toasts: Toasts
+  /** Emits after every write to the database. */
+  recordChanges: Emitter<void>
+  accessStore: AccessStore
+  appearanceStore: StoreApi<Appearance>
+}

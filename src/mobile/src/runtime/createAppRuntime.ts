@@ -1,0 +1,47 @@
+import {
+  appearanceSchema,
+  DEFAULT_APPEARANCE,
+} from '@orbquill/contracts/appearance'
+import type { i18n as I18n } from 'i18next'
+import { createStore } from 'zustand/vanilla'
+import { createQueryClient, RECORDS_QUERY_KEY } from '@/api/createQueryClient'
+import { createToasts } from '@/components/createToasts'
+import { prepareDatabase } from '@/database/prepareDatabase'
+import type { AppServices } from '@/services/AppServices'
+import { createEmitter } from '@/utils/createEmitter'
+import { createPersistedStore } from '@/utils/createPersistedStore'
+import type { AppRuntime } from './AppRuntime'
+
+export async function createAppRuntime(
+  services: AppServices,
+  i18n: I18n
+): Promise<AppRuntime> {
+  await prepareDatabase(services.database)
+
+  const toasts = createToasts()
+  const queryClient = createQueryClient((error) => {
+    services.errorReporter.reportError(error)
+    toasts.showToast({ message: i18n.t('errors.action') })
+  })
+  const recordChanges = createEmitter()
+  recordChanges.subscribe(
+    () => void queryClient.invalidateQueries({ queryKey: [RECORDS_QUERY_KEY] })
+  )
+  const accessStore = createStore(() => ({ isEntitled: false }))
+  const appearanceStore = await createPersistedStore({
+    storage: services.keyValueStorage,
+    key: 'appearance',
+    schema: appearanceSchema,
+    defaultState: DEFAULT_APPEARANCE,
+  })
+
+  return {
+    services,
+    i18n,
+    queryClient,
+    toasts,
+    recordChanges,
+    accessStore,
+    appearanceStore,
+  }
+}

@@ -1,0 +1,66 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage'
+import Clipboard from '@react-native-clipboard/clipboard'
+import { createHttpClient } from '@/api/createHttpClient'
+import NativeSystem from '../../../specs/NativeOrbquillSystem'
+import type { AppServices } from '../AppServices'
+import { createNativeDevice } from './createNativeDevice'
+import { createNativeErrorReporter } from './createNativeErrorReporter'
+import { createNativeFileStore } from './createNativeFileStore'
+import { createNativeMicrophone } from './createNativeMicrophone'
+import { createNativeMicrophoneService } from './createNativeMicrophoneService'
+import { createNativeNetwork } from './createNativeNetwork'
+import { createNativeShareSheet } from './createNativeShareSheet'
+import { createNativeTranscriber } from './createNativeTranscriber'
+import { nativeDialogs } from './nativeDialogs'
+import { nativeHaptics } from './nativeHaptics'
+import { nativeLifecycle } from './nativeLifecycle'
+import { nativeLinks } from './nativeLinks'
+import { nativePermissions } from './nativePermissions'
+import { nativeSharedContainer } from './nativeSharedContainer'
+import { openNativeDatabase } from './openNativeDatabase'
+
+interface BuildConfiguration {
+  backendUrl: string
+  sentryDsn: string | undefined
+}
+
+export function createNativeServices({
+  backendUrl,
+  sentryDsn,
+}: BuildConfiguration): AppServices {
+  const device = createNativeDevice()
+  const errorReporter = createNativeErrorReporter({
+    dsn: sentryDsn,
+    appVersion: device.appVersion,
+  })
+  const dataDirectory = NativeSystem.getDataDirectory()
+  const fileStore = createNativeFileStore(dataDirectory)
+  return {
+    clipboard: {
+      readText: () => Clipboard.getString(),
+      writeText: async (text) => Clipboard.setString(text),
+    },
+    database: openNativeDatabase(dataDirectory),
+    device,
+    dialogs: nativeDialogs,
+    errorReporter,
+    fileStore,
+    haptics: nativeHaptics,
+    httpClient: createHttpClient(backendUrl),
+    keyValueStorage: createAsyncStorage('settings'),
+    lifecycle: nativeLifecycle,
+    links: nativeLinks,
+    microphone: createNativeMicrophone(),
+    microphoneService: createNativeMicrophoneService(),
+    network: createNativeNetwork(),
+    permissions: nativePermissions,
+    sharedContainer: nativeSharedContainer,
+    shareSheet: createNativeShareSheet(fileStore),
+    systemKeyboard: {
+      getStatus: () => NativeSystem.getKeyboardStatus(),
+      openSettings: () => NativeSystem.openKeyboardSettings(),
+      showPicker: () => NativeSystem.showKeyboardPicker(),
+    },
+    transcriber: createNativeTranscriber(device.processorCount),
+  }
+}
