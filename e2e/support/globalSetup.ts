@@ -1,0 +1,20 @@
+import { mkdtemp, rm } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import type { TestProject } from 'vitest/node'
+import { startPreview } from '../../dev/preview/startPreview'
+
+export default async function setUp(project: TestProject) {
+  const outputDirectory = await mkdtemp(join(tmpdir(), 'orbquill-e2e-'))
+  const preview = await startPreview({
+    port: 0,
+    outputDirectory,
+    isBundled: true,
+  })
+  project.provide('previewUrl', preview.url)
+  project.provide('outputDirectory', outputDirectory)
+  return async () => {
+    await preview.close()
+    await rm(outputDirectory, { recursive: true })
+  }
+}
