@@ -1,3 +1,4 @@
+import { capitalizeWord, hasCapital } from '../prediction/letterCase'
 import { getSentencePosition } from './cursorContext'
 import type { DictationContext } from './types'
 
@@ -34,7 +35,7 @@ function isCommonCompound(
 ): boolean {
   const [firstPart] = word.split(/['’-]/)
   if (language === 'fr' && /^([CDJLMNST]|Qu)['’]/.test(word)) return true
-  if (word.slice(1) !== word.slice(1).toLowerCase()) return false
+  if (hasCapital(word.slice(1))) return false
   return (
     isCommonWord(word.replace(/’/g, "'")) ||
     (firstPart.length > 1 && firstPart !== word && isCommonWord(firstPart))
@@ -68,7 +69,7 @@ export function hasSentenceCapital(
   context: DictationContext
 ): boolean {
   const [, marks, word] = FIRST_WORD.exec(text) ?? []
-  if (!word || word[0] === word[0].toLowerCase()) return false
+  if (!word || !hasCapital(word[0])) return false
   return !isAlwaysCapitalized(word, text.slice(marks.length), context)
 }
 
@@ -91,10 +92,10 @@ export function fitCase(text: string, context: DictationContext): string {
   }
 
   const hasFixedCase =
-    word !== word.toLowerCase() ||
+    hasCapital(word) ||
     /^\S*(@|\.\w\w|:\/)/.test(body) ||
     (isVocabulary && !context.isCommonWord(word))
   const needsCapital =
     position === 'start' && context.fieldType === 'text' && !hasFixedCase
-  return needsCapital ? marks + body[0].toUpperCase() + body.slice(1) : text
+  return needsCapital ? marks + capitalizeWord(body) : text
 }

@@ -11,8 +11,8 @@ const JOINING_END = /(^|\s)[#$£€]$|@$|\S[-–—/]$/
 const ELISION_END = /(^|[\s(])([cdjlmnst]|\w*qu)['’]$/i
 const JOINING_START =
   /^([,;:!?…%)\]}”’»]|\.(?!\d|[A-Z]{2})|["'“]($|[\s.,;:!?)])|'s\b|[-–—/][^\s\d])/
-/** French sets a space before these marks. */
-const FRENCH_SPACED_MARK = /^[;:!?»]/
+/** French sets a space inside guillemets and before two-part marks. */
+const FRENCH_SPACED_PAIR = /^«|[;:!?»]$/
 
 /** Bounds the work of the patterns that are anchored at the end. */
 const MAX_ENDING_LENGTH = 16
@@ -30,13 +30,13 @@ function needsSpace(
     THAI_OR_LAO_PAIR.test(characterPair)
   )
     return false
+  if (language === 'fr' && FRENCH_SPACED_PAIR.test(characterPair)) return true
   if (
     endsWithOpeningMark(ending) ||
     JOINING_END.test(ending) ||
     ELISION_END.test(ending)
   )
     return false
-  if (language === 'fr' && FRENCH_SPACED_MARK.test(rightText)) return true
   return !JOINING_START.test(rightText)
 }
 

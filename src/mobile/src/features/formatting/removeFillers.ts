@@ -40,6 +40,21 @@ function isFiller(
   )
 }
 
+/** Whether the clause that ends at `index` is an interjection or a greeting: "Well", "Hi John". */
+function endsInterjection(
+  tokens: Token[],
+  index: number,
+  rules: LanguageRules
+): boolean {
+  const isName =
+    isAdjacentWord(tokens, index) && isTitleCase(tokens[index].text)
+  const startIndex = isName ? index - 1 : index
+  return (
+    !isAdjacentWord(tokens, startIndex) &&
+    rules.interjections.has(tokens[startIndex].key)
+  )
+}
+
 /** Whether the comma before the fillers from `startIndex` up to `endIndex` belongs to the sentence. */
 function needsComma(
   tokens: Token[],
@@ -51,25 +66,17 @@ function needsComma(
   if (!tokens[startIndex].separator.includes(',')) return false
   if (rules.linkingWords.has(tokens[previousIndex].key)) return false
 
-  const clauseIndex = isAdjacentWord(tokens, previousIndex)
-    ? previousIndex - 1
-    : previousIndex
-  const followsShortClause = !isAdjacentWord(tokens, clauseIndex)
-  const followsInterjection =
-    followsShortClause &&
-    startsPhrase(tokens, clauseIndex, rules.interjections) &&
-    (clauseIndex === previousIndex ||
-      isTitleCase(tokens[previousIndex].text) ||
-      !rules.interjections.has(tokens[clauseIndex].key))
-  const isInList =
-    (tokens[previousIndex].separator === ', ' &&
-      !isFiller(tokens, previousIndex - 1, rules)) ||
-    (tokens[endIndex + 1].separator === ', ' &&
-      !isFiller(tokens, endIndex + 1, rules) &&
-      !startsPhrase(tokens, endIndex + 1, rules.clauseStarters))
+  const followsListItem =
+    tokens[previousIndex].separator === ', ' &&
+    !isFiller(tokens, previousIndex - 1, rules)
+  const precedesListItem =
+    tokens[endIndex + 1].separator === ', ' &&
+    !isFiller(tokens, endIndex + 1, rules) &&
+    !startsPhrase(tokens, endIndex + 1, rules.clauseStarters)
   return (
-    followsInterjection ||
-    isInList ||
+    followsListItem ||
+    precedesListItem ||
+    endsInterjection(tokens, previousIndex, rules) ||
     startsPhrase(tokens, endIndex, rules.clauseStarters)
   )
 }
@@ -87,7 +94,12 @@ function mergeAcrossFillers(
   const after = splitSeparator(token.separator)
   const isLastToken = endIndex === tokens.length - 1
 
-  if (isSentenceStart(tokens, startIndex) || before.leading) {
+  const followsEllipsis =
+    /\.\.|…/.test(filler.separator) && !isTitleCase(filler.text)
+  if (
+    (isSentenceStart(tokens, startIndex) && !followsEllipsis) ||
+    before.leading
+  ) {
     const separator = isLastToken
       ? before.trailing
       : filler.separator + after.leading

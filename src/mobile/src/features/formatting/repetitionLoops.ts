@@ -51,6 +51,12 @@ export function collapseRepetitionLoops(text: string): string {
     const loop = findLoop(tokens, index)
     if (loop) {
       keptTokens.push(...tokens.slice(index, index + loop.phraseWordCount))
+      // A loop that was cut off lacks the mark that ends its first copy.
+      if (loop.endIndex === tokens.length - 1) {
+        tokens[loop.endIndex].separator ||= tokens[
+          index + loop.phraseWordCount
+        ].separator.replace(/[^.!?。]/g, '')
+      }
       index = loop.endIndex
     } else {
       keptTokens.push(tokens[index++])

@@ -3,9 +3,9 @@ import { capitalizeWord, isTitleCase } from '../letterCase'
 import { startsPhrase } from '../phraseMatching'
 import { splitSeparator } from '../separators'
 import { isSentenceStart, type Token } from '../tokens'
-import { findCommands, type CommandMatch } from './findCommands'
+import type { CommandMatch } from './findCommands'
+import { findIntendedCommands } from './findIntendedCommands'
 import { addInvertedMark } from './invertedMarks'
-import { isLiteralUse } from './isLiteralUse'
 
 /** What an engine writes for the pause around a command. */
 const ENGINE_PUNCTUATION = / ?[.,;:!?…]| [-–—]/g
@@ -81,16 +81,28 @@ function buildSeparator(
   return startIndex === 0 ? separator.replace(/^ /, '') : separator
 }
 
-/** The word at `index`, cased to follow `marks`. */
+function opensSentence(
+  tokens: Token[],
+  { commands, startIndex, endIndex }: CommandRun
+): boolean {
+  const kinds = commands.map(({ kind }) => kind)
+  if (kinds.every((kind) => kind === 'opening'))
+    return isSentenceStart(tokens, startIndex)
+  if (kinds.every((kind) => kind === 'closing'))
+    return isSentenceStart(tokens, endIndex)
+  return kinds.includes('sentenceEnd') || kinds.includes('lineBreak')
+}
+
+/** The word after `run`, in the case that its symbols call for. */
 function fitWordCase(
   tokens: Token[],
-  index: number,
-  marks: string,
+  run: CommandRun,
   isCommonWord: boolean
 ): string {
-  const { text, key } = tokens[index]
-  if (/[.!?\n]/.test(marks.replace('...', ''))) return capitalizeWord(text)
-  const hasEngineCapital = isSentenceStart(tokens, index) && isTitleCase(text)
+  const { text, key } = tokens[run.endIndex]
+  if (opensSentence(tokens, run)) return capitalizeWord(text)
+  const hasEngineCapital =
+    isSentenceStart(tokens, run.endIndex) && isTitleCase(text)
   return hasEngineCapital && isCommonWord && !ENGLISH_PRONOUN_I.test(key)
     ? text.toLowerCase()
     : text
@@ -102,15 +114,8 @@ export function applyCommands(
   rules: LanguageRules,
   isEnabled: (command: Command) => boolean
 ): Token[] {
-  const matches = findCommands(tokens, rules.commands).filter(
-    (match, index, allMatches) => {
-      const isBeforeCommand =
-        allMatches[index + 1]?.startIndex === match.endIndex
-      return (
-        isEnabled(match.command) &&
-        !isLiteralUse({ ...match, tokens, rules, isBeforeCommand })
-      )
-    }
+  const matches = findIntendedCommands(tokens, rules).filter(({ command }) =>
+    isEnabled(command)
   )
   const writtenWords = new Set(tokens.map(({ text }) => text))
 
@@ -126,11 +131,10 @@ export function applyCommands(
     const isCommonWord =
       writtenWords.has(key) ||
       startsPhrase(tokens, run.endIndex, rules.sentenceStarters)
-    const marks = separator + joinSymbols(run.commands)
     output.push({
       separator,
       key,
-      text: fitWordCase(tokens, run.endIndex, marks, isCommonWord),
+      text: fitWordCase(tokens, run, isCommonWord),
     })
     index = run.endIndex + 1
   }

@@ -1,23 +1,32 @@
 import { parsePhrases } from '../parsePhrases'
 import type { Command, LanguageRules } from './types'
 
+const PERIOD_MODIFIER = new RegExp(
+  [
+    '(\\d|one|two|three|four|five|six|seven|ten|twelve|teen|ty) (minute|hour|day|week|month|year)$',
+    '^\\S+(ional|ical|tial|onary|zoic|lithic)$',
+    '^(?!(meet|morn|even|build|wedd|train|th|book|hear|spr|r|k|ceil|paint|feel|beginn|follow|warn)ing)\\S+ing$',
+    '^(edo|meiji|tudor|roman|georgian|edwardian|regency|hellenistic|interwar|lockdown)$',
+  ].join('|')
+)
+
 const COMMANDS: Command[] = [
   {
     phrases: parsePhrases('period'),
     symbol: '.',
     kind: 'sentenceEnd',
     isCommonWord: true,
-    formsCompounds: true,
+    modifierPattern: PERIOD_MODIFIER,
     literalPrefixes: parsePhrases(
       `trial, grace, billing, probation, probationary, incubation, gestation, cooling-off,
       cooling off, enrollment, enrolment, reporting, accounting, transition, honeymoon, warranty,
-      retention, blackout, vesting, menstrual, refractory, orbital, recovery, adjustment,
+      retention, blackout, vesting, menstrual, refractory, orbital, same, the recovery, adjustment,
       quarantine, rental, evaluation, settlement, repayment, payback, mourning, cooldown,
-      the notice, a notice, my notice, your notice, his notice, her notice, the waiting, a waiting,
+      a notice, the notice, my notice, your notice, his notice, her notice, the waiting, a waiting,
       the pay, a pay, this pay, next pay, last pay, per pay, a time, the time, that time, what time,
       which time, same time, a rest, a free, the holiday, the christmas, the review, a review,
       the comment, the exam, a study, a class, the tax, the return, the lunch, my lunch, per,
-      in first, in second, in third, during first, during second, during third, fourth, fifth, sixth,
+      in first, in second, during first, during second, you next, third, fourth, fifth, sixth,
       during this, during that, in this, in that, over this, over that, from this, from that,
       of that, for this, for that, within this, within that, after this, after that, throughout this,
       throughout that, got her, on her, missed her, has her, having her, started her, gets her,
@@ -25,8 +34,9 @@ const COMMANDS: Command[] = [
     ),
     literalSuffixes: parsePhrases(
       `of, drama, dramas, piece, pieces, costume, costumes, furniture, features, film, films,
-      pain, pains, cramps, tracker, tracking, products, poverty, ends, ended, begins, began,
-      starts, started, lasts, lasted, expires, expired, between, in history, in which, during which`
+      pain, pains, cramps, tracker, tracking, products, underwear, poverty, ends, ended, begins, began,
+      starts, started, lasts, lasted, expires, expired, between, last year, last month,
+      in history, in which, during which`
     ),
   },
   {
@@ -52,7 +62,7 @@ const COMMANDS: Command[] = [
     symbol: ',',
     kind: 'clauseEnd',
     literalPrefixes: parsePhrases(
-      'the oxford, an oxford, serial, inverted, decimal'
+      'the oxford, an oxford, serial, inverted, decimal, missing, trailing'
     ),
     literalSuffixes: parsePhrases(
       'separated, delimited, splice, splices, key, placement, usage'
@@ -63,7 +73,7 @@ const COMMANDS: Command[] = [
     symbol: ':',
     kind: 'clauseEnd',
     literalPrefixes: parsePhrases(
-      'her, sigmoid, ascending, descending, transverse, irritable, inflamed, human'
+      'his, her, to, sigmoid, ascending, descending, transverse, irritable, inflamed, human'
     ),
     literalSuffixes: parsePhrases(
       'cancer, surgery, cleanse, screening, polyp, polyps, health, exam, key'
@@ -129,7 +139,8 @@ const ADJECTIVES = parsePhrases(
   bad, great, best, worst, hard, tough, rough, difficult, busy, busiest, quiet, slow, dark, dry,
   happy, sad, strange, golden, peak, modern, other, different, important, interesting, exciting,
   challenging, amazing, critical, crucial, initial, historical, classical, romantic, specific,
-  particular, similar, unnecessary, healthy, sudden, complete, major, intense, very, really, most`
+  particular, similar, unnecessary, healthy, sudden, complete, major, intense, very, really, most,
+  rainy, lengthy, heavy, rocky, cold, warm, wet, lean, hectic, crazy, productive, turbulent`
 )
 
 const SUBJECT_PRONOUNS = `i, i'm, i'll, i've, i'd, we, we're, we'll, we've, you're, you'll, he,
@@ -142,11 +153,15 @@ const INTERJECTIONS = `well, so, yes, yeah, no, okay, ok, oh, sure, right, alrig
 export const ENGLISH_RULES: LanguageRules = {
   commands: COMMANDS,
   determiners: parsePhrases(
-    `a, an, the, my, your, his, its, our, their, every, each, another, any, whose, which,
+    `a, an, the, my, your, its, our, their, every, each, another, whose, which,
     the word, the words, the phrase, the term, you spell, remove that, remove this, delete that,
-    delete this, move that, use one, only one`
+    delete this, move that, use one, put one, add one, is no, there's no, during this,
+    during that, through this, throughout this`
   ),
-  demonstratives: parsePhrases('this, that, her, no, what'),
+  demonstratives: parsePhrases('this, that, his, her, any, no, one, what'),
+  clauseEndings: parsePhrases(
+    'the best, the worst, the same, the other, each other, one another, the most, a little, a second, plan a, option a, an a'
+  ),
   possessivePattern:
     /^(?!(it|that|he|she|there|here|what|who|let|everything)'s).+'s$/,
   isAdjective: (word) =>
@@ -172,8 +187,8 @@ export const ENGLISH_RULES: LanguageRules = {
     world, of course, for example, by the, in fact`
   ),
   continuationWords: parsePhrases(
-    `is, isn't, was, has, will, won't, can, could, would, should, does, doesn't, did, didn't, and, or,
-    but, which, where, when, after, before, as, since`
+    `is, isn't, was, has, will, won't, can, could, would, should, does, doesn't, did, didn't,
+    which, where, when, after, before, as, since, for, in, from, to, with, that, are, were, had`
   ),
   subjectPronouns: parsePhrases(SUBJECT_PRONOUNS, 'you, it, that, this, there'),
   fillerPattern: /^(u+m+|u+h+m*|er|e+rm+|h+m+|m{3,})$/,

@@ -11,7 +11,7 @@ const COMMANDS: Command[] = [
     isCommonWord: true,
     isDecimalSeparator: true,
     literalPrefixes: parsePhrases(
-      `à, en, de, comme, pour, par, rond, en tout, premier, deuxième, troisième, autre,
+      `à, en, de, comme, pour, par, rond, en tout, premier, deuxième, troisième, autre, dernier,
       n'est, n'a, n'ai, n'en a, y a`
     ),
     literalSuffixes: parsePhrases(
@@ -120,7 +120,7 @@ const ADJECTIVES = parsePhrases(
 const SUBJECT_PRONOUNS = `je, j', tu, il, elle, on, ils, elles, c', ça`
 
 const INTERJECTIONS = `oui, non, bon, ben, bah, alors, donc, enfin, voilà, bref, bonjour, bonsoir,
-  salut, merci, pardon, désolé, désolée, d'accord, franchement, sinon, écoute, en fait`
+  salut, merci, pardon, désolé, désolée, d'accord, franchement, sinon, écoute`
 
 export const FRENCH_RULES: LanguageRules = {
   commands: COMMANDS,
@@ -130,6 +130,7 @@ export const FRENCH_RULES: LanguageRules = {
     chaque, aucun, aucune, sans, pas de, l'autre, l'unique, le mot`
   ),
   demonstratives: parsePhrases(),
+  clauseEndings: parsePhrases('veux un, veux une, numéro un, et un'),
   isAdjective: (word) => ADJECTIVES.has(word),
   numberWords: parsePhrases(
     `zéro, un, deux, trois, quatre, cinq, six, sept, huit, neuf, dix, onze, douze, treize, quatorze,

@@ -32,7 +32,9 @@ const COMMANDS: Command[] = [
     kind: 'clauseEnd',
     isDecimalSeparator: true,
     literalPrefixes: parsePhrases('punkt und, null'),
-    literalSuffixes: parsePhrases('getrennt, trennen, gesetzt'),
+    literalSuffixes: parsePhrases(
+      'getrennt, trennen, gesetzt, vergessen, fehlt'
+    ),
   },
   { phrases: parsePhrases('doppelpunkt'), symbol: ':', kind: 'clauseEnd' },
   {
@@ -77,14 +79,17 @@ const INTERJECTIONS = `ja, nein, also, gut, okay, naja, na, nun, hallo, danke, e
 export const GERMAN_RULES: LanguageRules = {
   commands: COMMANDS,
   determiners: parsePhrases(
-    `der, die, den, dem, des, eine, einen, einem, einer, kein, keine, keinen, keinem, dieser, diese,
+    `der, den, dem, des, eine, einen, einem, einer, kein, keine, keinen, keinem, dieser, diese,
     dieses, diesen, diesem, jeder, jede, jedes, jeden, jedem, mein, meinen, meinem, dein, deinen,
     deinem, seinen, seinem, ihren, ihrem, unser, unseren, welcher, welchen, welchem, am, im, zum, vom,
     beim, ohne, ist ein, war ein, noch ein, nur ein, fehlt ein, kommt ein, steht ein, bleibt ein,
-    gehört ein, das wort`
+    gehört ein, beginnt ein, folgt ein, in die, das wort`
   ),
   // "ein" is also a separable verb prefix: "Ich lade dich ein".
-  demonstratives: parsePhrases('das, ein'),
+  demonstratives: parsePhrases('das, die, ein'),
+  clauseEndings: parsePhrases(
+    'am besten, am liebsten, am meisten, am schnellsten'
+  ),
   // An inflected adjective. Nouns are capitalized, so they do not match.
   isAdjective: (word) => /^([a-zäöüß]{3,}e[mnrs]?|sehr|ganz)$/.test(word),
   numberWords: parsePhrases(
@@ -104,7 +109,7 @@ export const GERMAN_RULES: LanguageRules = {
   continuationWords: parsePhrases(
     'ist, hat, kann, soll, geht, am, im, in, mit, für, nicht, hier, noch'
   ),
-  subjectPronouns: parsePhrases(SUBJECT_PRONOUNS, 'sie, das'),
+  subjectPronouns: parsePhrases(SUBJECT_PRONOUNS, 'sie, das, die'),
   fillerPattern: /^([äö]+h+m*|ä+m+|e+hm+|u+hm+|h+m+|m{3,})$/,
   interjections: parsePhrases(INTERJECTIONS),
   clauseStarters: parsePhrases(

@@ -64,7 +64,8 @@ const COMMANDS: Command[] = [
       quien, ojalá, quizá, quizás, mientras, tal vez, el niño, la niña, el bebé, el perro, el gato`
     ),
     literalSuffixes: parsePhrases(
-      `inducido, etílico, profundo, diabético, irreversible, flotante, decimal, usted, despacio, sano`
+      `inducido, etílico, profundo, diabético, irreversible, flotante, decimal, usted, despacio, sano,
+      algo, menos, tanto, demasiado`
     ),
   },
   {
@@ -141,7 +142,9 @@ export const SPANISH_RULES: LanguageRules = {
     tus, su, sus, nuestro, nuestra, cada, otro, otra, otros, algún, alguna, ningún, ninguna,
     cualquier, sin, la palabra`
   ),
-  demonstratives: parsePhrases(),
+  // Before "coma", "no" is an answer or negates the verb.
+  demonstratives: parsePhrases('no'),
+  clauseEndings: parsePhrases('la una, el mejor, la mejor, la próxima'),
   isAdjective: (word) => ADJECTIVES.has(word),
   numberWords: parsePhrases(
     `cero, uno, dos, tres, cuatro, cinco, seis, siete, ocho, nueve, diez, once, doce, trece, catorce,
@@ -156,7 +159,9 @@ export const SPANISH_RULES: LanguageRules = {
     quieres, necesito, espero, creo, muchas, muy, buenos, buenas, saludos, adiós, de hecho, de nada,
     de acuerdo, de todos, de todas, de momento`
   ),
-  continuationWords: parsePhrases('a, en, con, sin, para, un, una, todo'),
+  continuationWords: parsePhrases(
+    'a, en, con, sin, para, un, una, todo, eso, esto, nada'
+  ),
   subjectPronouns: parsePhrases('yo, tú'),
   fillerPattern: /^(e+h+m*|e+m+|e{3,}|u+h*m+|h+m+|m{3,})$/,
   interjections: parsePhrases(INTERJECTIONS),

@@ -21,8 +21,11 @@ export interface Command {
   literalSuffixes?: PhraseSet
   /** Whether it can open a sentence as an ordinary word: "Coma despacio". */
   isCommonWord?: boolean
-  /** Whether it can end a compound noun that `literalPrefixes` does not list. */
-  formsCompounds?: boolean
+  /**
+   * Present if it can end any compound noun. Matches the words after a determiner
+   * that make it literal: "a two week period".
+   */
+  modifierPattern?: RegExp
   /** Whether it is literal between two numbers: "drei Komma fünf". */
   isDecimalSeparator?: boolean
   /** Whether it is literal before a number: "Punkt acht". */
@@ -35,6 +38,8 @@ export interface LanguageRules {
   determiners: PhraseSet
   /** Determiners that can also end a clause: "I know that". */
   demonstratives: PhraseSet
+  /** Complete phrases that look like the start of a noun phrase: "all the best". */
+  clauseEndings: PhraseSet
   /** Matches a noun that acts as a determiner: "Apple's". */
   possessivePattern?: RegExp
   /** Whether `word`, as written, can stand between a determiner and its noun. */

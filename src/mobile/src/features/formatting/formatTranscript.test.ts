@@ -1,0 +1,154 @@
+import { describe, expect, it } from 'vitest'
+import {
+  DEFAULT_FORMATTING_SETTINGS,
+  formatTranscript,
+  type FormattingOptions,
+} from './formatTranscript'
+
+function formatText(
+  transcript: string,
+  overrides: Partial<FormattingOptions> = {}
+) {
+  return formatTranscript(transcript, {
+    ...DEFAULT_FORMATTING_SETTINGS,
+    language: 'en',
+    terms: [],
+    ...overrides,
+  })
+}
+
+describe('spoken commands', () => {
+  it.each([
+    ['en', 'Hello comma how are you question mark', 'Hello, how are you?'],
+    ['en', 'Hi. Comma. Are you free? Question mark.', 'Hi, are you free?'],
+    ['en', 'At the office period see you', 'At the office. See you'],
+    ['en', 'The trial period ended period', 'The trial period ended.'],
+    ['en', 'Is that good question mark', 'Is that good?'],
+    ['en', 'All the best comma John', 'All the best, John'],
+    ['en', 'If you need that comma order it', 'If you need that, order it'],
+    ['en', 'Dear Sam, comma, new paragraph. Thanks.', 'Dear Sam,\n\nThanks.'],
+    ['en', 'Yes. New line. Of course.', 'Yes.\nOf course.'],
+    ['en', 'It rained, semi-colon, we stayed.', 'It rained; we stayed.'],
+    ['en', 'Meet at 5 p.m. period', 'Meet at 5 p.m.'],
+    ['en', 'Up 5% comma $20 in all.', 'Up 5%, $20 in all.'],
+    ['en', 'Say open quote hello close quote period', 'Say "hello".'],
+    ['en', 'Call open paren later close paren please', 'Call (later) please'],
+    ['en', 'Well dot dot dot maybe', 'Well... maybe'],
+    ['en', 'Done period iPhone next', 'Done. iPhone next'],
+    ['en', 'Question mark?', '?'],
+    ['en', 'New line.', '\n'],
+    ['fr', 'Tu viens point d’interrogation ?', 'Tu viens ?'],
+    ['fr', "J'arrive point à demain point", "J'arrive. À demain."],
+    ['fr', 'Merci point à la ligne Paul', 'Merci.\nPaul'],
+    ['fr', 'Liste deux points pain virgule lait', 'Liste : pain, lait'],
+    ['fr', 'Fini point de plus il pleut', 'Fini. De plus il pleut'],
+    [
+      'fr',
+      'Dis ouvrez les guillemets oui fermez les guillemets',
+      'Dis « oui »',
+    ],
+    ['de', "Hallo, Komma, wie geht's? Fragezeichen.", "Hallo, wie geht's?"],
+    ['de', 'Danke Punkt neuer Absatz viele Grüße', 'Danke.\n\nViele Grüße'],
+    ['de', 'Ich lade dich ein Punkt', 'Ich lade dich ein.'],
+    ['de', 'Machst du das heute Fragezeichen', 'Machst du das heute?'],
+    ['de', 'Eins Komma zwei Komma drei', 'Eins, zwei, drei'],
+    ['es', 'Hola coma cómo estás signo de interrogación', 'Hola, ¿cómo estás?'],
+    ['es', 'Vienes coma Ana signo de interrogación', '¿Vienes, Ana?'],
+    ['es', '¿Vienes? ¿Signo de interrogación?', '¿Vienes?'],
+    ['es', 'Gracias punto y aparte saludos', 'Gracias.\n\nSaludos'],
+    ['es', 'A las tres en punto punto', 'A las tres en punto.'],
+  ])('writes the symbols in %s: %s', (language, transcript, expected) => {
+    expect(formatText(transcript, { language })).toBe(expected)
+  })
+
+  it.each([
+    ['en', 'It was a very difficult period.'],
+    ['en', 'There is a two week period.'],
+    ['en', 'During that period we moved.'],
+    ['en', 'The Tang period saw growth.'],
+    ['en', 'Period dramas are fun.'],
+    ['en', 'We launched a new line of products.'],
+    ['en', "Apple's new line looks good."],
+    ['en', 'That comma is wrong.'],
+    ['en', 'Use comma separated values.'],
+    ['en', "There's a big question mark over it."],
+    ['en', 'He has colon cancer.'],
+    ['en', 'Write "comma" here.'],
+    ['fr', "C'est un point de vue."],
+    ['fr', 'Il faut mettre au point le plan.'],
+    ['fr', 'Ça fait trois virgule cinq.'],
+    ['fr', 'Il a marqué deux points.'],
+    ['fr', "L'erreur est à la ligne 12."],
+    ['de', 'Bring es auf den Punkt.'],
+    ['de', 'Das wäre ein wichtiger Punkt.'],
+    ['de', 'Wir treffen uns um Punkt acht.'],
+    ['de', 'Du hast ein Komma vergessen.'],
+    ['de', 'Er redet ohne Punkt und Komma.'],
+    ['es', 'Estoy a punto de salir.'],
+    ['es', 'Quiero que coma más.'],
+    ['es', 'Coma frutas y verduras.'],
+    ['es', 'Ganamos por dos puntos.'],
+  ])('keeps the literal words in %s: %s', (language, transcript) => {
+    expect(formatText(transcript, { language })).toBe(transcript)
+  })
+})
+
+describe('fillers', () => {
+  it.each([
+    ['en', 'Uh, um, so we go.', 'So we go.'],
+    ['en', 'I think, um, we should go.', 'I think we should go.'],
+    ['en', 'Well, um, maybe.', 'Well, maybe.'],
+    ['en', 'If it rains, um, we stay.', 'If it rains, we stay.'],
+    ['en', 'Buy eggs, um, milk, and tea.', 'Buy eggs, milk, and tea.'],
+    ['en', 'I want to... uh... go.', 'I want to go.'],
+    ['en', 'It costs, uh, $5.', 'It costs $5.'],
+    ['en', 'Are you coming, um?', 'Are you coming?'],
+    ['en', 'Um.', ''],
+    ['fr', 'Tu viens, euh ?', 'Tu viens ?'],
+    ['de', 'Ähm, ich komme um acht.', 'Ich komme um acht.'],
+    ['de', 'Ich glaube, äh, dass es geht.', 'Ich glaube, dass es geht.'],
+    ['es', 'Eh, ¿vienes?', '¿Vienes?'],
+  ])('removes the hesitation in %s: %s', (language, transcript, expected) => {
+    expect(formatText(transcript, { language })).toBe(expected)
+  })
+
+  it.each([
+    ['en', 'Uh-huh, sure.'],
+    ['en', 'Uh oh, it broke.'],
+    ['en', 'She is in the ER.'],
+    ['en', 'He said "um" a lot.'],
+    ['de', 'Er kommt eh nicht.'],
+    ['es', 'Está bien, ¿eh?'],
+  ])('keeps the similar word in %s: %s', (language, transcript) => {
+    expect(formatText(transcript, { language })).toBe(transcript)
+  })
+})
+
+describe('options', () => {
+  const transcript = 'Um, hi comma Sam new line bye'
+
+  it.each([
+    ['spokenPunctuation', 'Hi comma Sam\nBye'],
+    ['spokenLineBreaks', 'Hi, Sam new line bye'],
+    ['fillerRemoval', 'Um, hi, Sam\nBye'],
+  ])('disables only its own step when %s is false', (setting, expected) => {
+    expect(formatText(transcript, { [setting]: false })).toBe(expected)
+  })
+
+  it.each(['pt', 'auto', 'constructor'])(
+    'applies no language rules for %s',
+    (language) => {
+      expect(formatText(transcript, { language })).toBe(transcript)
+    }
+  )
+
+  it('ignores the region of a language tag', () => {
+    expect(formatText(transcript, { language: 'en-GB' })).toBe('Hi, Sam\nBye')
+  })
+
+  it('does not format the output of a vocabulary term', () => {
+    const terms = [{ phrase: 'sig', replacement: 'um comma [Sam]' }]
+
+    expect(formatText('Bye sig', { terms })).toBe('Bye um comma [Sam]')
+  })
+})
