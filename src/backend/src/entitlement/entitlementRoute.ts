@@ -24,7 +24,6 @@ export async function registerEntitlementRoute(
 
   const routeOptions = {
     bodyLimit: BODY_LIMIT_BYTES,
-    handlerTimeout: storeTimeoutMs,
     config: { rateLimit: { max: MAX_REQUESTS_PER_MINUTE, timeWindow: 60_000 } },
   }
   server.post('/entitlement', routeOptions, async (request) => {
@@ -42,12 +41,26 @@ export async function registerEntitlementRoute(
         `no store credentials are configured for platform ${receipt.platform}`
       )
     }
-    return verifyToken(receipt.token).catch((error: unknown) => {
+    const verdict = verifyToken(receipt.token).catch((error: unknown) => {
       request.log.error(
         { err: error, platform: receipt.platform },
         'store request failed'
       )
       throw new HttpError(502, 'the store did not verify the receipt')
     })
+    return enforceTimeout(verdict, storeTimeoutMs)
+  })
+}
+
+// Fastify's `handlerTimeout` does not fire once a request's body has been read.
+function enforceTimeout<Result>(
+  task: Promise<Result>,
+  timeoutMs: number
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      reject(new HttpError(504, `the store did not answer in ${timeoutMs} ms`))
+    }, timeoutMs)
+    void task.then(resolve, reject).finally(() => clearTimeout(timer))
   })
 }

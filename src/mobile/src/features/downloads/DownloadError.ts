@@ -1,0 +1,27 @@
+export const DOWNLOAD_ERROR_CODES = [
+  'connection',
+  'server',
+  'rangeUnsupported',
+  'damagedDownload',
+  'damagedInstallation',
+  'insufficientStorage',
+  'storageFull',
+  'unexpected',
+] as const
+
+/** Each code has a message in the `downloads` locale file. */
+export type DownloadErrorCode = (typeof DOWNLOAD_ERROR_CODES)[number]
+
+export class DownloadError extends Error {
+  override name = 'DownloadError'
+  readonly code: DownloadErrorCode
+
+  constructor(code: DownloadErrorCode, message: string) {
+    super(message)
+    this.code = code
+  }
+}
+
+export function hasErrorCode(error: unknown, code: DownloadErrorCode): boolean {
+  return error instanceof DownloadError && error.code === code
+}
