@@ -32,6 +32,8 @@ export interface TranscriptionProgress extends Transcript {
   decodedSampleCount: number
 }
 
+export type TranscriptionPriority = 'interactive' | 'batch'
+
 export interface TranscriptionOptions {
   model: ModelFiles
   /** An ISO 639-1 code, or `auto`. */
@@ -39,6 +41,11 @@ export interface TranscriptionOptions {
   source: AudioSource
   /** Default: 0. */
   startSample?: number
+  /**
+   * Default: `interactive`. A `batch` transcription, such as a meeting, decodes only
+   * full-length segments, and waits while an interactive one is open.
+   */
+  priority?: TranscriptionPriority
   onProgress(progress: TranscriptionProgress): void
 }
 
@@ -50,6 +57,7 @@ export interface Transcription {
    * it never reaches the text. Rejects with `ModelLoadError` or an engine error.
    */
   finish(sampleCount: number): Promise<Transcript>
+  /** Stops reading `source` and reporting progress. `finish` rejects with `TranscriptionCanceledError`. */
   cancel(): void
 }
 
@@ -62,4 +70,8 @@ export interface SpeechPipeline {
 
 export class ModelLoadError extends Error {
   override name = 'ModelLoadError'
+}
+
+export class TranscriptionCanceledError extends Error {
+  override name = 'TranscriptionCanceledError'
 }

@@ -1,0 +1,5 @@
+import type { TranscriptSegment } from './types'
+
+export function joinSegments(segments: TranscriptSegment[]): string {
+  return segments.map((segment) => segment.text).join(' ')
+}

@@ -1,0 +1,62 @@
+import { SAMPLE_RATE } from '@/services/Microphone'
+import type { SampleRange } from '@/services/Transcriber'
+import type { AudioSource } from '../types'
+
+export function toSampleCount(seconds: number): number {
+  return Math.round(seconds * SAMPLE_RATE)
+}
+
+export function countSamples(ranges: SampleRange[]): number {
+  return ranges.reduce(
+    (count, range) => count + range.endSample - range.startSample,
+    0
+  )
+}
+
+export function getEndSample(ranges: SampleRange[]): number {
+  return ranges[ranges.length - 1].endSample
+}
+
+/** The parts of `ranges` between `startSample` and `endSample`. */
+export function clipRanges(
+  ranges: SampleRange[],
+  startSample: number,
+  endSample: number
+): SampleRange[] {
+  return ranges
+    .filter(
+      (range) => range.endSample > startSample && range.startSample < endSample
+    )
+    .map((range) => ({
+      startSample: Math.max(range.startSample, startSample),
+      endSample: Math.min(range.endSample, endSample),
+    }))
+}
+
+/** Appends `range`, or extends the last of `ranges` over it when the gap is at most `maxGap`. */
+export function appendRange(
+  ranges: SampleRange[],
+  range: SampleRange,
+  maxGap = 0
+): void {
+  const lastRange = ranges.at(-1)
+  if (lastRange && range.startSample - lastRange.endSample <= maxGap) {
+    lastRange.endSample = range.endSample
+  } else {
+    ranges.push({ ...range })
+  }
+}
+
+/** The samples of `ranges`, concatenated. */
+export async function readRanges(
+  source: AudioSource,
+  ranges: SampleRange[]
+): Promise<Int16Array> {
+  const samples = new Int16Array(countSamples(ranges))
+  let offset = 0
+  for (const { startSample, endSample } of ranges) {
+    samples.set(await source.readSamples(startSample, endSample), offset)
+    offset += endSample - startSample
+  }
+  return samples
+}
