@@ -1,0 +1,114 @@
+import { isInAlphabet } from '@orbquill/keyboard/prediction/lexicon/alphabet'
+import { readScowl } from '../sources/scowl'
+import type { LexiconWord, TrigramModel } from '../types'
+import { MAXIMUM_VERIFIED_LEVEL, chooseEnglishCase } from './englishCase'
+import { isProbableTypo } from './typos'
+
+/** The trigram model's text is largely conversation, and wordfreq's is largely writing. */
+const TRIGRAM_MODEL_SHARE = 0.35
+/** Half the probability of wordfreq's rarest words. */
+const UNSEEN_WORD_PROBABILITY = 5e-9
+/** SCOWL's words up to this level are included even when no text has them. */
+const MAXIMUM_UNSEEN_LEVEL = 50
+/** Below this, unlisted words are mostly noise, and possessives are left to the decoder's rule. */
+const MINIMUM_OPTIONAL_PROBABILITY = 1e-7
+/** Web text has "dont" once for every 30 "don't". This also covers sloppier contractions. */
+const APOSTROPHE_OMISSION_RATE = 0.06
+/** The share of its probability that a real word keeps when omissions explain all of it. */
+const MINIMUM_RETAINED_SHARE = 0.02
+/** "a lot" is 80 times as frequent as "alot"; real compounds are closer to their two words. */
+const MISSED_SPACE_RATIO = 8
+
+export function listEnglishWords(
+  writtenFrequencies: Map<string, number>,
+  model: TrigramModel
+): LexiconWord[] {
+  const scowl = readScowl()
+  const frequencies = mixFrequencies(writtenFrequencies, model)
+  discountOmittedApostrophes(frequencies)
+  const identifiers = new Map(model.words.map((word, index) => [word, index]))
+
+  const words: LexiconWord[] = []
+  for (const word of new Set([...frequencies.keys(), ...scowl.keys()])) {
+    const probability = frequencies.get(word) ?? UNSEEN_WORD_PROBABILITY
+    const listed = scowl.get(word)?.[0]
+    const level = listed?.level ?? Infinity
+    const isVerified =
+      level <=
+      (frequencies.has(word) ? MAXIMUM_VERIFIED_LEVEL : MAXIMUM_UNSEEN_LEVEL)
+    const isOptional = !isVerified || word.endsWith("'s")
+    if (isOptional && probability < MINIMUM_OPTIONAL_PROBABILITY) continue
+
+    const isListedName =
+      listed !== undefined && /^[A-Z][a-z]{3}/.test(listed.spelling)
+    const isError =
+      !isVerified &&
+      !isListedName &&
+      (isProbableTypo(word, frequencies) ||
+        getSplitProbability(word, model, identifiers) >
+          MISSED_SPACE_RATIO * probability)
+    if (isError) continue
+    words.push({
+      ...chooseEnglishCase(word, probability, scowl),
+      probability,
+      isVerified,
+    })
+  }
+  return words
+}
+
+function mixFrequencies(
+  writtenFrequencies: Map<string, number>,
+  model: TrigramModel
+): Map<string, number> {
+  const frequencies = new Map(writtenFrequencies)
+  model.words.forEach((word, index) => {
+    if (!isInAlphabet(word) || /^\W|\W$/.test(word)) return
+    const probability = model.unigramProbabilities[index]
+    // wordfreq splits words at hyphens, so only the model has those.
+    const writtenProbability =
+      writtenFrequencies.get(word) ?? (word.includes('-') ? probability : 0)
+    frequencies.set(
+      word,
+      TRIGRAM_MODEL_SHARE * probability +
+        (1 - TRIGRAM_MODEL_SHARE) * writtenProbability
+    )
+  })
+  return frequencies
+}
+
+/** Takes from "cant" and "im" the occurrences that stand for "can't" and "I'm". */
+function discountOmittedApostrophes(frequencies: Map<string, number>): void {
+  for (const [word, probability] of frequencies) {
+    const bareWord = word.replace("'", '')
+    const bareProbability = frequencies.get(bareWord)
+    if (bareWord === word || bareProbability === undefined) continue
+    frequencies.set(
+      bareWord,
+      Math.max(
+        bareProbability - APOSTROPHE_OMISSION_RATE * probability,
+        MINIMUM_RETAINED_SHARE * bareProbability
+      )
+    )
+  }
+}
+
+/** The probability of the likeliest two words that spell `word` when joined. */
+function getSplitProbability(
+  word: string,
+  model: TrigramModel,
+  identifiers: Map<string, number>
+): number {
+  let probability = 0
+  for (let index = 1; index < word.length - 1; index++) {
+    const first = identifiers.get(word.slice(0, index))
+    const second = identifiers.get(word.slice(index))
+    if (first === undefined || second === undefined) continue
+    const conditional = model.bigrams[first].probabilities.get(second) ?? 0
+    probability = Math.max(
+      probability,
+      model.unigramProbabilities[first] * conditional
+    )
+  }
+  return probability
+}

@@ -1,0 +1,47 @@
+import { normalizeWord } from '@orbquill/keyboard/prediction/lexicon/alphabet'
+import { readScowl } from '../sources/scowl'
+import type { LexiconWord } from '../types'
+import { isProbableTypo } from './typos'
+
+/** Below this, most unlisted words are foreign or misspelled. */
+const MINIMUM_PROBABILITY = 3e-7
+
+/** The word as it is typed without accents, ligatures, apostrophes and hyphens. */
+function simplifyWord(word: string): string {
+  return word
+    .replaceAll('œ', 'oe')
+    .replaceAll('ß', 'ss')
+    .normalize('NFD')
+    .replace(/[^a-z]/g, '')
+}
+
+/** The frequent names, loanwords and slang that `listedWords` lacks. */
+export function listUnlistedWords(
+  frequencies: Map<string, number>,
+  listedWords: LexiconWord[],
+  guessSpelling: (word: string) => string = (word) => word
+): LexiconWord[] {
+  const listedForms = new Set(
+    listedWords
+      .map(({ spelling }) => normalizeWord(spelling))
+      .flatMap((word) =>
+        [word, word.replace(/[äöü]/g, '$&e')].map(simplifyWord)
+      )
+  )
+  const scowl = readScowl()
+  return [...frequencies]
+    .filter(
+      ([word, probability]) =>
+        probability >= MINIMUM_PROBABILITY &&
+        word.length > 1 &&
+        !listedForms.has(simplifyWord(word)) &&
+        !isProbableTypo(word, frequencies)
+    )
+    .map(([word, probability]) => ({
+      // Most names have the same capitals in every language.
+      spelling: scowl.get(word)?.[0].spelling ?? guessSpelling(word),
+      probability,
+      isAlsoLowerCase: true,
+      isVerified: false,
+    }))
+}

@@ -1,0 +1,38 @@
+import { writeFileSync } from 'node:fs'
+import { KEYBOARD_LANGUAGES } from '@orbquill/contracts/keyboardSettings'
+import { collectContent } from './collectContent'
+import { encodeLexicon } from './encodeLexicon'
+
+const OUTPUT_DIRECTORY = new URL(
+  '../../src/keyboard/resources/',
+  import.meta.url
+)
+
+/** Each word count is what fits the file size. English leaves two thirds of its file to n-grams. */
+const LIMITS = {
+  en: { byteCount: 8_000_000, wordCount: 140_000 },
+  fr: { byteCount: 3_000_000, wordCount: 150_000 },
+  de: { byteCount: 3_000_000, wordCount: 115_000 },
+  es: { byteCount: 3_000_000, wordCount: 170_000 },
+}
+
+const requestedLanguages = process.argv.slice(2)
+const languages = KEYBOARD_LANGUAGES.filter(
+  (language) =>
+    requestedLanguages.length === 0 || requestedLanguages.includes(language)
+)
+if (languages.length < requestedLanguages.length) {
+  console.error(
+    `Usage: npm run build:lexicons -- [${KEYBOARD_LANGUAGES.join('] [')}]`
+  )
+  process.exit(2)
+}
+
+for (const language of languages) {
+  const content = collectContent(language, LIMITS[language].wordCount)
+  const file = encodeLexicon(content, LIMITS[language].byteCount)
+  writeFileSync(new URL(`${language}.lexicon`, OUTPUT_DIRECTORY), file)
+  console.log(
+    `${language}.lexicon: ${content.words.length} words, ${file.length} bytes`
+  )
+}

@@ -1,0 +1,44 @@
+import type { KeyboardLanguage } from '@orbquill/contracts/keyboardSettings'
+import type { Respelling } from './wordSource'
+
+export interface LanguageRules {
+  /** Spellings by sound that take more than one single-letter edit to correct. */
+  respellings: readonly Respelling[]
+  /** A prefix or suffix that attaches to more words than a lexicon can list. */
+  affix: RegExp
+  hasCompoundNouns: boolean
+}
+
+export const LANGUAGE_RULES: Record<KeyboardLanguage, LanguageRules> = {
+  en: {
+    respellings: parseRespellings(
+      'f>ph ph>f f>gh ff>gh k>ch k>que kw>qu sh>ti sh>ci sh>ssi sh>si ch>t x>cc x>ct x>cs ks>x cs>x gs>x u>oo oo>u ite>ight ys>ies'
+    ),
+    affix: /'(?:s|ll|d)$/,
+    hasCompoundNouns: false,
+  },
+  fr: {
+    respellings: parseRespellings(
+      'oe>œ ae>æ o>au o>eau f>ph k>qu ss>ç é>ai è>ai'
+    ),
+    affix: /^(?:[cdjlmnst]|\w*qu)'/,
+    hasCompoundNouns: false,
+  },
+  de: {
+    respellings: parseRespellings('ae>ä oe>ö ue>ü ss>ß ß>ss f>ph kw>qu x>chs'),
+    affix: /'s$|in(?:nen)?$|chen$/,
+    hasCompoundNouns: true,
+  },
+  es: {
+    respellings: parseRespellings('y>ll ll>y k>qu x>cc ni>ñ ny>ñ'),
+    affix: /(?:me|te|se|nos|l[aeo]s?|mente)$/,
+    hasCompoundNouns: false,
+  },
+}
+
+function parseRespellings(rules: string): Respelling[] {
+  return rules.split(' ').map((rule) => {
+    const [typed, intended] = rule.split('>')
+    return [typed, intended]
+  })
+}

@@ -1,0 +1,104 @@
+import type { LanguageRules } from '../languageRules'
+import { FollowerModel } from '../personal/FollowerModel'
+import type { Respelling, WordSource } from '../wordSource'
+import { findNgramCompletions, findUnigramCompletions } from './completions'
+import type { Lexicon } from './lexiconFile'
+import {
+  SENTENCE_START,
+  findNgramContext,
+  getNgramCost,
+  type NgramContext,
+} from './ngrams'
+import { COST_STEP } from './trie'
+import {
+  OFFENSIVE,
+  UNVERIFIED,
+  getSpelling,
+  hasAttribute,
+} from './wordAttributes'
+
+export const WORD_COSTS = {
+  unigram: 2.5,
+  unigramAtStart: 1,
+  unverified: 1.5,
+}
+
+export interface ActiveLanguage {
+  lexicon: Lexicon
+  rules: LanguageRules
+  /** The probability that the next word is in this language. */
+  probability: number
+  searchShare: number
+}
+
+/** A language's words after two given words. */
+export class LexiconSource implements WordSource {
+  readonly trie: Lexicon
+  readonly searchShare: number
+  readonly respellings: readonly Respelling[]
+  readonly languageCost: number
+  readonly hasCompoundNouns: boolean
+  readonly context: NgramContext
+  private readonly followerModel: FollowerModel
+
+  constructor(
+    readonly language: ActiveLanguage,
+    secondLastNode: number,
+    private readonly lastNode: number,
+    followers: string[]
+  ) {
+    this.trie = language.lexicon
+    this.searchShare = language.searchShare
+    this.respellings = language.rules.respellings
+    this.hasCompoundNouns = language.rules.hasCompoundNouns
+    this.followerModel = new FollowerModel(this.trie, followers)
+    this.languageCost = -Math.log(language.probability)
+    this.context = findNgramContext(this.trie, secondLastNode, lastNode)
+  }
+
+  getCost(node: number): number {
+    const { trie } = this
+    const cost = -Math.log(
+      Math.exp(-getNgramCost(trie, this.context, node)) +
+        Math.exp(
+          -trie.wordCosts[node] * COST_STEP -
+            (this.lastNode === SENTENCE_START
+              ? WORD_COSTS.unigramAtStart
+              : WORD_COSTS.unigram)
+        ) +
+        this.followerModel.getProbability(node)
+    )
+    return (
+      this.languageCost +
+      cost +
+      (hasAttribute(trie, node, UNVERIFIED) ? WORD_COSTS.unverified : 0)
+    )
+  }
+
+  getSpelling(node: number): string {
+    return getSpelling(this.trie, node)
+  }
+
+  isOffensive(node: number): boolean {
+    return hasAttribute(this.trie, node, OFFENSIVE)
+  }
+
+  findCompletions(node: number): number[] {
+    return [
+      ...this.followerModel.findCompletions(node),
+      ...findNgramCompletions(this.trie, this.context.trigrams.entries, node),
+      ...findNgramCompletions(this.trie, this.context.bigrams.entries, node),
+      ...findUnigramCompletions(this.trie, node),
+    ]
+  }
+
+  getSourceAfter(node: number): WordSource | null {
+    if (hasAttribute(this.trie, node, OFFENSIVE | UNVERIFIED)) return null
+    return new LexiconSource(
+      { ...this.language, probability: 1 },
+      this.lastNode,
+      node,
+      []
+    )
+  }
+}

@@ -1,0 +1,176 @@
+import { Beam } from '../Beam'
+import {
+  COST_STEP,
+  NO_NODE,
+  NO_WORD,
+  ROOT,
+  findChild,
+  findDescendant,
+} from '../lexicon/trie'
+import type { WordSource } from '../wordSource'
+import { EDIT_COSTS, getOmissionCosts } from './editCosts'
+import type { Tap } from './touchModel'
+
+export const SEARCH = {
+  width: 64,
+  margin: 13,
+  splitCount: 2,
+  lookahead: 0.8 * COST_STEP,
+}
+
+/** The word that a hypothesis is in: the first, or a second one after a missed space. */
+export interface Segment {
+  source: WordSource
+  /** The node of the first word, or `NO_NODE` in the first word itself. */
+  firstWordNode: number
+  /** Keeps the beam states of different segments apart. */
+  stateOffset: number
+}
+
+/** A reading of the taps so far as the prefix at `node`. */
+export interface Hypothesis {
+  node: number
+  segment: Segment
+  /** Of the touches and edits, and of the first word when this is a second one. */
+  cost: number
+  score: number
+}
+
+/** A beam search of one source's trie that advances by one tap at a time. */
+export class TapSearch {
+  /** `steps[i]` holds the hypotheses for the first i taps, best first. */
+  private readonly steps: Hypothesis[][]
+  private beam = new Beam<Hypothesis>(SEARCH.margin)
+  private segmentCount = 1
+
+  constructor(readonly source: WordSource) {
+    const segment = { source, firstWordNode: NO_NODE, stateOffset: 0 }
+    this.steps = [[{ node: ROOT, segment, cost: 0, score: 0 }]]
+  }
+
+  getHypotheses(): Hypothesis[] {
+    return this.steps[this.steps.length - 1]
+  }
+
+  /** `taps` spell `typedWord`, and the first `unchangedCount` are those of the previous call. */
+  setTaps(taps: Tap[], typedWord: string, unchangedCount: number): void {
+    const { steps } = this
+    steps.length = unchangedCount + 1
+    for (let index = unchangedCount; index < taps.length; index++) {
+      const tap = taps[index]
+      this.beam = new Beam(SEARCH.margin)
+      for (const { node, segment, cost } of steps[index]) {
+        this.addHypothesis(node, segment, cost + tap.extraCost)
+        this.matchChildren(node, segment, cost, tap.costs)
+      }
+      if (index > 0) {
+        this.swapTaps(steps[index - 1], taps[index - 1], tap)
+        this.startSecondWords(steps[index], tap)
+      }
+      this.applyRespellings(typedWord.slice(0, index + 1))
+      steps.push(
+        this.beam.getBestEntries(SEARCH.width * this.source.searchShare)
+      )
+    }
+  }
+
+  private addHypothesis(node: number, segment: Segment, cost: number): void {
+    const score = cost + this.source.trie.bestCosts[node] * SEARCH.lookahead
+    if (score < this.beam.scoreLimit) {
+      this.beam.addEntry(segment.stateOffset + node, {
+        node,
+        segment,
+        cost,
+        score,
+      })
+    }
+  }
+
+  /** Reads the tap as the letter after `node`, or as a later one after omitted letters. */
+  private matchChildren(
+    node: number,
+    segment: Segment,
+    cost: number,
+    tapCosts: number[]
+  ): void {
+    const { symbols, descendantCounts, bestCosts } = this.source.trie
+    const { beam } = this
+    const omissionCosts = getOmissionCosts(symbols[node])
+    const last = node + descendantCounts[node]
+    for (
+      let child = node + 1;
+      child <= last;
+      child += descendantCounts[child] + 1
+    ) {
+      const remainingCost =
+        beam.scoreLimit - cost - bestCosts[child] * SEARCH.lookahead
+      if (remainingCost <= 0) break
+      const symbol = symbols[child]
+      if (tapCosts[symbol] < remainingCost)
+        this.addHypothesis(child, segment, cost + tapCosts[symbol])
+      if (omissionCosts[symbol] < remainingCost) {
+        this.matchChildren(
+          child,
+          segment,
+          cost + omissionCosts[symbol],
+          tapCosts
+        )
+      }
+    }
+  }
+
+  private swapTaps(hypotheses: Hypothesis[], first: Tap, second: Tap): void {
+    const { trie } = this.source
+    const swapCost =
+      EDIT_COSTS.swap + first.costs[first.symbol] + second.costs[second.symbol]
+    for (const { node, segment, cost, score } of hypotheses) {
+      if (score + swapCost >= this.beam.scoreLimit) break
+      const child = findChild(trie, node, second.symbol)
+      const grandchild =
+        child === NO_NODE ? NO_NODE : findChild(trie, child, first.symbol)
+      if (grandchild !== NO_NODE)
+        this.addHypothesis(grandchild, segment, cost + swapCost)
+    }
+  }
+
+  private applyRespellings(typedPrefix: string): void {
+    for (const [typed, intended] of this.source.respellings) {
+      if (!typedPrefix.endsWith(typed)) continue
+      for (const { node, segment, cost, score } of this.steps[
+        typedPrefix.length - typed.length
+      ]) {
+        if (score + EDIT_COSTS.respelling >= this.beam.scoreLimit) break
+        const descendant = findDescendant(this.source.trie, node, intended)
+        if (descendant !== NO_NODE)
+          this.addHypothesis(descendant, segment, cost + EDIT_COSTS.respelling)
+      }
+    }
+  }
+
+  /** Reads the tap as a missed space bar, or as the first letter after an omitted space. */
+  private startSecondWords(hypotheses: Hypothesis[], tap: Tap): void {
+    const { wordCosts } = this.source.trie
+    for (const { node, segment, cost } of hypotheses.slice(
+      0,
+      SEARCH.splitCount
+    )) {
+      if (segment.firstWordNode !== NO_NODE || wordCosts[node] === NO_WORD)
+        continue
+      const source = this.source.getSourceAfter(node)
+      if (!source) continue
+      const secondSegment = {
+        source,
+        firstWordNode: node,
+        stateOffset: this.segmentCount++ * wordCosts.length,
+      }
+      const firstWordCost = cost + this.source.getCost(node)
+      this.addHypothesis(ROOT, secondSegment, firstWordCost + tap.spaceCost)
+      this.matchChildren(
+        ROOT,
+        secondSegment,
+        firstWordCost + EDIT_COSTS.omittedSpace,
+        tap.costs
+      )
+    }
+  }
+}

@@ -1,0 +1,21 @@
+import type { Trie } from './lexicon/trie'
+
+/** What a speller may type, and the letters that it stands for. */
+export type Respelling = readonly [typed: string, intended: string]
+
+/** A set of words with their probabilities at one position in the text. */
+export interface WordSource {
+  trie: Trie
+  /** The share of the search effort that the source receives, from 0 to 1. */
+  searchShare: number
+  respellings: readonly Respelling[]
+  getCost(node: number): number
+  getSpelling(node: number): string
+  isOffensive(node: number): boolean
+  /** The likeliest words below `node`. */
+  findCompletions(node: number): number[]
+  /** The source for a second word typed without a space after the word at `node`, if any. */
+  getSourceAfter(node: number): WordSource | null
+  /** Whether two nouns typed without a space are one word. */
+  hasCompoundNouns: boolean
+}
