@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
 import { useServices } from '@/runtime/RuntimeContext'
+import { ModelsScreen } from '@/screens/ModelsScreen'
 import { TabNavigator } from './TabNavigator'
 import type { RootStackParamList } from './types'
 import { useNavigationTheme } from './useNavigationTheme'
@@ -17,6 +18,7 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Models" component={ModelsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   )

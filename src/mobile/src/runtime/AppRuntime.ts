@@ -3,6 +3,8 @@ import type { QueryClient } from '@tanstack/react-query'
 import type { i18n as I18n } from 'i18next'
 import type { StoreApi } from 'zustand/vanilla'
 import type { Toasts } from '@/components/createToasts'
+import type { ModelLibrary } from '@/features/models/createModelLibrary'
+import type { SpeechPipeline } from '@/features/speech/types'
 import type { AccessStore } from '@/features/subscription/types'
 import type { AppServices } from '@/services/AppServices'
 import type { Emitter } from '@/utils/createEmitter'
@@ -17,4 +19,6 @@ export interface AppRuntime {
   recordChanges: Emitter<void>
   accessStore: AccessStore
   appearanceStore: StoreApi<Appearance>
+  modelLibrary: ModelLibrary
+  speechPipeline: SpeechPipeline
 }

@@ -7,6 +7,8 @@ import { createStore } from 'zustand/vanilla'
 import { createQueryClient, RECORDS_QUERY_KEY } from '@/api/createQueryClient'
 import { createToasts } from '@/components/createToasts'
 import { prepareDatabase } from '@/database/prepareDatabase'
+import { createModelLibrary } from '@/features/models/createModelLibrary'
+import { createSpeechPipeline } from '@/features/speech/createSpeechPipeline'
 import type { AppServices } from '@/services/AppServices'
 import { createEmitter } from '@/utils/createEmitter'
 import { createPersistedStore } from '@/utils/createPersistedStore'
@@ -34,6 +36,8 @@ export async function createAppRuntime(
     schema: appearanceSchema,
     defaultState: DEFAULT_APPEARANCE,
   })
+  const modelLibrary = await createModelLibrary({ services, accessStore })
+  const speechPipeline = createSpeechPipeline(services)
 
   return {
     services,
@@ -43,5 +47,7 @@ export async function createAppRuntime(
     recordChanges,
     accessStore,
     appearanceStore,
+    modelLibrary,
+    speechPipeline,
   }
 }
