@@ -1,0 +1,6 @@
+export { createKeyboardEngine } from './engine/createKeyboardEngine'
+export type { KeyboardEngine } from './engine/createKeyboardEngine'
+export type { ResourceReader } from './prediction/types'
+export type * from './protocol'
+export { createViewAssembler } from './view/createViewAssembler'
+export type { View } from './view/createViewDiffer'

@@ -1,0 +1,204 @@
+import type { EngineContext } from '../engine/types'
+import { LANGUAGE_NAMES } from '../i18n/languages'
+import type { Key, Page, TextAction } from '../layout/types'
+import type {
+  ElementAccessibility,
+  ElementText,
+  ReturnAction,
+  ViewElement,
+} from '../protocol'
+import { convertToUpperCase } from '../utils/letterCase'
+import { fitFontSize, renderIcon } from '../view/elements'
+import type { IconName } from '../view/elements'
+import type { ShiftState } from './createShift'
+
+const PAGE_CAPTIONS: Record<Page, string> = {
+  letters: 'ABC',
+  symbols: '123',
+  'more-symbols': '#+=',
+}
+
+const RETURN_ICONS: Record<ReturnAction, IconName> = {
+  newline: 'corner-down-left',
+  go: 'arrow-right',
+  search: 'search',
+  send: 'send-horizontal',
+  next: 'arrow-right-to-line',
+  done: 'check',
+}
+
+/** Captions such as "123" relative to the size of a letter. */
+const CAPTION_FONT_FACTOR = 0.66
+
+/** Without `background` and `color`, a face has the colors of a function key. */
+interface KeyFace extends Partial<ElementAccessibility> {
+  label: string
+  background?: string
+  color?: string
+  character?: string
+  caption?: string
+  icon?: IconName
+}
+
+function getTextFace(
+  { labels, getTheme }: EngineContext,
+  action: TextAction,
+  shiftState: ShiftState
+): KeyFace {
+  const character =
+    shiftState === 'off' ? action.text : convertToUpperCase(action.text)
+  return {
+    label: character,
+    character,
+    background: getTheme().key,
+    longPressLabel:
+      action.alternatives.length > 0 ? labels.moreCharacters : undefined,
+  }
+}
+
+function getShiftFace(
+  { labels, getTheme }: EngineContext,
+  shiftState: ShiftState
+): KeyFace {
+  const isSelected = shiftState !== 'off'
+  const background = isSelected ? getTheme().key : undefined
+  return shiftState === 'locked'
+    ? {
+        label: labels.capsLock,
+        icon: 'arrow-big-up-dash',
+        isSelected,
+        background,
+      }
+    : {
+        label: labels.shift,
+        icon: 'arrow-big-up',
+        isSelected,
+        background,
+        longPressLabel: labels.capsLock,
+      }
+}
+
+function getSpaceFace({
+  labels,
+  preferences,
+  state,
+  getTheme,
+}: EngineContext): KeyFace {
+  if (state.field.type === 'number' || state.field.type === 'phone') {
+    return { label: labels.space, icon: 'space' }
+  }
+  return {
+    label: labels.space,
+    caption: LANGUAGE_NAMES[preferences.getLayoutLanguage()],
+    background: getTheme().key,
+    color: getTheme().textSecondary,
+  }
+}
+
+function getReturnFace({ labels, state, getTheme }: EngineContext): KeyFace {
+  const action =
+    state.mode === 'emojiSearch' ? 'done' : state.field.returnAction
+  const face = {
+    label: labels.returnActions[action],
+    icon: RETURN_ICONS[action],
+  }
+  if (action === 'newline') return face
+  return {
+    ...face,
+    background: getTheme().primary,
+    color: getTheme().onPrimary,
+  }
+}
+
+function getKeyFace(
+  context: EngineContext,
+  { action }: Key,
+  shiftState: ShiftState
+): KeyFace {
+  const { labels, preferences } = context
+  switch (action.type) {
+    case 'text':
+      return getTextFace(context, action, shiftState)
+    case 'shift':
+      return getShiftFace(context, shiftState)
+    case 'space':
+      return getSpaceFace(context)
+    case 'return':
+      return getReturnFace(context)
+    case 'backspace':
+      return { label: labels.backspace, icon: 'delete' }
+    case 'emoji':
+      return { label: labels.emoji, icon: 'face-slightly-smiling' }
+    case 'page':
+      return {
+        label: labels.pages[action.page],
+        caption: PAGE_CAPTIONS[action.page],
+      }
+    case 'language':
+      return {
+        label: labels.nextLanguage,
+        caption: preferences.getLayoutLanguage().toUpperCase(),
+      }
+    case 'globe':
+      return {
+        label: labels.nextKeyboard,
+        icon: 'globe',
+        role: 'nextKeyboard',
+        longPressLabel: labels.chooseKeyboard,
+      }
+  }
+}
+
+function getKeyText(
+  { character, caption }: KeyFace,
+  key: Key,
+  fontSize: number,
+  color: string
+): ElementText | undefined {
+  if (character !== undefined)
+    return { value: character, size: fontSize, color }
+  if (caption === undefined) return undefined
+  const size = fitFontSize(
+    caption,
+    key.frame.width - 10,
+    fontSize * CAPTION_FONT_FACTOR
+  )
+  return { value: caption, size, color }
+}
+
+/** Returns the key cap, followed by its icon if it has one. */
+export function renderKey(
+  context: EngineContext,
+  key: Key,
+  shiftState: ShiftState
+): ViewElement[] {
+  const theme = context.getTheme()
+  const { cornerRadius, fontSize, iconSize } = context.getMetrics()
+  const face = getKeyFace(context, key, shiftState)
+  const {
+    label,
+    role = 'key',
+    isSelected,
+    longPressLabel,
+    color = theme.textPrimary,
+  } = face
+  const keyCap: ViewElement = {
+    id: key.id,
+    frame: key.frame,
+    background: face.background ?? theme.functionKey,
+    cornerRadius,
+    shadowColor: theme.keyShadow,
+    text: getKeyText(face, key, fontSize, color),
+    accessibility: { label, role, isSelected, longPressLabel },
+  }
+  if (face.icon === undefined) return [keyCap]
+  return [
+    keyCap,
+    renderIcon(`${key.id}-icon`, key.frame, {
+      name: face.icon,
+      color,
+      size: iconSize,
+      isFilled: isSelected,
+    }),
+  ]
+}

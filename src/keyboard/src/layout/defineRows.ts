@@ -1,0 +1,180 @@
+import type { KeyboardLanguage } from '@orbquill/contracts/keyboardSettings'
+import type { Extent } from '../utils/geometry'
+import { getAlternatives } from './alternatives'
+import type {
+  FunctionKeyType,
+  KeyDefinition,
+  LayoutOptions,
+  Page,
+} from './types'
+
+export const ROW_WIDTH = 10
+
+const LETTER_ROWS: Record<KeyboardLanguage, string[]> = {
+  en: ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'],
+  fr: ['azertyuiop', 'qsdfghjklm', "wxcvbn'"],
+  de: ['qwertzuiopü', 'asdfghjklöä', 'yxcvbnm'],
+  es: ['qwertyuiop', 'asdfghjklñ', 'zxcvbnm'],
+}
+const DIGITS = '1234567890'
+const COUNTRY_DOMAINS: Record<KeyboardLanguage, string> = {
+  en: '.co.uk',
+  fr: '.fr',
+  de: '.de',
+  es: '.es',
+}
+
+function defineTextKey(
+  text: string,
+  width: Extent,
+  alternatives: string[] = [],
+  isLetter = false
+): KeyDefinition {
+  return {
+    id: `key-${text}`,
+    action: { type: 'text', text, alternatives, isLetter },
+    width,
+  }
+}
+
+function defineFunctionKey(
+  type: FunctionKeyType,
+  width: Extent
+): KeyDefinition {
+  return { id: `key-${type}`, action: { type }, width }
+}
+
+function definePageKey(page: Page, width: Extent): KeyDefinition {
+  return { id: `key-${page}`, action: { type: 'page', page }, width }
+}
+
+function defineSymbolKeys(
+  symbols: string,
+  language: KeyboardLanguage
+): KeyDefinition[] {
+  return [...symbols].map((symbol) =>
+    defineTextKey(symbol, 'fill', getAlternatives(symbol, language))
+  )
+}
+
+/** The space bar of the letter page and the punctuation on both sides of it. */
+function defineSpaceGroup(options: LayoutOptions): KeyDefinition[] {
+  const { fieldType, language } = options
+  const space = defineFunctionKey('space', 'fill')
+  if (fieldType === 'email' || fieldType === 'url') {
+    const domains = ['.com', COUNTRY_DOMAINS[language], '.org', '.net', '.edu']
+    return [
+      defineTextKey(fieldType === 'email' ? '@' : '/', 1, [...'-_:+']),
+      space,
+      defineTextKey('.', 1, domains),
+    ]
+  }
+  const period = defineTextKey('.', 1, [
+    ...(language === 'es' ? ',?¿!¡:;' : ",?!'-:;"),
+  ])
+  if (options.isWide) return [defineTextKey(',', 1), space, period]
+  // With both extra keys, a period would leave the space bar too short.
+  return options.hasGlobeKey && options.hasLanguageKey
+    ? [space]
+    : [space, period]
+}
+
+function defineBottomRow(page: Page, options: LayoutOptions): KeyDefinition[] {
+  const { fieldType, hasGlobeKey, hasLanguageKey } = options
+  const switchKeyTypes: FunctionKeyType[] = []
+  if (hasGlobeKey) switchKeyTypes.push('globe')
+  if (fieldType === 'text' || fieldType === 'search')
+    switchKeyTypes.push('emoji')
+  if (hasLanguageKey) switchKeyTypes.push('language')
+  const switchKeyWidth = switchKeyTypes.length > 1 || options.isWide ? 1 : 1.25
+  return [
+    definePageKey(page === 'letters' ? 'symbols' : 'letters', 1.25),
+    ...switchKeyTypes.map((type) => defineFunctionKey(type, switchKeyWidth)),
+    ...(page === 'letters'
+      ? defineSpaceGroup(options)
+      : [defineFunctionKey('space', 'fill')]),
+    defineFunctionKey('return', 1.5),
+  ]
+}
+
+function defineLetterRows({
+  language,
+  hasNumberRow,
+}: LayoutOptions): KeyDefinition[][] {
+  const letterWidth = ROW_WIDTH / LETTER_ROWS[language][0].length
+  const [topRow, middleRow, lowerRow] = LETTER_ROWS[language].map((letters) =>
+    [...letters].map((letter) =>
+      defineTextKey(
+        letter,
+        letterWidth,
+        getAlternatives(letter, language),
+        true
+      )
+    )
+  )
+  return [
+    ...(hasNumberRow ? [defineSymbolKeys(DIGITS, language)] : []),
+    topRow,
+    middleRow,
+    [
+      defineFunctionKey('shift', 'fill'),
+      ...lowerRow,
+      defineFunctionKey('backspace', 'fill'),
+    ],
+  ]
+}
+
+function defineSymbolRows(
+  page: Page,
+  { language }: LayoutOptions
+): KeyDefinition[][] {
+  const [localCurrency, otherCurrency] = language === 'en' ? '$€' : '€$'
+  const rows =
+    page === 'symbols'
+      ? [DIGITS, `-/:;()${localCurrency}&@"`]
+      : ['[]{}#%^*+=', `_\\|~<>${otherCurrency}£¥•`]
+  return [
+    ...rows.map((symbols) => defineSymbolKeys(symbols, language)),
+    [
+      definePageKey(page === 'symbols' ? 'more-symbols' : 'symbols', 1.5),
+      ...defineSymbolKeys(language === 'es' ? ".,¿?¡!'" : ".,?!'", language),
+      defineFunctionKey('backspace', 1.5),
+    ],
+  ]
+}
+
+function defineKeypadRows({
+  fieldType,
+  hasGlobeKey,
+}: LayoutOptions): KeyDefinition[][] {
+  const isPhone = fieldType === 'phone'
+  const sideKeyWidth = 1.9
+  const sideKeys = [
+    isPhone
+      ? defineTextKey('+', sideKeyWidth, [...'-().,;'])
+      : defineTextKey('-', sideKeyWidth, [...'+:/%']),
+    defineFunctionKey(hasGlobeKey ? 'globe' : 'space', sideKeyWidth),
+    defineFunctionKey('backspace', sideKeyWidth),
+    defineFunctionKey('return', sideKeyWidth),
+  ]
+  return ['123', '456', '789', isPhone ? '*0#' : ',0.'].map(
+    (characters, rowIndex) => [
+      ...[...characters].map((character) => defineTextKey(character, 'fill')),
+      sideKeys[rowIndex],
+    ]
+  )
+}
+
+export function defineRows(
+  page: Page,
+  options: LayoutOptions
+): KeyDefinition[][] {
+  if (options.fieldType === 'number' || options.fieldType === 'phone') {
+    return defineKeypadRows(options)
+  }
+  const rows =
+    page === 'letters'
+      ? defineLetterRows(options)
+      : defineSymbolRows(page, options)
+  return [...rows, defineBottomRow(page, options)]
+}

@@ -1,0 +1,133 @@
+import type { EditorSnapshot } from '../editor/editorSnapshot'
+import { getLeadingWord, getTrailingWord } from '../editor/textBoundaries'
+import type { EngineContext } from '../engine/types'
+import type { TypedCharacter } from '../prediction/types'
+import { removeAccents } from '../utils/letterCase'
+import { allowsSuggestions } from './fieldRules'
+import { isInsideAddress, needsLeadingSpace } from './punctuation'
+import type { CursorWord, Suggestion, Suggestions, TypingState } from './types'
+
+export const SUGGESTION_COUNT = 3
+
+/** Longer than any lexicon entry. It bounds the decoder's work per key. */
+export const MAX_WORD_LENGTH = 48
+const NO_SUGGESTIONS: Suggestions = {
+  word: null,
+  correction: null,
+  candidates: [],
+  items: [],
+}
+
+function findCursorWord({
+  textBefore,
+  textAfter,
+  selectedText,
+}: EditorSnapshot): CursorWord | null {
+  const head = getTrailingWord(textBefore)
+  const tail = getLeadingWord(textAfter)
+  if (selectedText !== '') {
+    const isOneWord =
+      selectedText !== null &&
+      head + tail === '' &&
+      getLeadingWord(selectedText) === selectedText
+    return isOneWord
+      ? { textBefore, text: selectedText, tailLength: 0, isSelected: true }
+      : null
+  }
+  const text = head + tail
+  // A word picked directly after punctuation gets a space in front of it.
+  const space = text === '' && needsLeadingSpace(textBefore) ? ' ' : ''
+  return {
+    textBefore: textBefore.slice(0, textBefore.length - head.length) + space,
+    text,
+    tailLength: tail.length,
+    isSelected: false,
+  }
+}
+
+/** Pairs the end of `word` with the touches that typed it. */
+function attachTouches(word: CursorWord, state: TypingState): TypedCharacter[] {
+  const typed =
+    state.type === 'composing' && word.tailLength === 0 ? state.characters : []
+  const offset = word.text.length - typed.length
+  return word.text
+    .split('')
+    .map(
+      (character, index) => typed[index - offset] ?? { character, touch: null }
+    )
+}
+
+function isSafeCorrection(word: CursorWord, correction: string): boolean {
+  // Digits mark a code or an ordinal, and a final apostrophe may close a quotation.
+  if (word.tailLength > 0 || /\d|['’]$/.test(word.text)) return false
+  // Parts of a compound are often not words, so they only regain their accents.
+  if (/\S-$/.test(word.textBefore.slice(-2)))
+    return removeAccents(correction) === word.text
+  return correction !== word.text
+}
+
+function listCandidates(
+  candidates: string[],
+  excludedWords: (string | null)[]
+): Suggestion[] {
+  return candidates
+    .filter((word) => !excludedWords.includes(word))
+    .map((word) => ({ word, kind: 'candidate' }))
+}
+
+function listItems(
+  typedWord: string,
+  correction: string | null,
+  candidates: string[]
+): Suggestion[] {
+  const typedItem: Suggestion = { word: typedWord, kind: 'typed' }
+  const candidateItems = listCandidates(candidates, [typedWord, correction])
+  if (correction !== null)
+    return [
+      { word: correction, kind: 'correction' },
+      typedItem,
+      ...candidateItems,
+    ]
+  return typedWord === '' ? candidateItems : [...candidateItems, typedItem]
+}
+
+export function computeSuggestions(
+  context: EngineContext,
+  state: TypingState
+): Suggestions {
+  const snapshot = context.editor.getSnapshot()
+  // Replacing a word requires text that the host can verify.
+  if (!snapshot.isKnown) return NO_SUGGESTIONS
+  if (state.type === 'glided') {
+    const items = listCandidates(state.candidates, [state.word]).slice(
+      0,
+      SUGGESTION_COUNT
+    )
+    return { ...NO_SUGGESTIONS, candidates: state.candidates, items }
+  }
+  if (!allowsSuggestions(context.state.field)) return NO_SUGGESTIONS
+  const word = findCursorWord(snapshot)
+  if (
+    word === null ||
+    word.text.length > MAX_WORD_LENGTH ||
+    isInsideAddress(word.textBefore)
+  ) {
+    return NO_SUGGESTIONS
+  }
+
+  const { candidates, correction: proposal } = context.predictor.predictWord({
+    textBefore: word.textBefore,
+    characters: attachTouches(word, state),
+  })
+  const shouldCorrect =
+    proposal !== null &&
+    state.type === 'composing' &&
+    context.preferences.get().typingOptions.autocorrect &&
+    isSafeCorrection(word, proposal)
+  const correction = shouldCorrect ? proposal : null
+  const items = listItems(word.text, correction, candidates).slice(
+    0,
+    SUGGESTION_COUNT
+  )
+  return { word, correction, candidates, items }
+}

@@ -1,0 +1,14 @@
+import type { Field } from '../protocol'
+
+/** Whether the field holds words, as opposed to an address, a number or a secret. */
+export function isProseField({ type }: Field): boolean {
+  return type === 'text' || type === 'search'
+}
+
+export function allowsSuggestions(field: Field): boolean {
+  return isProseField(field) && field.allowsCorrection
+}
+
+export function allowsLearning(field: Field): boolean {
+  return isProseField(field) && !field.isPrivate
+}
