@@ -1,24 +1,13 @@
 import { capitalizeWord, hasCapital } from '../prediction/letterCase'
 import { getSentencePosition } from './cursorContext'
+import { startsWithName } from './startsWithName'
 import type { DictationContext } from './types'
 
 /** Captures opening marks, and the first word with its hyphens and apostrophes. */
 const FIRST_WORD = /^([¿¡("“„«\s]*)([\p{L}\p{M}][\p{L}\p{M}\d'’-]*)/u
 
-const TITLE =
-  /\b(Mrs?|Ms|Dra?|Prof|St|Mt|M|Mme|Mlle|Sra?|Srta|Herrn?|Frau)\.? ?$/
-/** Ordinary words that belong to a name when a capitalized word follows: "New York". */
-const NAME_PREFIX =
-  /^(New|North|South|East|West|Lake|Mount|Fort|Port|Saint|United|Great|Central|Golden|White|Black|Middle|Los|Las|San|Santa|Nueva|Buenos|Estados|Aunt|Uncle|Doctor|Professor|President|King|Queen)$/
-/** Ordinary English words that are also given names, months or brands. */
-const AMBIGUOUS_NAME =
-  /^(Will|Mark|Bill|Rose|Grace|Hope|Pat|Sue|Rob|Jack|Frank|Nick|Drew|Chase|Grant|Dawn|Joy|Ray|May|March|Apple|Amazon|Zoom|Slack|Turkey|China)$/
-const WORD_BEFORE_NAME =
-  /\b(ask|asked|tell|told|call|called|met|meet|saw|email|text|with|for|from|in|on|at|by|of|until|since|about|next|last|hi|hey|dear) ?$/i
-const WORD_AFTER_NAME =
-  /^([.,?!]|$|['’]s| ([A-Z][a-z]|\d|(and|is|was|has|will|can|said|says)\b))/
-/** The formal "Sie" cannot be told from "sie", but these forms are mostly formal. */
-const GERMAN_FORMAL_PRONOUN = /^(Ihnen|Ihre[mnrs]?)$/
+/** English "I", and the German forms that are nearly always the formal address. */
+const CAPITALIZED_PRONOUN = /^(I|I['’].*|Ihnen|Ihre[mnrs]?)$/
 
 function startsWithPhrase(text: string, phrase: string): boolean {
   return (
@@ -28,7 +17,7 @@ function startsWithPhrase(text: string, phrase: string): boolean {
   )
 }
 
-/** A lexicon may list only the first part of "J'arrive" or "Peux-tu". */
+/** A lexicon may lack a compound as written: "J'arrive", "Peux-tu", "E-mail". */
 function isCommonCompound(
   word: string,
   { isCommonWord, language }: DictationContext
@@ -38,28 +27,8 @@ function isCommonCompound(
   if (hasCapital(word.slice(1))) return false
   return (
     isCommonWord(word.replace(/’/g, "'")) ||
-    (firstPart.length > 1 && firstPart !== word && isCommonWord(firstPart))
-  )
-}
-
-/** Whether the first word of `text`, which is `word`, keeps its capital inside a sentence. */
-function isAlwaysCapitalized(
-  word: string,
-  text: string,
-  context: DictationContext
-): boolean {
-  const textBefore = context.textBefore ?? ''
-  const remainingText = text.slice(word.length)
-  return (
-    /^I($|['’])/.test(word) ||
-    TITLE.test(word) ||
-    TITLE.test(textBefore) ||
-    GERMAN_FORMAL_PRONOUN.test(word) ||
-    (NAME_PREFIX.test(word) && /^ [A-ZÁÉ][a-zà-ÿ]/.test(remainingText)) ||
-    (AMBIGUOUS_NAME.test(word.replace(/['’]s$/, '')) &&
-      (WORD_BEFORE_NAME.test(textBefore) ||
-        WORD_AFTER_NAME.test(text.replace(/^\w+/, '')))) ||
-    !isCommonCompound(word, context)
+    (firstPart !== word &&
+      isCommonWord(firstPart.length > 1 ? firstPart : word.replace('-', '')))
   )
 }
 
@@ -70,7 +39,11 @@ export function hasSentenceCapital(
 ): boolean {
   const [, marks, word] = FIRST_WORD.exec(text) ?? []
   if (!word || !hasCapital(word[0])) return false
-  return !isAlwaysCapitalized(word, text.slice(marks.length), context)
+  return (
+    !CAPITALIZED_PRONOUN.test(word) &&
+    !startsWithName(text.slice(marks.length), context.textBefore ?? '') &&
+    isCommonCompound(word, context)
+  )
 }
 
 /** Fits the case of the first letter to the cursor's position in the sentence. */

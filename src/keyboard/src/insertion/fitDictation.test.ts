@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { fitDictation } from './fitDictation'
+import { fitDictation, getReplacedSuffix } from './fitDictation'
 import type { DictationContext } from './types'
 
 const COMMON_WORDS = new Set(
@@ -72,6 +72,8 @@ describe('case', () => {
 
   it.each([
     ['Please ask |', 'Mark about it', 'Please ask Mark about it'],
+    ['I |', 'Will.', 'I will.'],
+    ['So |', 'Will Sam come?', 'So will Sam come?'],
     ['Please |', 'Mark the date', 'Please mark the date'],
   ])('tells a name from a word in %s %s', (fieldText, text, expected) => {
     expect(insertText(fieldText, text)).toBe(expected)
@@ -111,6 +113,7 @@ describe('spacing and final punctuation', () => {
     ['en', 'Hello|', ', you', 'Hello, you'],
     ['en', 'Hello,|', ', you', 'Hello, you'],
     ['en', 'Hello|', '\nSee you', 'Hello\nSee you'],
+    ['en', 'Hello.|', '.', 'Hello.'],
     ['en', 'Pay $|', '20.', 'Pay $20.'],
     ['en', 'a|b', '', 'ab'],
     ['fr', 'Désolé,|', "J'arrive.", "Désolé, j'arrive."],
@@ -164,4 +167,18 @@ describe('field types', () => {
       expect(fitText(text, { fieldType, language })).toBe(expected)
     }
   )
+})
+
+describe('getReplacedSuffix', () => {
+  it('replaces the space before a dictated mark', () => {
+    expect(getReplacedSuffix('Hello ', ', you', 'en')).toBe(' ')
+  })
+
+  it('keeps the space before a word', () => {
+    expect(getReplacedSuffix('Hello ', 'you', 'en')).toBe('')
+  })
+
+  it('keeps the space before a French question mark', () => {
+    expect(getReplacedSuffix('Tu viens ', '?', 'fr')).toBe('')
+  })
 })

@@ -46,3 +46,18 @@ export function fitDictation({
       return ''
   }
 }
+
+/**
+ * The end of `textBefore` that `insertedText` replaces: the space before a dictated
+ * mark, as after a picked suggestion. Empty otherwise.
+ */
+export function getReplacedSuffix(
+  textBefore: string | null,
+  insertedText: string,
+  language: string
+): string {
+  const attachedMark = language === 'fr' ? /^[,.)](\s|$)/ : /^[,.);:!?](\s|$)/
+  return attachedMark.test(insertedText) && /\S $/.test(textBefore ?? '')
+    ? ' '
+    : ''
+}

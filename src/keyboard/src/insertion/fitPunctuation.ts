@@ -49,6 +49,6 @@ export function removeDuplicateMark(text: string, textBefore: string): string {
   const isInsideInvertedMarks =
     /^[¿¡]/.test(text) && /[¿¡][^.?!\n]*$/.test(textBefore)
   const isRepeated =
-    /^[,;:(]/.test(text) && textBefore.trimEnd().endsWith(text[0])
+    /^([,;:(]|\.(?!\S))/.test(text) && textBefore.trimEnd().endsWith(text[0])
   return isInsideInvertedMarks || isRepeated ? text.replace(/^. ?/, '') : text
 }

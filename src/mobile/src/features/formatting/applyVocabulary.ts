@@ -67,6 +67,18 @@ function addEntry(
   node.entries.push({ prefix, suffix, output, requiresCapital })
 }
 
+/** Building the trie costs far more than this test, and few of 5,000 terms occur in one text. */
+function getCandidateTerms(
+  terms: readonly VocabularyTerm[],
+  tokens: Token[]
+): VocabularyTerm[] {
+  const keys = new Set(tokens.map(({ key }) => key))
+  return terms.filter(({ phrase }) => {
+    const asciiFirstWord = /^\w+(?= |$)/.exec(phrase)
+    return !asciiFirstWord || keys.has(asciiFirstWord[0].toLowerCase())
+  })
+}
+
 /** Among equal phrases the entry added last applies, so replacements are added last. */
 function buildTrie(terms: readonly VocabularyTerm[]): TrieNode {
   const root: TrieNode = { entries: [] }
@@ -160,8 +172,8 @@ export function applyVocabulary(
   terms: readonly VocabularyTerm[]
 ): string {
   if (terms.length === 0) return text
-  const root = buildTrie(terms)
   const tokens = tokenizePhrase(text)
+  const root = buildTrie(getCandidateTerms(terms, tokens))
 
   const output: Token[] = []
   let index = 0

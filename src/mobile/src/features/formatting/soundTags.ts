@@ -11,7 +11,8 @@ const ENGINE_MARKUP =
 const SQUARE_BRACKET_TAG =
   /\[(?!sic\]|\d+\]|\w\])[^[\]]{0,80}\]|\[[A-Za-z_ ]{0,20}$|【[^【】]{0,20}】/g
 
-const PARENTHETICAL = /\([^()]{1,80}\)|（[^（）]{1,40}）|\*+[^*]{1,60}\*+/g
+const PARENTHETICAL =
+  /\([^()]{1,80}\)|（[^（）]{1,40}）|\*{1,2}[^*]{1,60}\*{1,2}/g
 
 const SOUND_WORDS = parsePhrases(
   `music, applause, applauding, laughter, laugh, laughs, laughing, chuckles, chuckling,

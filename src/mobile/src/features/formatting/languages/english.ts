@@ -155,10 +155,10 @@ export const ENGLISH_RULES: LanguageRules = {
   determiners: parsePhrases(
     `a, an, the, my, your, its, our, their, every, each, another, whose, which,
     the word, the words, the phrase, the term, you spell, remove that, remove this, delete that,
-    delete this, move that, use one, put one, add one, is no, there's no, during this,
+    delete this, move that, one big, use one, put one, add one, is no, there's no, during this,
     during that, through this, throughout this`
   ),
-  demonstratives: parsePhrases('this, that, his, her, any, no, one, what'),
+  demonstratives: parsePhrases('this, that, his, her, any, no, what'),
   clauseEndings: parsePhrases(
     'the best, the worst, the same, the other, each other, one another, the most, a little, a second, plan a, option a, an a'
   ),

@@ -1,0 +1,43 @@
+import { readFileSync } from 'node:fs'
+import { expect, it } from 'vitest'
+import { replayFormat } from './replayFormat'
+
+const cases = readFileSync(new URL('format.jsonl', import.meta.url), 'utf8')
+  .trim()
+  .split('\n')
+  .map((line) => JSON.parse(line))
+
+it.each(cases)(
+  'formats the $kind case $transcript',
+  ({ expected, ...input }) => {
+    expect(replayFormat(input)).toEqual({ text: expected })
+  }
+)
+
+it('keeps the capital of a replacement that is also a common word', () => {
+  const terms = [{ phrase: 'noshun', replacement: 'Notion' }]
+
+  const { text } = replayFormat({
+    transcript: 'Noshun.',
+    textBefore: 'Open ',
+    terms,
+  })
+
+  expect(text).toBe('Open Notion.')
+})
+
+it('leaves a password field unchanged', () => {
+  const { text } = replayFormat({
+    transcript: 'Secret.',
+    textBefore: 'abc',
+    fieldType: 'password',
+  })
+
+  expect(text).toBe('abc')
+})
+
+it('names the invalid property in its error', () => {
+  expect(() => replayFormat({ transcript: 'Hi.', fieldType: 'date' })).toThrow(
+    /fieldType/
+  )
+})

@@ -1,0 +1,64 @@
+import { KEYBOARD_LANGUAGES } from '@orbquill/contracts/keyboardSettings'
+import {
+  fitDictation,
+  getReplacedSuffix,
+} from '@orbquill/keyboard/insertion/fitDictation'
+import { createPredictor } from '@orbquill/keyboard/prediction/createPredictor'
+import * as z from 'zod'
+import {
+  DEFAULT_FORMATTING_SETTINGS,
+  formatTranscript,
+} from '@/features/formatting/formatTranscript'
+import { readBundledResource } from '../../src/keyboard/test/readBundledResource'
+
+const inputSchema = z.object({
+  transcript: z.string(),
+  textBefore: z.string().default(''),
+  textAfter: z.string().default(''),
+  fieldType: z
+    .enum(['text', 'email', 'url', 'search', 'number', 'phone', 'password'])
+    .default('text'),
+  language: z.string().default('en'),
+  terms: z
+    .array(
+      z.object({
+        phrase: z.string(),
+        replacement: z.string().nullable().default(null),
+      })
+    )
+    .default([]),
+})
+
+/** Returns the whole field after a transcript is formatted and inserted at the cursor. */
+export function replayFormat(input: unknown): { text: string } {
+  const result = inputSchema.safeParse(input)
+  if (!result.success) {
+    throw new Error(`invalid format input: ${z.prettifyError(result.error)}`)
+  }
+  const { transcript, terms, ...field } = result.data
+  const { language, textBefore, textAfter } = field
+
+  const vocabularyPhrases = terms.map((term) => term.replacement || term.phrase)
+  const predictor = createPredictor({
+    readResource: readBundledResource,
+    learnedWordsSnapshot: null,
+  })
+  const keyboardLanguage = KEYBOARD_LANGUAGES.find((code) => code === language)
+  predictor.setLanguages([keyboardLanguage ?? 'en'])
+  predictor.setVocabulary(vocabularyPhrases)
+
+  const insertedText = fitDictation({
+    ...field,
+    text: formatTranscript(transcript, {
+      ...DEFAULT_FORMATTING_SETTINGS,
+      language,
+      terms,
+    }),
+    vocabularyPhrases,
+    isCommonWord: (word) => predictor.isCommonWord(word),
+  })
+  const keptLength =
+    textBefore.length -
+    getReplacedSuffix(textBefore, insertedText, language).length
+  return { text: textBefore.slice(0, keptLength) + insertedText + textAfter }
+}
