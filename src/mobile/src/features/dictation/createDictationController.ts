@@ -1,0 +1,152 @@
+import { createStore } from 'zustand/vanilla'
+import type { StoreApi } from 'zustand/vanilla'
+import { shallow } from 'zustand/vanilla/shallow'
+import { createId } from '@/utils/createId'
+import { createSerialQueue } from '@/utils/createSerialQueue'
+import { createSessionControls } from './session/createSessionControls'
+import { runSession, selectModel } from './session/runSession'
+import type {
+  DictationDependencies,
+  Session,
+  SessionProgress,
+} from './session/types'
+import { recoverDictations } from './storage/recoverDictations'
+import type {
+  DictationHandle,
+  DictationOrigin,
+  DictationOutcome,
+  DictationRequest,
+  DictationStarter,
+} from './types'
+
+export const INITIAL_PROGRESS: SessionProgress = {
+  status: 'starting',
+  partialText: '',
+  recordedSec: 0,
+  decodedSec: 0,
+}
+
+export interface DictationState {
+  /** The running dictations. One can record while earlier ones are transcribed. */
+  progressById: ReadonlyMap<string, SessionProgress>
+}
+
+export interface SessionHandle extends DictationHandle {
+  dictationId: string
+}
+
+export interface DictationController extends DictationStarter {
+  store: StoreApi<DictationState>
+  startDictation(request: DictationRequest): SessionHandle
+  /** Records more audio after what an unfinished dictation holds. */
+  continueDictation(
+    dictationId: string,
+    request: DictationRequest
+  ): SessionHandle
+  /** Transcribes the audio of an unfinished or failed dictation, with no microphone. */
+  finishDictation(dictationId: string): SessionHandle
+  /** Call it when a dictation from `origin` is likely. */
+  preloadModel(origin: DictationOrigin): void
+}
+
+/** Resolves once the dictations that the last run left behind are recovered. */
+export async function createDictationController(
+  dependencies: DictationDependencies
+): Promise<DictationController> {
+  const {
+    repository,
+    fileStore,
+    errorReporter,
+    modelSelector,
+    speechPipeline,
+  } = dependencies
+  await recoverDictations(repository, fileStore).catch((error) =>
+    errorReporter.reportError(error)
+  )
+
+  const sessions = new Set<Session>()
+  const progressById = new Map<string, SessionProgress>()
+  const store = createStore<DictationState>(() => ({ progressById: new Map() }))
+  const enqueueRecording = createSerialQueue()
+
+  function publishProgress(): void {
+    store.setState({ progressById: new Map(progressById) })
+  }
+
+  function updateProgress(
+    { dictationId, request }: Session,
+    changes: Partial<SessionProgress>
+  ): void {
+    const previous = progressById.get(dictationId)
+    if (previous === undefined) return
+    const progress = { ...previous, ...changes }
+    if (shallow(previous, progress)) return
+    progressById.set(dictationId, progress)
+    publishProgress()
+
+    const { status, partialText } = progress
+    const isUnchanged =
+      status === previous.status && partialText === previous.partialText
+    if (status !== 'starting' && !isUnchanged)
+      request.onProgress?.({ status, partialText })
+  }
+
+  function hasConflict(session: Session): boolean {
+    if (progressById.has(session.dictationId)) return true
+    return isRecording(session) && [...sessions].some(isRecording)
+  }
+
+  async function trackSession(session: Session): Promise<DictationOutcome> {
+    if (hasConflict(session))
+      return { status: 'error', errorCode: 'microphoneBusy' }
+    sessions.add(session)
+    progressById.set(session.dictationId, INITIAL_PROGRESS)
+    publishProgress()
+    const outcome = await runSession(dependencies, session, enqueueRecording)
+    sessions.delete(session)
+    progressById.delete(session.dictationId)
+    publishProgress()
+    return outcome
+  }
+
+  function startSession(
+    mode: Session['mode'],
+    dictationId: string,
+    request: DictationRequest
+  ): SessionHandle {
+    const controls = createSessionControls()
+    const session: Session = {
+      mode,
+      dictationId,
+      request,
+      controls,
+      updateProgress: (changes) => updateProgress(session, changes),
+    }
+    return {
+      dictationId,
+      outcome: trackSession(session),
+      stop: controls.stop,
+      cancel: controls.cancel,
+    }
+  }
+
+  return {
+    store,
+    startDictation: (request) => startSession('new', createId(), request),
+    continueDictation: (dictationId, request) =>
+      startSession('continue', dictationId, request),
+    finishDictation: (dictationId) =>
+      startSession('finish', dictationId, {
+        origin: 'app',
+        startedAtMs: Date.now(),
+      }),
+    preloadModel(origin) {
+      const model = selectModel(modelSelector, origin)
+      if (model) void speechPipeline.preloadModel(model)
+    },
+  }
+}
+
+function isRecording({ mode, controls }: Session): boolean {
+  return mode !== 'finish' && !controls.isEndRequested()
+}

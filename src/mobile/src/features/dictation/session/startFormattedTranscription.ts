@@ -1,0 +1,85 @@
+import type { VocabularyTerm } from '@/features/formatting/applyVocabulary'
+import { formatTranscript } from '@/features/formatting/formatTranscript'
+import type { SelectedModel } from '@/features/models/types'
+import { ModelLoadError } from '@/features/speech/types'
+import type { Transcript, Transcription } from '@/features/speech/types'
+import { SAMPLE_RATE } from '@/services/Microphone'
+import type { Draft } from './openDraft'
+import { DictationError } from './types'
+import type { DictationDependencies, Session } from './types'
+
+/** A transcription whose text has passed through formatting and vocabulary. */
+export interface FormattedTranscription extends Transcription {
+  getPartialText(): string
+}
+
+export function startFormattedTranscription(
+  {
+    speechPipeline,
+    modelSelector,
+    settingsStore,
+    errorReporter,
+    getTerms,
+  }: DictationDependencies,
+  session: Session,
+  draft: Draft,
+  model: SelectedModel
+): FormattedTranscription {
+  let partialText = ''
+  let terms: readonly VocabularyTerm[] = []
+  // Text without the vocabulary is better than no text.
+  const termsLoad = getTerms().then(
+    (loadedTerms) => (terms = loadedTerms),
+    (error) => errorReporter.reportError(error)
+  )
+
+  function formatText({ text, language }: Transcript): string {
+    return formatTranscript(text, {
+      ...settingsStore.getState(),
+      language,
+      terms,
+    })
+  }
+
+  async function classifyError(error: unknown): Promise<DictationError> {
+    if (
+      error instanceof ModelLoadError &&
+      (await modelSelector.removeIfCorrupt(model.modelId))
+    ) {
+      return new DictationError('modelCorrupt')
+    }
+    if (!session.controls.isCanceled()) errorReporter.reportError(error)
+    return new DictationError('engineFailed')
+  }
+
+  const transcription = speechPipeline.startTranscription({
+    model,
+    language: draft.language,
+    source: draft.file,
+    onProgress(progress) {
+      partialText = formatText(progress)
+      const decodedSec = Math.floor(progress.decodedSampleCount / SAMPLE_RATE)
+      session.updateProgress({ partialText, decodedSec })
+    },
+  })
+
+  return {
+    getPartialText: () => partialText,
+    cancel: () => transcription.cancel(),
+    advance(sampleCount) {
+      transcription.advance(sampleCount)
+      session.updateProgress({
+        recordedSec: Math.floor(sampleCount / SAMPLE_RATE),
+      })
+    },
+    async finish(sampleCount) {
+      try {
+        const transcript = await transcription.finish(sampleCount)
+        await termsLoad
+        return { ...transcript, text: formatText(transcript) }
+      } catch (error) {
+        throw await classifyError(error)
+      }
+    },
+  }
+}

@@ -1,0 +1,34 @@
+import { openRecordingFile } from '@/features/audio/openRecordingFile'
+import type { FileStore } from '@/services/FileStore'
+import { SAMPLE_RATE } from '@/services/Microphone'
+import { DICTATION_AUDIO_DIRECTORY, getAudioPath } from './audioPaths'
+import type { DictationRepository } from './createDictationRepository'
+
+/** Repairs what a killed process left behind. No dictation may be running. */
+export async function recoverDictations(
+  repository: DictationRepository,
+  fileStore: FileStore
+): Promise<void> {
+  const dictations = await repository.listIncompleteDictations()
+
+  const referencedPaths = new Set(dictations.map(({ id }) => getAudioPath(id)))
+  for (const fileName of await fileStore.listFiles(DICTATION_AUDIO_DIRECTORY)) {
+    const path = `${DICTATION_AUDIO_DIRECTORY}/${fileName}`
+    if (!referencedPaths.has(path)) await fileStore.deleteFile(path)
+  }
+
+  for (const dictation of dictations) {
+    if (dictation.status !== 'recording') continue
+    const file = await openRecordingFile(fileStore, getAudioPath(dictation.id))
+    const durationSec = file.getSampleCount() / SAMPLE_RATE
+    if (durationSec === 0) {
+      await repository.deleteDictation(dictation.id)
+    } else {
+      await repository.storeDictation({
+        ...dictation,
+        status: 'unfinished',
+        durationSec,
+      })
+    }
+  }
+}
