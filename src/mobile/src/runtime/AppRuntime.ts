@@ -3,6 +3,10 @@ import type { QueryClient } from '@tanstack/react-query'
 import type { i18n as I18n } from 'i18next'
 import type { StoreApi } from 'zustand/vanilla'
 import type { Toasts } from '@/components/createToasts'
+import type { AudioCapture } from '@/features/audio/types'
+import type { DictationController } from '@/features/dictation/createDictationController'
+import type { DictationSettings } from '@/features/dictation/dictationSettings'
+import type { DictationRepository } from '@/features/dictation/storage/createDictationRepository'
 import type { ModelLibrary } from '@/features/models/createModelLibrary'
 import type { SpeechPipeline } from '@/features/speech/types'
 import type { AccessStore } from '@/features/subscription/types'
@@ -21,4 +25,8 @@ export interface AppRuntime {
   appearanceStore: StoreApi<Appearance>
   modelLibrary: ModelLibrary
   speechPipeline: SpeechPipeline
+  audioCapture: AudioCapture
+  dictationRepository: DictationRepository
+  dictationSettingsStore: StoreApi<DictationSettings>
+  dictationController: DictationController
 }

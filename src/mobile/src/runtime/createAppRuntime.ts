@@ -7,6 +7,10 @@ import { createStore } from 'zustand/vanilla'
 import { createQueryClient, RECORDS_QUERY_KEY } from '@/api/createQueryClient'
 import { createToasts } from '@/components/createToasts'
 import { prepareDatabase } from '@/database/prepareDatabase'
+import { createAudioCapture } from '@/features/audio/createAudioCapture'
+import { createDictationController } from '@/features/dictation/createDictationController'
+import { createDictationSettingsStore } from '@/features/dictation/dictationSettings'
+import { createDictationRepository } from '@/features/dictation/storage/createDictationRepository'
 import { createModelLibrary } from '@/features/models/createModelLibrary'
 import { createSpeechPipeline } from '@/features/speech/createSpeechPipeline'
 import type { AppServices } from '@/services/AppServices'
@@ -38,6 +42,26 @@ export async function createAppRuntime(
   })
   const modelLibrary = await createModelLibrary({ services, accessStore })
   const speechPipeline = createSpeechPipeline(services)
+  const audioCapture = createAudioCapture({ ...services, i18n })
+  const dictationRepository = createDictationRepository({
+    ...services,
+    recordChanges,
+  })
+  const dictationSettingsStore = await createDictationSettingsStore(
+    services.keyValueStorage,
+    services.device.languageTags
+  )
+  const dictationController = await createDictationController({
+    ...services,
+    audioCapture,
+    speechPipeline,
+    modelSelector: modelLibrary,
+    repository: dictationRepository,
+    settingsStore: dictationSettingsStore,
+    accessStore,
+    getTerms: async () => [],
+    findCurrentPlace: async () => null,
+  })
 
   return {
     services,
@@ -49,5 +73,9 @@ export async function createAppRuntime(
     appearanceStore,
     modelLibrary,
     speechPipeline,
+    audioCapture,
+    dictationRepository,
+    dictationSettingsStore,
+    dictationController,
   }
 }

@@ -1,5 +1,7 @@
+import { CREATE_DICTATIONS } from './001-dictations'
+
 /** The statements that take the schema from one version to the next. */
 export type Migration = string[]
 
 /** A database's `user_version` counts the entries applied to it. Never edit a released entry. */
-export const MIGRATIONS: Migration[] = []
+export const MIGRATIONS: Migration[] = [CREATE_DICTATIONS]
