@@ -1,12 +1,7 @@
 import type { LanguageRules } from '../languages/types'
 import { isTitleCase } from '../letterCase'
 import { followsPhrase, getPhraseLength, startsPhrase } from '../phraseMatching'
-import {
-  isAdjacentWord,
-  isQuotedRange,
-  isSentenceStart,
-  type Token,
-} from '../tokens'
+import { isAdjacentWord, isQuotedRange, type Token } from '../tokens'
 import { findCommands, type CommandMatch } from './findCommands'
 
 /** The most words between a determiner and its noun: "a very long waiting period". */
