@@ -83,9 +83,7 @@ function sortDepthFirst(words: LexiconWord[]): [word: string, cost: number][] {
 }
 
 function buildTrie(words: LexiconWord[]): Trie {
-  const trie = createTrie(
-    words.reduce((sum, { spelling }) => sum + spelling.length, 1)
-  )
+  const trie = createTrie()
   for (const [word, cost] of sortDepthFirst(words)) insertWord(trie, word, cost)
   const nodeCount = getNodeCount(trie)
   return {

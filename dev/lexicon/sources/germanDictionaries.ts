@@ -3,7 +3,7 @@ import { resolvePackageFile } from './resolvePackageFile'
 
 /** An inflection table: forms nested by case, number, tense or person. */
 type Inflections =
-  string | boolean | Inflections[] | { [key: string]: Inflections }
+  string | boolean | null | Inflections[] | { [key: string]: Inflections }
 
 /** The inflected forms of each lemma. */
 export function readGermanLemmas(
@@ -24,7 +24,7 @@ export function readGermanLemmas(
 
 function listForms(table: Inflections): string[] {
   if (typeof table === 'string') return [table]
-  const forms = Object.values(table).flatMap(listForms)
+  const forms = Object.values(table ?? {}).flatMap(listForms)
   // A separable verb is listed as ["kommt", "an"], and also written "ankommt".
   return Array.isArray(table) && forms.length === 2
     ? [...forms, forms[1] + forms[0]]

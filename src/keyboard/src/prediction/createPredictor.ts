@@ -12,7 +12,8 @@ import { Learner } from './personal/Learner'
 import { PersonalDictionary } from './personal/PersonalDictionary'
 import { createPosition, type Position } from './position'
 import { buildPrediction } from './tap/buildPrediction'
-import { WordDecoder } from './tap/WordDecoder'
+import { isSpaceLikelier } from './tap/spaceBarEdge'
+import { WordDecoder, joinCharacters } from './tap/WordDecoder'
 import { CONTEXT_LENGTH } from './textContext'
 import type {
   CommittedWord,
@@ -109,6 +110,16 @@ class LexiconPredictor implements Predictor {
     }
   }
 
+  isSpaceIntended({ textBefore, characters }: WordInput): boolean {
+    const { position, decoder } = this.getWordCache(textBefore)
+    return isSpaceLikelier(
+      characters.slice(-MAXIMUM_WORD_LENGTH),
+      decoder,
+      position,
+      this.keyMap
+    )
+  }
+
   decodeGlide({ textBefore, points }: GlideInput): string[] {
     const { sources } = this.getWordCache(textBefore).position
     return listSuggestions(
@@ -183,10 +194,6 @@ class LexiconPredictor implements Predictor {
     }
     return this.wordCache
   }
-}
-
-function joinCharacters(characters: TypedCharacter[]): string {
-  return characters.map(({ character }) => character).join('')
 }
 
 function findLastPartStart(characters: TypedCharacter[]): number {

@@ -61,6 +61,11 @@ export interface Predictor {
 
   /** Called after every key press. Reuses its work when `input` extends the previous one. */
   predictWord(input: WordInput): Prediction
+  /**
+   * Whether the last character of `input`, a touch near the top edge of the space bar given as
+   * the nearest letter, was meant for the space bar.
+   */
+  isSpaceIntended(input: WordInput): boolean
   /** The words that a glide may spell, best first, in their dictionary case. At most 5. */
   decodeGlide(input: GlideInput): string[]
   /** Whether `word` is ordinarily written in lower case: true for "Call", false for "Paris" and unknown words. */

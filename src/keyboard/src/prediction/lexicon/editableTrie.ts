@@ -8,7 +8,7 @@ import {
   type Trie,
 } from './trie'
 
-export function createTrie(nodeCapacity: number): Trie {
+export function createTrie(nodeCapacity = 1): Trie {
   return {
     symbols: new Uint8Array(nodeCapacity),
     descendantCounts: new Uint32Array(nodeCapacity),
@@ -17,26 +17,33 @@ export function createTrie(nodeCapacity: number): Trie {
   }
 }
 
+function growTrie(trie: Trie, nodeCapacity: number): void {
+  const grownTrie = createTrie(nodeCapacity)
+  for (const name of Object.keys(grownTrie) as (keyof Trie)[])
+    grownTrie[name].set(trie[name])
+  Object.assign(trie, grownTrie)
+}
+
 export function getNodeCount(trie: Trie): number {
   return trie.descendantCounts[ROOT] + 1
 }
 
 /**
  * Adds a word, which renumbers the nodes after it. A new branch becomes its parent's last child,
- * so its cost must be no lower than its siblings'. Returns false, and changes nothing, when the
- * trie has no capacity left.
+ * so its cost must be no lower than its siblings'.
  */
 export function insertWord(
   trie: Trie,
   normalizedWord: string,
   cost: number
-): boolean {
-  const { symbols, descendantCounts, wordCosts, bestCosts } = trie
+): void {
   const path = findExistingPath(trie, normalizedWord)
   const suffix = normalizedWord.slice(path.length - 1)
   const nodeCount = getNodeCount(trie)
-  if (nodeCount + suffix.length > symbols.length) return false
+  if (nodeCount + suffix.length > trie.symbols.length)
+    growTrie(trie, 2 * (nodeCount + suffix.length))
 
+  const { symbols, descendantCounts, wordCosts, bestCosts } = trie
   const parent = path[path.length - 1]
   const start = parent + descendantCounts[parent] + 1
   for (const array of [symbols, descendantCounts, wordCosts, bestCosts]) {
@@ -55,7 +62,6 @@ export function insertWord(
     bestCosts[node] = Math.min(bestCosts[node], quantizedCost)
   }
   wordCosts[suffix === '' ? parent : start + suffix.length - 1] = quantizedCost
-  return true
 }
 
 /** The root, then the node of each prefix of `normalizedWord` that the trie holds. */

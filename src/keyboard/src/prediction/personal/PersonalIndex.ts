@@ -9,8 +9,6 @@ import { getNodeText } from '../lexicon/trie'
 import type { WordSource } from '../wordSource'
 import { FollowerModel } from './FollowerModel'
 
-/** About 20,000 names, in 900 kB. */
-const NODE_CAPACITY = 2 ** 17
 /** That of the 2,000th most frequent English word. */
 const WORD_PROBABILITY = 4e-5
 /** One batch takes about 2 ms in an interpreter. Indexing everything at once would delay the start. */
@@ -19,7 +17,7 @@ const SEARCH_SHARE = 0.2
 
 /** Makes learned words and vocabulary phrases searchable like a lexicon's words. */
 export class PersonalIndex {
-  private readonly trie = createTrie(NODE_CAPACITY)
+  private readonly trie = createTrie()
   /** By `getTrieKey`. */
   private readonly spellings = new Map<string, string>()
 
@@ -35,8 +33,9 @@ export class PersonalIndex {
     const batch = this.pendingSpellings.splice(-BATCH_SIZE)
     for (const spelling of batch) {
       const key = getTrieKey(spelling)
-      if (key !== '' && insertWord(this.trie, key, -Math.log(WORD_PROBABILITY)))
-        this.spellings.set(key, spelling)
+      if (key === '') continue
+      insertWord(this.trie, key, -Math.log(WORD_PROBABILITY))
+      this.spellings.set(key, spelling)
     }
     return batch.length > 0
   }

@@ -8,6 +8,8 @@ import { TapSearch } from './TapSearch'
 import { interpretTap, type Tap } from './touchModel'
 
 export interface DecodedWord {
+  /** As typed. */
+  text: string
   wholeWords: Candidate[]
   completions: Candidate[]
   /** The cost of the touches if each was meant for the key that it hit. */
@@ -40,6 +42,7 @@ export class WordDecoder {
     for (const search of searches)
       search.setTaps(taps, typedWord, unchangedCount)
     return {
+      text: joinCharacters(characters),
       wholeWords: taps.length > 0 ? searches.flatMap(collectWholeWords) : [],
       completions: searches.flatMap(collectCompletions),
       touchCost: taps.reduce(
@@ -48,6 +51,10 @@ export class WordDecoder {
       ),
     }
   }
+}
+
+export function joinCharacters(characters: TypedCharacter[]): string {
+  return characters.map(({ character }) => character).join('')
 }
 
 function countCommonPrefix(
