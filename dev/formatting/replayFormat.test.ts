@@ -26,6 +26,18 @@ it('keeps the capital of a replacement that is also a common word', () => {
   expect(text).toBe('Open Notion.')
 })
 
+it.each([
+  ['fr', 'On va à ', 'Paris.'],
+  ['es', 'Llama a ', 'María.'],
+])(
+  'keeps the capital of a name that is also a word in %s',
+  (language, textBefore, transcript) => {
+    const { text } = replayFormat({ transcript, textBefore, language })
+
+    expect(text).toBe(textBefore + transcript)
+  }
+)
+
 it('leaves a password field unchanged', () => {
   const { text } = replayFormat({
     transcript: 'Secret.',

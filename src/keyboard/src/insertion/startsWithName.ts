@@ -7,8 +7,16 @@ const PREFIXED_NAME =
   /^(New|North|South|East|West|Lake|Mount|Fort|Port|Saint|United|Great|Central|Golden|White|Black|Middle|Los|Las|San|Santa|Nueva|Buenos|Estados|Aunt|Uncle|Doctor|Professor|President|King|Queen) [A-ZÁÉ][a-zà-ÿ]/
 
 /** Far more often a proper noun than a common one. */
-const PROBABLE_NAME =
-  /^(Bob|Sally|Carol|Lily|Ruby|Amber|Holly|Ken|Smith|Daisy|Ivy|Iris|Jade|Heather|Hazel|Glen|Jack|Nick|Frank|French|Roman|Phoenix|Python|Bible|God)\b/
+const PROBABLE_NAMES = new Set(
+  `Bob Sally Carol Lily Ruby Amber Holly Ken Smith Daisy Ivy Iris Jade Heather Hazel Glen Jack
+  Nick Frank French Roman Phoenix Python Bible God
+  Paris Pierre Marie Jean Jacques Louis Claire Julien Olivier Martin Charlotte Isabelle Marc
+  Clément Benjamin Maxime Serge Romain Jules Bordeaux Rennes Suisse Chine Japon Noël Pâques
+  Juan María Pedro Carlos Luis Carmen Lucía Marta Diego Paco Pepe Pilar Mercedes Francisco
+  Jorge Marcos Sofía Argentina Cuba Lima Valencia Granada China Dios Navidad`.split(
+    /\s+/
+  )
+)
 
 /** A name or a common word, depending on its neighbors. */
 const POSSIBLE_NAME =
@@ -24,9 +32,9 @@ const NAME_WITH_SURNAME = /^(?!(Will|May) [^.!]*\?)\w+ [A-Z][a-z]/
 
 /** Whether `text`, inserted after `textBefore`, starts with a name or its title. */
 export function startsWithName(text: string, textBefore: string): boolean {
-  const [firstWord] = text.split(' ', 1)
+  const [firstWord] = text.split(/[^\wÀ-ÿ]/, 1)
   if (TITLE.test(firstWord) || TITLE.test(textBefore)) return true
-  if (PREFIXED_NAME.test(text) || PROBABLE_NAME.test(text)) return true
+  if (PREFIXED_NAME.test(text) || PROBABLE_NAMES.has(firstWord)) return true
 
   const [name] = POSSIBLE_NAME.exec(text) ?? []
   if (!name || WORD_BEFORE_COMMON_WORD.test(textBefore)) return false
