@@ -24,6 +24,7 @@ export const INITIAL_PROGRESS: SessionProgress = {
   partialText: '',
   recordedSec: 0,
   decodedSec: 0,
+  isBehind: false,
 }
 
 export interface DictationState {

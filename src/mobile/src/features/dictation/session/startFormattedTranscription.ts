@@ -8,6 +8,9 @@ import type { Draft } from './openDraft'
 import { DictationError } from './types'
 import type { DictationDependencies, Session } from './types'
 
+/** A phone that keeps up has at most a phrase waiting when a segment is decoded. */
+const MAX_NORMAL_BACKLOG_SEC = 10
+
 /** A transcription whose text has passed through formatting and vocabulary. */
 export interface FormattedTranscription extends Transcription {
   getPartialText(): string
@@ -26,6 +29,7 @@ export function startFormattedTranscription(
   model: SelectedModel
 ): FormattedTranscription {
   let partialText = ''
+  let recordedSec = 0
   let terms: readonly VocabularyTerm[] = []
   // Text without the vocabulary is better than no text.
   const termsLoad = getTerms().then(
@@ -59,7 +63,8 @@ export function startFormattedTranscription(
     onProgress(progress) {
       partialText = formatText(progress)
       const decodedSec = Math.floor(progress.decodedSampleCount / SAMPLE_RATE)
-      session.updateProgress({ partialText, decodedSec })
+      const isBehind = recordedSec - decodedSec > MAX_NORMAL_BACKLOG_SEC
+      session.updateProgress({ partialText, decodedSec, isBehind })
     },
   })
 
@@ -68,9 +73,8 @@ export function startFormattedTranscription(
     cancel: () => transcription.cancel(),
     advance(sampleCount) {
       transcription.advance(sampleCount)
-      session.updateProgress({
-        recordedSec: Math.floor(sampleCount / SAMPLE_RATE),
-      })
+      recordedSec = Math.floor(sampleCount / SAMPLE_RATE)
+      session.updateProgress({ recordedSec })
     },
     async finish(sampleCount) {
       try {

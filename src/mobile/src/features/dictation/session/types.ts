@@ -40,6 +40,8 @@ export interface SessionProgress {
   /** Whole seconds, so that a screen renders once a second and not once a buffer. */
   recordedSec: number
   decodedSec: number
+  /** Whether decoding is slower than the speech. */
+  isBehind: boolean
 }
 
 /** One attempt to take a dictation to its text. */
