@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useColors } from '@/components/colors'
 import { Icon } from '@/components/Icon'
 import type { IconName } from '@/components/Icon'
+import { HomeScreen } from '@/screens/HomeScreen'
 import { SettingsScreen } from '@/screens/SettingsScreen'
 import type { TabParamList } from './types'
 
@@ -45,6 +46,7 @@ export function TabNavigator(): ReactElement {
         ),
       })}
     >
+      <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   )
