@@ -1,0 +1,30 @@
+import type { Phone } from './openPhone'
+
+const KEY_NAMES: Record<string, string> = {
+  ' ': 'space',
+  '\b': 'backspace',
+  '\n': 'return',
+}
+
+/** Opens the keyboard in one of the notes app's fields, such as Note, Private or Password. */
+export async function openKeyboard({ notes }: Phone, fieldName = 'Note') {
+  const field = notes.getByRole('textbox', { name: fieldName })
+  await notes.getByLabel('Field').selectOption(fieldName)
+  await field.click()
+  await notes.getByTestId('keyboard').waitFor()
+
+  /** Finds an element of the view model by its id. */
+  const getElement = (elementId: string) => notes.getByTestId(elementId)
+  return {
+    field,
+    getElement,
+    /** Taps keys of the current page. `\b` is backspace. */
+    async typeText(text: string) {
+      for (const character of text) {
+        await getElement(`key-${KEY_NAMES[character] ?? character}`).click()
+      }
+    },
+    hideKeyboard: () =>
+      notes.getByRole('button', { name: 'Hide keyboard' }).click(),
+  }
+}
