@@ -33,7 +33,7 @@ export function listKnownModels(state: ModelLibraryState): SpeechModel[] {
     ...state.installedEntries,
   ]
   return models.filter(
-    (model) => model === models.find(({ id }) => id === model.id)
+    (model, index) => index === models.findIndex(({ id }) => id === model.id)
   )
 }
 

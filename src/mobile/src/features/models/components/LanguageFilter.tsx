@@ -64,7 +64,7 @@ export function LanguageFilter({
         />
       </ChipBar>
       {isSheetOpen && (
-        <OptionSheet
+        <OptionSheet<string>
           title={t('filter.title')}
           options={listOptions()}
           value={language ?? ''}
