@@ -1,0 +1,120 @@
+import { controlDocumentSchema } from '@orbquill/contracts/control'
+import { sharedTextDocumentSchema } from '@orbquill/contracts/sharedText'
+import {
+  WIDGET_ACTIONS,
+  widgetDocumentSchema,
+} from '@orbquill/contracts/widget'
+import { describe, expect, it } from 'vitest'
+import { name as appName } from '../../src/mobile/app.json'
+import {
+  listIosPaths,
+  readIosFile,
+  readIosPlist,
+  readIosTargets,
+  searchIosFiles,
+} from './iosProject'
+
+const DOCUMENTS_DIRECTORY = 'OrbquillKit/Sources/SharedDocuments'
+const MESSAGES_DIRECTORY = 'OrbquillKit/Sources/KeyboardHost/Messages'
+const ANDROID_ONLY_NAMES = ['android', 'codeUnitCount']
+
+function readSwiftIdentifier(name: string) {
+  const path = `${DOCUMENTS_DIRECTORY}/AppIdentifiers.swift`
+  return searchIosFiles([path], new RegExp(`${name} = "(.+)"`, 'g'))[0]
+}
+
+const BUNDLE_IDS: Record<string, string> = {
+  Orbquill: 'app.orbquill',
+  OrbquillKeyboard: readSwiftIdentifier('keyboardBundle'),
+  OrbquillWidgets: 'app.orbquill.widgets',
+  OrbquillShare: 'app.orbquill.share',
+}
+
+describe.each(readIosTargets())('the $name target', (target) => {
+  const entitlementsPath = `${target.name}/${target.name}.entitlements`
+  const infoPath = `${target.name}/Info.plist`
+
+  it('has the same identity in Debug and Release', () => {
+    const expected = {
+      PRODUCT_BUNDLE_IDENTIFIER: BUNDLE_IDS[target.name],
+      CODE_SIGN_ENTITLEMENTS: entitlementsPath,
+      INFOPLIST_FILE: infoPath,
+    }
+
+    expect(target.configurations).toMatchObject([expected, expected])
+  })
+
+  it('belongs to the app group that the code opens', () => {
+    expect(readIosPlist(entitlementsPath)).toEqual({
+      'com.apple.security.application-groups': [
+        readSwiftIdentifier('appGroup'),
+      ],
+    })
+  })
+
+  it('defines every class that its Info.plist names', () => {
+    const expected = searchIosFiles([infoPath], /MODULE_NAME\)\.(\w+)/g)
+
+    expect(searchIosFiles(target.sourcePaths, /final class (\w+)/g)).toEqual(
+      expect.arrayContaining(expected)
+    )
+  })
+})
+
+describe('the app', () => {
+  it('registers the URL scheme that the extensions open', () => {
+    expect(readIosPlist('Orbquill/Info.plist')).toMatchObject({
+      CFBundleURLTypes: [
+        { CFBundleURLSchemes: [readSwiftIdentifier('urlScheme')] },
+      ],
+    })
+  })
+
+  it('starts the component that JavaScript registers', () => {
+    expect(readIosFile('Orbquill/AppDelegate.swift')).toContain(
+      `withModuleName: "${appName}"`
+    )
+  })
+})
+
+describe('the Swift package', () => {
+  it('has the widget actions of the contract', () => {
+    const actions = searchIosFiles(
+      [`${DOCUMENTS_DIRECTORY}/AppLink.swift`],
+      /case (?:\w+ = ")?([\w-]+)/g
+    )
+
+    expect(actions).toEqual(WIDGET_ACTIONS)
+  })
+
+  it.each([
+    ['ControlDocument', controlDocumentSchema],
+    ['SharedTextDocument', sharedTextDocumentSchema],
+    ['WidgetDocument', widgetDocumentSchema],
+  ])('gives %s the fields of the contract', (typeName, schema) => {
+    const fieldNames = searchIosFiles(
+      [`${DOCUMENTS_DIRECTORY}/${typeName}.swift`],
+      /^ {2}(?:public )?let (\w+)/gm
+    )
+
+    expect(fieldNames).toEqual(Object.keys(schema.shape))
+  })
+
+  it('names every field and string literal of the keyboard protocol', () => {
+    const protocolPaths = [
+      ...listIosPaths('../../keyboard/src/protocol', /\.ts$/),
+      '../../orb/src/shapes.ts',
+    ]
+    const protocolNames = [
+      ...searchIosFiles(protocolPaths, /(?:^ +|[{;] )(\w+)\??: /gm),
+      ...searchIosFiles(protocolPaths, /'(\w+)'/g),
+    ]
+    const swiftWords = searchIosFiles(
+      listIosPaths(MESSAGES_DIRECTORY, /\.swift$/),
+      /(\w+)/g
+    )
+    const knownNames = new Set([...swiftWords, ...ANDROID_ONLY_NAMES])
+
+    expect(protocolNames.filter((name) => !knownNames.has(name))).toEqual([])
+  })
+})
