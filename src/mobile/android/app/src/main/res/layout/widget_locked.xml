@@ -1,0 +1,9 @@
+<TextView xmlns:android="http://schemas.android.com/apk/res/android"
+    android:id="@+id/widget_locked"
+    style="@style/WidgetCaption"
+    android:drawablePadding="5dp"
+    android:drawableStart="@drawable/ic_lock"
+    android:maxLines="2"
+    android:text="@string/widget_locked"
+    android:textColor="@color/primary"
+    android:visibility="gone" />

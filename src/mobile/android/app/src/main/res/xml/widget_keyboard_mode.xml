@@ -1,0 +1,12 @@
+<appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
+    android:description="@string/widget_keyboard_mode_description"
+    android:initialLayout="@layout/widget_keyboard_mode"
+    android:minWidth="180dp"
+    android:minHeight="40dp"
+    android:previewImage="@drawable/widget_keyboard_mode_preview"
+    android:previewLayout="@layout/widget_keyboard_mode"
+    android:resizeMode="horizontal"
+    android:targetCellWidth="3"
+    android:targetCellHeight="1"
+    android:updatePeriodMillis="0"
+    android:widgetCategory="home_screen" />

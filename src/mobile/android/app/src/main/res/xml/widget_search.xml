@@ -1,0 +1,12 @@
+<appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
+    android:description="@string/widget_search_description"
+    android:initialLayout="@layout/widget_search"
+    android:minWidth="250dp"
+    android:minHeight="40dp"
+    android:previewImage="@drawable/widget_search_preview"
+    android:previewLayout="@layout/widget_search"
+    android:resizeMode="horizontal"
+    android:targetCellWidth="4"
+    android:targetCellHeight="1"
+    android:updatePeriodMillis="0"
+    android:widgetCategory="home_screen" />
