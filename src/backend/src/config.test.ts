@@ -57,7 +57,7 @@ it('names the App Store variables that are missing', () => {
 })
 
 it('reads App Store credentials whose key was saved with a BOM and CRLF', async () => {
-  const { rootCertificate } = await createCertificateChain()
+  const { rootCertificate } = await createCertificateChain('Apple Root CA - G3')
 
   const config = loadConfig({
     APP_STORE_APP_ID: '123',
@@ -83,4 +83,13 @@ it('reads a service account that was saved with a BOM and CRLF', () => {
   const config = loadConfig({ PLAY_SERVICE_ACCOUNT_FILE: path })
 
   expect(config.play).toEqual({ clientEmail: 'play@example.com', privateKey })
+})
+
+it('refuses a root certificate that does not sign receipts', async () => {
+  const { rootCertificate } = await createCertificateChain('Apple Root CA - G2')
+  const path = writeTemporaryFile(rootCertificate)
+
+  expect(() => loadConfig({ APP_STORE_ROOT_CERTIFICATE_FILE: path })).toThrow(
+    'Apple Root CA - G3'
+  )
 })

@@ -5,6 +5,8 @@ import * as z from 'zod'
 import type { AppStoreCredentials } from './entitlement/appStoreVerifier'
 import type { PlayCredentials } from './entitlement/playVerifier'
 
+const APPLE_ROOT_NAME = 'Apple Root CA - G3'
+
 export interface Config {
   host: string
   port: number
@@ -40,6 +42,13 @@ function parsePrivateKey(pem: string | Buffer): string {
   return createPrivateKey(pem)
     .export({ type: 'pkcs8', format: 'pem' })
     .toString()
+}
+
+/** Under another of Apple's roots, every subscriber's receipt would look forged. */
+function parseRootCertificate(content: Buffer): Buffer {
+  const { subject, raw } = new X509Certificate(content)
+  if (subject.includes(`CN=${APPLE_ROOT_NAME}`)) return raw
+  throw new Error(`unexpected certificate subject ${subject}`)
 }
 
 function parseServiceAccount(content: Buffer): PlayCredentials {
@@ -78,8 +87,8 @@ const appStoreSchema = z.object({
   APP_STORE_KEY_ID: z.string(),
   APP_STORE_PRIVATE_KEY_FILE: createFileSchema('.p8 key', parsePrivateKey),
   APP_STORE_ROOT_CERTIFICATE_FILE: createFileSchema(
-    'X.509 certificate',
-    (content) => new X509Certificate(content).raw
+    `${APPLE_ROOT_NAME} certificate`,
+    parseRootCertificate
   ),
 })
 

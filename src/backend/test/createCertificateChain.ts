@@ -34,9 +34,9 @@ async function createAuthority(
 }
 
 /** A root, an intermediate and a leaf with the structure of the App Store's chain. */
-export async function createCertificateChain() {
+export async function createCertificateChain(rootName = 'Test Root') {
   const caExtension = new x509.BasicConstraintsExtension(true)
-  const root = await createAuthority('Test Root', [caExtension])
+  const root = await createAuthority(rootName, [caExtension])
   const intermediate = await createAuthority(
     'Test Intermediate',
     [caExtension, new x509.Extension(INTERMEDIATE_OID, false, ASN1_NULL)],

@@ -1,4 +1,4 @@
-import { androidpublisher } from '@googleapis/androidpublisher'
+import { androidpublisher, auth } from '@googleapis/androidpublisher'
 import { PRODUCT_IDS } from '@orbquill/contracts/entitlement'
 import { expect, it } from 'vitest'
 import { startLoopbackServer } from '../../test/startLoopbackServer'
@@ -127,4 +127,18 @@ it('gives no verdict on an unknown state', async () => {
   await expect(verifyToken('token')).rejects.toThrow(
     'unknown subscriptionState'
   )
+})
+
+it('gives no verdict when the service account is refused with HTTP 400', async () => {
+  const { url } = await startLoopbackServer(200, {})
+  const error = Object.assign(new Error('invalid_grant'), { status: 400 })
+  const authClient = new auth.OAuth2()
+  authClient.refreshHandler = () => Promise.reject(error)
+  const client = androidpublisher({
+    version: 'v3',
+    rootUrl: url,
+    auth: authClient,
+  })
+
+  await expect(createPlayVerifier(client)('token')).rejects.toBe(error)
 })

@@ -18,7 +18,7 @@ type Purchase = androidpublisher_v3.Schema$SubscriptionPurchaseV2
 type LineItem = androidpublisher_v3.Schema$SubscriptionPurchaseLineItem
 
 /** The HTTP errors that are a verdict on the token. 410 is a long-expired purchase. */
-const STATUSES_BY_HTTP_STATUS = new Map<number | undefined, EntitlementStatus>([
+const STATUSES_BY_HTTP_STATUS = new Map<number, EntitlementStatus>([
   [400, 'invalid'],
   [404, 'invalid'],
   [410, 'expired'],
@@ -37,18 +37,18 @@ export function createPlayClient(credentials: PlayCredentials): PlayClient {
 
 export function createPlayVerifier(client: PlayClient): ReceiptVerifier {
   return async (token) => {
-    try {
-      const { data } = await client.purchases.subscriptionsv2.get(
-        { packageName: APPLICATION_ID, token },
-        { timeout: STORE_TIMEOUT_MS, retry: false }
-      )
-      return decodePurchase(data)
-    } catch (error) {
-      const httpStatus = (error as { status?: number }).status
-      const status = STATUSES_BY_HTTP_STATUS.get(httpStatus)
-      if (!status) throw error
-      return createEntitlement(status)
-    }
+    const response = await client.purchases.subscriptionsv2.get(
+      { packageName: APPLICATION_ID, token },
+      {
+        timeout: STORE_TIMEOUT_MS,
+        retry: false,
+        // Not a catch: the OAuth request also fails with 400, when the key is revoked.
+        validateStatus: (httpStatus) =>
+          httpStatus === 200 || STATUSES_BY_HTTP_STATUS.has(httpStatus),
+      }
+    )
+    const status = STATUSES_BY_HTTP_STATUS.get(response.status)
+    return status ? createEntitlement(status) : decodePurchase(response.data)
   }
 }
 

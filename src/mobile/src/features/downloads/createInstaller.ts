@@ -95,7 +95,6 @@ export async function createInstaller<Entry extends Installable>({
     return queue(task)
   }
 
-  /** A failure is only reported, because the next launch deletes them again. */
   function deleteUnusedFiles(id: string): Promise<void> {
     return enqueueTask(id, () => {
       const files = getRetainedEntries(store.getState(), id).flatMap(getFiles)
@@ -159,17 +158,23 @@ export async function createInstaller<Entry extends Installable>({
     return true
   }
 
-  /** A system backup restores the state without the files, and a kill can interrupt a cleanup. */
+  /**
+   * Handles files that went missing and cleanups that a kill interrupted. Directories
+   * that the state does not list are kept, so a state that fails to load deletes nothing.
+   */
   async function reconcileWithDisk(): Promise<void> {
-    for (const entry of store.getState().installedEntries) {
-      if (
-        !(await hasAllFiles(fileStore, getDirectory(entry.id), getFiles(entry)))
-      ) {
+    const { installedEntries, downloads } = store.getState()
+    for (const entry of installedEntries) {
+      const directory = getDirectory(entry.id)
+      if (!(await hasAllFiles(fileStore, directory, getFiles(entry)))) {
         changeEntry(entry.id, { installedEntry: null })
       }
     }
-    const ids = await fileStore.listFiles(rootDirectory)
-    await Promise.all(ids.map(deleteUnusedFiles))
+    const entries = [
+      ...installedEntries,
+      ...downloads.map(({ entry }) => entry),
+    ]
+    await Promise.all(entries.map(({ id }) => deleteUnusedFiles(id)))
   }
 
   await reconcileWithDisk()

@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
     columnGap: 8,
     minHeight: MIN_TOUCH_SIZE,
   },
-  ratings: { flexDirection: 'row', gap: 16 },
+  ratings: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, rowGap: 8 },
 })

@@ -36,7 +36,8 @@ export function RatingMeter({ label, value }: RatingMeterProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  meter: { flex: 1, gap: 4 },
-  segments: { flexDirection: 'row', gap: 3 },
+  meter: { flexGrow: 1, gap: 4 },
+  // Wider than the labels, so that two meters are equal and wrap only with large text.
+  segments: { flexDirection: 'row', gap: 3, minWidth: 112 },
   segment: { flex: 1, height: 6, borderRadius: 3 },
 })
