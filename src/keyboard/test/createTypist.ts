@@ -1,3 +1,4 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme'
 import type { FakeHost } from './createFakeHost'
 import type { TouchDriver } from './createTouchDriver'
 
@@ -61,6 +62,32 @@ export function createTypist(
       .some(({ id }) => chooseAlternative(id, character))
   }
 
+  /** Scrolls through the emoji panel. The drags end at rest, so they do not fling. */
+  function searchEmojiPanel(emoji: string): boolean {
+    if (!tapKey('key-emoji')) return false
+    const getGrid = () =>
+      host.getView().layers.find(({ id }) => id === 'emoji-grid')
+    let previousGrid
+    for (
+      let grid = getGrid();
+      grid && grid !== previousGrid;
+      grid = getGrid()
+    ) {
+      const { y, width } = grid.frame
+      const cell = grid.elements.find(
+        ({ text, frame }) =>
+          text?.value === emoji && frame.x + frame.width <= width
+      )
+      if (cell) return tapKey(cell.id) && tapKey('key-letters')
+      driver.dragThrough([
+        { x: width * 0.75, y },
+        { x: 0, y },
+      ])
+      previousGrid = grid
+    }
+    return false
+  }
+
   function typeCharacter(character: string): void {
     const lowerCaseCharacter = character.toLowerCase()
     if (lowerCaseCharacter !== character.toUpperCase()) tapKey('key-letters')
@@ -68,7 +95,8 @@ export function createTypist(
     const keyId = FUNCTION_KEY_IDS.get(character) ?? `key-${lowerCaseCharacter}`
     if (
       !searchPages(() => tapKey(keyId)) &&
-      !searchPages(() => searchAlternatives(character))
+      !searchPages(() => searchAlternatives(character)) &&
+      !searchEmojiPanel(character)
     ) {
       const codePoint = character
         .codePointAt(0)
@@ -79,5 +107,8 @@ export function createTypist(
     }
   }
 
-  return (text) => [...text.normalize()].forEach(typeCharacter)
+  return (text) =>
+    [...splitGraphemes(text.normalize().replaceAll('\r\n', '\n'))].forEach(
+      typeCharacter
+    )
 }

@@ -20,7 +20,7 @@ function renderSuggestion(
   slot: Frame
 ): ViewElement {
   const theme = context.getTheme()
-  const frame = insetFrame(slot, 2, 6)
+  const frame = insetFrame(slot, 2, 7)
   const isCorrection = kind === 'correction'
   const value = kind === 'typed' ? `“${word}”` : word
   return {

@@ -4,6 +4,7 @@ import {
   createSnapshot,
   isSameCursor,
   truncateSnapshot,
+  UNKNOWN_TEXT,
 } from './editorSnapshot'
 import type { EditorSnapshot } from './editorSnapshot'
 import { getFirstGrapheme, getLastGrapheme } from './textBoundaries'
@@ -44,11 +45,7 @@ export function createEditorModel({
   emitEffect,
   getTimeMs,
 }: EditorModelOptions): EditorModel {
-  let snapshot = createSnapshot({
-    textBefore: null,
-    textAfter: null,
-    selectedText: '',
-  })
+  let snapshot = createSnapshot(UNKNOWN_TEXT)
   let revision = 0
   let supersededSnapshots: { snapshot: EditorSnapshot; timeMs: number }[] = []
 
@@ -148,7 +145,7 @@ export function createEditorModel({
       if (!snapshot.isKnown || snapshot.selectedText !== '') {
         // Only the editor knows where the cursor lands.
         emitEdit({ type: 'moveCursor', offset: direction })
-        reset({ textBefore: null, textAfter: null, selectedText: '' })
+        reset(UNKNOWN_TEXT)
         requestReport()
         return true
       }

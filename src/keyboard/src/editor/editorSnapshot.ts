@@ -3,6 +3,12 @@ import type { EditorText } from '../protocol'
 /** The protocol's limit. It keeps the cost of a key independent of the field's length. */
 const MAX_CONTEXT_LENGTH = 256
 
+export const UNKNOWN_TEXT: EditorText = {
+  textBefore: null,
+  textAfter: null,
+  selectedText: '',
+}
+
 /** The engine's belief about the text around the cursor. */
 export interface EditorSnapshot {
   /** False when the editor reports no text. `textBefore` then holds only what was typed since. */

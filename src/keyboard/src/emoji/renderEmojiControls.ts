@@ -25,6 +25,8 @@ const SECTION_ICONS: Record<Section, IconName> = {
   symbols: 'heart',
   flags: 'flag',
 }
+/** Text widths are unknown, so the caret is a character. */
+const CARET = '|'
 const BUTTON_WIDTH = 46
 const SEARCH_FIELD_HEIGHT = 34
 
@@ -60,7 +62,7 @@ export function renderSearchField(
       id: 'emoji-search-text',
       frame: textFrame,
       text: {
-        value,
+        value: query ? `${query}${CARET}` : value,
         size: 15,
         color: query ? theme.textPrimary : theme.textSecondary,
         align: 'left',

@@ -1,3 +1,4 @@
+import { UNKNOWN_TEXT } from '../editor/editorSnapshot'
 import {
   applySettingsDocument,
   SETTINGS_DOCUMENT_NAME,
@@ -62,6 +63,7 @@ export function createSession(
   function hideKeyboard(): void {
     touchRouter.cancelGestures()
     state.isVisible = false
+    editor.reset(UNKNOWN_TEXT)
     persistLearnedWords(context)
   }
 

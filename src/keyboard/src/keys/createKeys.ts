@@ -4,15 +4,15 @@ import type {
   Gesture,
   TouchPoint,
 } from '../engine/types'
-import { findTouchedKey, isTextKey } from '../layout/hitTesting'
+import { isTextKey } from '../layout/hitTesting'
 import type { Key, Layout } from '../layout/types'
 import type { ViewLayer } from '../protocol'
 import { startButtonGesture } from '../touch/startButtonGesture'
+import type { ShiftState } from '../typing/createShift'
 import { getDistanceToFrame } from '../utils/geometry'
 import { memoizeLast } from '../utils/memoizeLast'
 import { createLayoutSelector } from './createLayoutSelector'
-import { createShift } from './createShift'
-import type { ShiftState } from './createShift'
+import { findIntendedKey } from './findIntendedKey'
 import { longPressKey, pressKey } from './keyActions'
 import { renderKey } from './renderKey'
 import { startBackspaceGesture } from './startBackspaceGesture'
@@ -22,7 +22,7 @@ import { startTextGesture } from './startTextGesture'
 import type { KeysSession } from './types'
 
 /** Touches this many points into the bar or the one-handed gutter still belong to the keys. */
-const OVERSHOOT_MARGIN = 9
+const OVERSHOOT_MARGIN = 8
 
 export interface Keys extends Component {
   configurePredictor(): void
@@ -68,7 +68,7 @@ export function createKeys(
     'typing' | 'popup' | 'getTarget' | 'openEmojiPanel'
   >
 ): Keys {
-  const shift = createShift(context)
+  const { shift } = dependencies.typing
   const layouts = createLayoutSelector(context)
   const session: KeysSession = {
     ...dependencies,
@@ -99,15 +99,11 @@ export function createKeys(
     ],
     reset() {
       layouts.setPage('letters')
-      shift.reset()
+      shift.setLocked(false)
     },
     startGesture(point) {
       if (!isOnKeys(context, point)) return null
-      return startKeyGesture(
-        session,
-        findTouchedKey(layouts.getLayout(), point),
-        point
-      )
+      return startKeyGesture(session, findIntendedKey(session, point), point)
     },
     activate(elementId, isLongPress) {
       const key = layouts.getLayout().keys.find(({ id }) => id === elementId)

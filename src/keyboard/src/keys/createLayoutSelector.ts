@@ -6,6 +6,7 @@ import type { Metrics } from '../layout/computeMetrics'
 import { getKeyGeometry } from '../layout/hitTesting'
 import type { Layout, Page } from '../layout/types'
 import type { Preferences } from '../options/createPreferenceStore'
+import type { KeyGeometry } from '../prediction/types'
 import type { FieldType } from '../protocol'
 import { memoizeLast } from '../utils/memoizeLast'
 
@@ -21,6 +22,7 @@ export function createLayoutSelector(context: EngineContext): LayoutSelector {
   const { preferences, predictor, state } = context
   let page: Page = 'letters'
   let configuredLayout: Layout | null = null
+  let geometry: KeyGeometry | null = null
   let configurationJson = ''
 
   const getCachedLayout = memoizeLast(
@@ -72,13 +74,13 @@ export function createLayoutSelector(context: EngineContext): LayoutSelector {
     configurePredictor() {
       if (getLayout() === configuredLayout) return
       configuredLayout = getLayout()
-      const geometry = getKeyGeometry(configuredLayout)
+      geometry = getKeyGeometry(configuredLayout) ?? geometry
       const languages = getPredictionLanguages()
       const json = JSON.stringify([languages, geometry])
-      if (geometry === null || json === configurationJson) return
+      if (json === configurationJson) return
       configurationJson = json
       predictor.setLanguages(languages)
-      predictor.setGeometry(geometry)
+      if (geometry) predictor.setGeometry(geometry)
     },
   }
 }

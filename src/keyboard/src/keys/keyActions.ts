@@ -85,7 +85,7 @@ export function pressKey(session: KeysSession, { action }: Key): void {
 export function longPressKey(session: KeysSession, key: Key): void {
   if (isTextKey(key) && key.action.alternatives.length > 0)
     openAlternatives(session, key)
-  if (key.action.type === 'shift') session.shift.lock()
+  if (key.action.type === 'shift') session.shift.setLocked(true)
   if (key.action.type === 'globe')
     session.context.emitEffect({ type: 'showKeyboardPicker' })
 }

@@ -1,5 +1,6 @@
 import type { EngineContext } from '../engine/types'
 import { LANGUAGE_NAMES } from '../i18n/languages'
+import { isKeypadField } from '../layout/defineRows'
 import type { Key, Page, TextAction } from '../layout/types'
 import type {
   ElementAccessibility,
@@ -7,10 +8,10 @@ import type {
   ReturnAction,
   ViewElement,
 } from '../protocol'
+import type { ShiftState } from '../typing/createShift'
 import { convertToUpperCase } from '../utils/letterCase'
 import { fitFontSize, renderIcon } from '../view/elements'
 import type { IconName } from '../view/elements'
-import type { ShiftState } from './createShift'
 
 const PAGE_CAPTIONS: Record<Page, string> = {
   letters: 'ABC',
@@ -45,11 +46,11 @@ function getTextFace(
   action: TextAction,
   shiftState: ShiftState
 ): KeyFace {
-  const character =
+  const label =
     shiftState === 'off' ? action.text : convertToUpperCase(action.text)
   return {
-    label: character,
-    character,
+    label,
+    ...(label.length > 1 ? { caption: label } : { character: label }),
     background: getTheme().key,
     longPressLabel:
       action.alternatives.length > 0 ? labels.moreCharacters : undefined,
@@ -84,7 +85,7 @@ function getSpaceFace({
   state,
   getTheme,
 }: EngineContext): KeyFace {
-  if (state.field.type === 'number' || state.field.type === 'phone') {
+  if (isKeypadField(state.field.type)) {
     return { label: labels.space, icon: 'space' }
   }
   return {

@@ -36,10 +36,9 @@ export function renderKeyPreview(
   { context, shift }: KeysSession,
   key: TextKey
 ): ViewElement[] {
-  if (
-    key.frame.width > MAX_PREVIEWED_KEY_WIDTH ||
-    context.state.field.type === 'password'
-  ) {
+  const isWide =
+    key.frame.width > MAX_PREVIEWED_KEY_WIDTH || key.action.text.length > 1
+  if (isWide || context.state.field.type === 'password') {
     return renderPressedKey(context, key)
   }
   const theme = context.getTheme()

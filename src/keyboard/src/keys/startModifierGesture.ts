@@ -19,17 +19,26 @@ export function startModifierGesture(session: KeysSession, key: Key): Gesture {
   const { context, layouts, shift } = session
   const isShift = key.action.type === 'shift'
   const previousPage = layouts.getPage()
+  const startRevision = context.editor.getRevision()
+  let isLockedByHold = false
   let targetKey: TextKey | null = null
 
   function releaseShift(): void {
-    if (isShift) shift.setHeld(false)
+    if (!isShift) return
+    shift.setHeld(false)
+    // Shift was held to type capitals, not to lock it.
+    if (isLockedByHold && context.editor.getRevision() !== startRevision)
+      shift.setLocked(false)
   }
 
   context.playKeyFeedback('modifier')
   pressKey(session, key)
   if (isShift) {
     shift.setHeld(true)
-    startLongPressTimer(context, shift.lock)
+    startLongPressTimer(context, () => {
+      isLockedByHold = true
+      shift.setLocked(true)
+    })
   }
 
   return {

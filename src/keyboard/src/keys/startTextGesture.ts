@@ -48,7 +48,7 @@ export function startTextGesture(
   startKey: TextKey,
   startPoint: TouchPoint
 ): Gesture {
-  const { context, popup, typing, shift } = session
+  const { context, popup, typing } = session
   const layout = session.layouts.getLayout()
   const canGlide = allowsGlide(session, startKey)
   const isFastTapping =
@@ -85,8 +85,7 @@ export function startTextGesture(
 
   function insertGlide(): boolean {
     return typing.insertGlide(
-      path.map((point) => convertToKeyUnits(layout, point)),
-      shift.apply
+      path.map((point) => convertToKeyUnits(layout, point))
     )
   }
 

@@ -1,9 +1,9 @@
 import type { EngineContext } from '../engine/types'
 import type { ChoicePopup } from '../touch/createChoicePopup'
+import type { Shift } from '../typing/createShift'
 import type { TypingController } from '../typing/createTypingController'
 import type { KeyTarget } from '../typing/types'
 import type { LayoutSelector } from './createLayoutSelector'
-import type { Shift } from './createShift'
 
 /** What the key actions and gestures share. */
 export interface KeysSession {

@@ -1,8 +1,25 @@
+import type { Frame } from '../protocol'
 import { insetFrame, splitColumns, splitRows } from '../utils/geometry'
 import type { Metrics } from './computeMetrics'
-import { defineRows, ROW_WIDTH } from './defineRows'
+import { defineRows, isKeypadField, ROW_WIDTH } from './defineRows'
 import { isLetterKey } from './hitTesting'
-import type { Layout, LayoutOptions, Page } from './types'
+import type { KeyAction, Layout, LayoutOptions, Page } from './types'
+
+/** The extra gap between the letters and shift or backspace, in tenths of a row's width. */
+const LETTER_SPACING = 0.2
+
+function separateFromLetters(
+  cell: Frame,
+  { type }: KeyAction,
+  spacing: number
+): Frame {
+  if (type !== 'shift' && type !== 'backspace') return cell
+  return {
+    ...cell,
+    x: type === 'shift' ? cell.x : cell.x + spacing,
+    width: cell.width - spacing,
+  }
+}
 
 export function buildLayout(
   page: Page,
@@ -10,6 +27,10 @@ export function buildLayout(
   metrics: Metrics
 ): Layout {
   const { keysFrame, gapX, gapY } = metrics
+  const spacing =
+    page === 'letters' && !isKeypadField(options.fieldType)
+      ? (LETTER_SPACING * keysFrame.width) / ROW_WIDTH
+      : 0
   const definitions = defineRows(page, options)
   const rowFrames = splitRows(
     keysFrame,
@@ -26,7 +47,11 @@ export function buildLayout(
       id,
       action,
       cell: cells[index],
-      frame: insetFrame(cells[index], gapX / 2, gapY / 2),
+      frame: insetFrame(
+        separateFromLetters(cells[index], action, spacing),
+        gapX / 2,
+        gapY / 2
+      ),
     }))
   })
   const keys = rows.flat()

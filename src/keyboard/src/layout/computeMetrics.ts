@@ -23,7 +23,7 @@ export interface Metrics extends KeyStyle {
 }
 
 const PHONE_PORTRAIT: KeyStyle = {
-  barHeight: 48,
+  barHeight: 52,
   rowPitch: 54,
   gapX: 6,
   gapY: 11,
@@ -47,7 +47,7 @@ const PHONE_LANDSCAPE: KeyStyle = {
   iconSize: 19,
 }
 const TABLET_PORTRAIT: KeyStyle = {
-  barHeight: 54,
+  barHeight: 56,
   rowPitch: 66,
   gapX: 10,
   gapY: 10,

@@ -1,4 +1,5 @@
 import type { KeyboardLanguage } from '@orbquill/contracts/keyboardSettings'
+import type { FieldType } from '../protocol'
 import type { Extent } from '../utils/geometry'
 import { getAlternatives } from './alternatives'
 import type {
@@ -67,6 +68,7 @@ function defineSpaceGroup(options: LayoutOptions): KeyDefinition[] {
       defineTextKey(fieldType === 'email' ? '@' : '/', 1, [...'-_:+']),
       space,
       defineTextKey('.', 1, domains),
+      ...(fieldType === 'url' ? [defineTextKey('.com', 1.4, domains)] : []),
     ]
   }
   const period = defineTextKey('.', 1, [
@@ -165,11 +167,15 @@ function defineKeypadRows({
   )
 }
 
+export function isKeypadField(fieldType: FieldType): boolean {
+  return fieldType === 'number' || fieldType === 'phone'
+}
+
 export function defineRows(
   page: Page,
   options: LayoutOptions
 ): KeyDefinition[][] {
-  if (options.fieldType === 'number' || options.fieldType === 'phone') {
+  if (isKeypadField(options.fieldType)) {
     return defineKeypadRows(options)
   }
   const rows =

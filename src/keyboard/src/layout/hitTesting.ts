@@ -3,13 +3,6 @@ import { getCenter } from '../utils/geometry'
 import type { Point } from '../utils/geometry'
 import type { Key, Layout, TextAction } from './types'
 
-/**
- * How far, in key units, a letter's touch target reaches into a neighboring function
- * key. Letters are pressed far more often, and autocorrect can repair a stray letter
- * but not a stray shift or backspace.
- */
-const LETTER_REACH = { x: 0.13, y: 0.2 }
-
 export type TextKey = Key & { action: TextAction }
 
 export function isTextKey(key: Key): key is TextKey {
@@ -25,20 +18,6 @@ export function findNearestKey({ rows }: Layout, { x, y }: Point): Key {
   const row =
     rows.find(([{ cell }]) => y < cell.y + cell.height) ?? rows[rows.length - 1]
   return row.find(({ cell }) => x < cell.x + cell.width) ?? row[row.length - 1]
-}
-
-/** Like `findNearestKey`, with the letters' enlarged touch targets. */
-export function findTouchedKey(layout: Layout, point: Point): Key {
-  const nearestKey = findNearestKey(layout, point)
-  if (isLetterKey(nearestKey)) return nearestKey
-  const { x, y } = point
-  const reachX = LETTER_REACH.x * layout.pitch.x
-  const neighbors = [
-    { x, y: y - LETTER_REACH.y * layout.pitch.y },
-    { x: x - reachX, y },
-    { x: x + reachX, y },
-  ].map((neighborPoint) => findNearestKey(layout, neighborPoint))
-  return neighbors.find(isLetterKey) ?? nearestKey
 }
 
 export function convertToKeyUnits<Value extends Point>(

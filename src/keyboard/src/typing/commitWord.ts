@@ -14,7 +14,7 @@ export function commitWord({
     const textBefore = editor
       .getSnapshot()
       .textBefore.slice(0, -state.word.length)
-    recordWord(context, { textBefore, word: state.word, source: 'typed' })
+    recordWord(context, { textBefore, word: state.word, source: 'corrected' })
   }
   if (state.type !== 'composing') return null
 

@@ -3,6 +3,7 @@ import { getLeadingWord, getTrailingWord } from '../editor/textBoundaries'
 import type { EngineContext } from '../engine/types'
 import type { TypedCharacter } from '../prediction/types'
 import { removeAccents } from '../utils/letterCase'
+import type { Shift } from './createShift'
 import { allowsSuggestions } from './fieldRules'
 import { isInsideAddress, needsLeadingSpace } from './punctuation'
 import type { CursorWord, Suggestion, Suggestions, TypingState } from './types'
@@ -46,7 +47,10 @@ function findCursorWord({
 }
 
 /** Pairs the end of `word` with the touches that typed it. */
-function attachTouches(word: CursorWord, state: TypingState): TypedCharacter[] {
+export function attachTouches(
+  word: CursorWord,
+  state: TypingState
+): TypedCharacter[] {
   const typed =
     state.type === 'composing' && word.tailLength === 0 ? state.characters : []
   const offset = word.text.length - typed.length
@@ -93,7 +97,8 @@ function listItems(
 
 export function computeSuggestions(
   context: EngineContext,
-  state: TypingState
+  state: TypingState,
+  shift: Shift
 ): Suggestions {
   const snapshot = context.editor.getSnapshot()
   // Replacing a word requires text that the host can verify.
@@ -115,10 +120,15 @@ export function computeSuggestions(
     return NO_SUGGESTIONS
   }
 
-  const { candidates, correction: proposal } = context.predictor.predictWord({
+  const prediction = context.predictor.predictWord({
     textBefore: word.textBefore,
     characters: attachTouches(word, state),
   })
+  const proposal = prediction.correction
+  const candidates =
+    word.text === ''
+      ? [...new Set(prediction.candidates.map(shift.apply))]
+      : prediction.candidates
   const shouldCorrect =
     proposal !== null &&
     state.type === 'composing' &&

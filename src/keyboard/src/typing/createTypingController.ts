@@ -1,7 +1,9 @@
 import type { EngineContext } from '../engine/types'
-import type { GlideInput } from '../prediction/types'
+import type { GlideInput, TypedCharacter } from '../prediction/types'
 import { memoizeLast } from '../utils/memoizeLast'
-import { computeSuggestions } from './computeSuggestions'
+import { attachTouches, computeSuggestions } from './computeSuggestions'
+import { createShift } from './createShift'
+import type { Shift } from './createShift'
 import { deleteBackward } from './deleteBackward'
 import { insertGlide, pickSuggestion } from './insertWord'
 import { persistLearnedWords } from './learnedWords'
@@ -17,13 +19,13 @@ const IDLE_STATE: TypingState = { type: 'idle' }
 
 /** Turns keys, glides and picked suggestions into edits of the field. */
 export interface TypingController extends KeyTarget {
+  shift: Shift
   getSuggestions(): Suggestions
   pickSuggestion(word: string): void
   /** Returns false when `points` spell no word. */
-  insertGlide(
-    points: GlideInput['points'],
-    applyShift: (word: string) => string
-  ): boolean
+  insertGlide(points: GlideInput['points']): boolean
+  /** Whether `tap`, between a letter and the space bar, more likely ends the word. Null when unknown. */
+  isSpaceIntended(tap: TypedCharacter): boolean | null
   removeLearnedWord(word: string): void
 }
 
@@ -31,6 +33,7 @@ export function createTypingController(
   context: EngineContext
 ): TypingController {
   const { editor, preferences, predictor } = context
+  const shift = createShift(context)
   let state = IDLE_STATE
   let stateRevision = -1
   let removedWordCount = 0
@@ -38,10 +41,11 @@ export function createTypingController(
   const getCachedSuggestions = memoizeLast<
     [TypingState, ...dependencies: unknown[]],
     Suggestions
-  >((currentState) => computeSuggestions(context, currentState))
+  >((currentState) => computeSuggestions(context, currentState, shift))
 
   const session: TypingSession = {
     context,
+    shift,
     getState: () =>
       stateRevision === editor.getRevision() ? state : IDLE_STATE,
     setState(nextState) {
@@ -53,20 +57,31 @@ export function createTypingController(
         session.getState(),
         editor.getRevision(),
         editor.getSnapshot().isKnown,
+        editor.getSnapshot().textBefore,
         editor.getSnapshot().textAfter,
+        shift.getState(),
         preferences.get(),
         removedWordCount
       ),
   }
 
   return {
+    shift,
     getSuggestions: session.getSuggestions,
     typeText: (text, touch) => typeText(session, text, touch),
     deleteBackward: (unit) => deleteBackward(session, unit),
     pressReturn: () => pressReturn(session),
     pickSuggestion: (word) => pickSuggestion(session, word),
-    insertGlide: (points, applyShift) =>
-      insertGlide(session, points, applyShift),
+    insertGlide: (points) => insertGlide(session, points),
+    isSpaceIntended(tap) {
+      const { word } = session.getSuggestions()
+      if (word === null || word.isSelected || word.tailLength > 0) return null
+      const characters = [...attachTouches(word, session.getState()), tap]
+      return predictor.isSpaceIntended({
+        textBefore: word.textBefore,
+        characters,
+      })
+    },
     removeLearnedWord(word) {
       predictor.removeLearnedWord(word)
       removedWordCount++

@@ -52,8 +52,7 @@ export function pickSuggestion(
 
 export function insertGlide(
   session: TypingSession,
-  points: GlideInput['points'],
-  applyShift: (word: string) => string
+  points: GlideInput['points']
 ): boolean {
   const { editor, predictor } = session.context
   const { textBefore, textAfter } = editor.getSnapshot()
@@ -72,7 +71,7 @@ export function insertGlide(
       session.context.state.field.capitalization
     )
   const candidates = words.map((word) =>
-    applyShift(startsSentence ? capitalizeWord(word) : word)
+    session.shift.apply(startsSentence ? capitalizeWord(word) : word)
   )
   commitWord(session)
   editor.insertText(leadingSpace + candidates[0])

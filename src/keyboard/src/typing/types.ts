@@ -1,5 +1,6 @@
 import type { EngineContext } from '../engine/types'
 import type { TypedCharacter } from '../prediction/types'
+import type { Shift } from './createShift'
 
 /** Receives what the keys type: the field, or the emoji search. */
 export interface KeyTarget {
@@ -32,6 +33,7 @@ export interface AppliedCorrection {
 
 export interface TypingSession {
   context: EngineContext
+  shift: Shift
   getState(): TypingState
   /** Call it after the action's edits: the state is tied to the editor's revision. */
   setState(state: TypingState): void

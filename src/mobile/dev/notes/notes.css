@@ -63,3 +63,14 @@ p {
 .keyboard [aria-label] {
   pointer-events: auto;
 }
+
+/* Linux otherwise takes monochrome emoji from its default text font. */
+@font-face {
+  font-family: ColorEmoji;
+  src: local('Noto Color Emoji');
+  unicode-range: U+200D, U+2190-2BFF, U+FE0F, U+1F000-E007F;
+}
+#root :is(textarea, [dir='auto']) {
+  font-family:
+    -apple-system, ColorEmoji, Inter, Roboto, system-ui, sans-serif !important;
+}

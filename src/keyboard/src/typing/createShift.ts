@@ -1,6 +1,6 @@
 import type { EngineContext } from '../engine/types'
-import { isProseField } from '../typing/fieldRules'
-import { needsCapital } from '../typing/punctuation'
+import { isProseField } from './fieldRules'
+import { needsCapital } from './punctuation'
 import { capitalizeWord, convertToUpperCase } from '../utils/letterCase'
 import { memoizeLast } from '../utils/memoizeLast'
 
@@ -14,10 +14,9 @@ export interface Shift {
   apply(text: string): string
   /** Toggles shift for one character. A second tap in quick succession locks it. */
   tap(): void
-  lock(): void
+  setLocked(isLocked: boolean): void
   /** While the key is held, shift outlasts the characters that other fingers type. */
   setHeld(isHeld: boolean): void
-  reset(): void
 }
 
 export function createShift({ editor, state }: EngineContext): Shift {
@@ -39,15 +38,16 @@ export function createShift({ editor, state }: EngineContext): Shift {
     const isOn =
       lastTap?.revision === editor.getRevision()
         ? lastTap.isOn
-        : isHeld || isAutomaticallyOn()
-    return isOn ? 'on' : 'off'
+        : isAutomaticallyOn()
+    return isOn || isHeld ? 'on' : 'off'
   }
 
   return {
     getState,
     apply(text) {
-      if (isLocked) return convertToUpperCase(text)
-      return getState() === 'on' ? capitalizeWord(text) : text
+      if (getState() === 'off') return text
+      const isAllCaps = isLocked || state.field.capitalization === 'characters'
+      return isAllCaps ? convertToUpperCase(text) : capitalizeWord(text)
     },
     tap() {
       const revision = editor.getRevision()
@@ -57,14 +57,11 @@ export function createShift({ editor, state }: EngineContext): Shift {
       lastTap = { isOn: getState() === 'off', revision, timeMs: state.timeMs }
       isLocked = isDoubleTap && !isLocked
     },
-    lock() {
-      isLocked = true
+    setLocked(value) {
+      isLocked = value
     },
     setHeld(value) {
       isHeld = value
-    },
-    reset() {
-      isLocked = false
     },
   }
 }
