@@ -1,9 +1,6 @@
 import { KEYBOARD_LANGUAGES } from '@orbquill/contracts/keyboardSettings'
-import {
-  fitDictation,
-  getReplacedSuffix,
-} from '@orbquill/keyboard/insertion/fitDictation'
 import { createPredictor } from '@orbquill/keyboard/prediction/createPredictor'
+import { planInsertion } from '@orbquill/keyboard/voice/planInsertion'
 import * as z from 'zod'
 import {
   DEFAULT_FORMATTING_SETTINGS,
@@ -47,18 +44,16 @@ export function replayFormat(input: unknown): { text: string } {
   predictor.setLanguages([keyboardLanguage ?? 'en'])
   predictor.setVocabulary(vocabularyPhrases)
 
-  const insertedText = fitDictation({
+  const formattedText = formatTranscript(transcript, {
+    ...DEFAULT_FORMATTING_SETTINGS,
+    language,
+    terms,
+  })
+  const { replacedSuffix, text } = planInsertion(formattedText, {
     ...field,
-    text: formatTranscript(transcript, {
-      ...DEFAULT_FORMATTING_SETTINGS,
-      language,
-      terms,
-    }),
     vocabularyPhrases,
     isCommonWord: (word) => predictor.isCommonWord(word),
   })
-  const keptLength =
-    textBefore.length -
-    getReplacedSuffix(textBefore, insertedText, language).length
-  return { text: textBefore.slice(0, keptLength) + insertedText + textAfter }
+  const keptLength = textBefore.length - replacedSuffix.length
+  return { text: textBefore.slice(0, keptLength) + text + textAfter }
 }

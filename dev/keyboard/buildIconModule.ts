@@ -20,6 +20,7 @@ const ICON_NAMES = [
   'hand',
   'hash',
   'heart',
+  'languages',
   'lightbulb',
   'maximize-2',
   'paw-print',
@@ -30,8 +31,10 @@ const ICON_NAMES = [
   'space',
   'spell-check',
   'trophy',
+  'undo-2',
   'vibrate',
   'volume-2',
+  'x',
 ]
 
 type IconNode = [tagName: string, attributes: Record<string, string>]

@@ -10,11 +10,12 @@ import { createTypingController } from '../typing/createTypingController'
 import { allowsLearning } from '../typing/fieldRules'
 import { persistLearnedWords } from '../typing/learnedWords'
 import { createViewDiffer } from '../view/createViewDiffer'
+import { createVoiceController } from '../voice/createVoiceController'
 import { createComponentTree } from './createComponentTree'
 import { createDocumentObserver } from './createDocumentObserver'
 import { createEngineContext } from './createEngineContext'
 import type { KeyboardEngine } from './createKeyboardEngine'
-import type { StartEvent, VoiceController } from './types'
+import type { StartEvent } from './types'
 
 /** Routes the events that follow `startEvent`, and collects the output of each. */
 export function createSession(
@@ -29,13 +30,7 @@ export function createSession(
   })
   const { state, editor, predictor } = context
   const typing = createTypingController(context)
-  const voice: VoiceController = {
-    handleEvent: () => {},
-    getObservedDocuments: () => [],
-    activate: () => {},
-    renderBar: () => null,
-    renderPanel: () => null,
-  }
+  const voice = createVoiceController(context)
   const tree = createComponentTree(context, typing, voice)
   const touchRouter = createTouchRouter(context, tree.getComponents)
   const documentObserver = createDocumentObserver(context)

@@ -13,6 +13,7 @@ const LIGHT_THEME = {
   primarySubtle: '#E8EAFF',
   onPrimary: '#FFFFFF',
   danger: '#B3261E',
+  recording: '#E5384F',
 }
 
 export type Theme = typeof LIGHT_THEME
@@ -33,6 +34,7 @@ const DARK_THEME: Theme = {
   primarySubtle: '#23284D',
   onPrimary: '#0C0E18',
   danger: '#FF9C94',
+  recording: '#FF5C6E',
 }
 
 export const THEMES = { light: LIGHT_THEME, dark: DARK_THEME }
