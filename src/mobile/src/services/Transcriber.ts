@@ -8,8 +8,6 @@ export interface SampleRange {
 export interface RecognitionOptions {
   /** An ISO 639-1 code, or `auto`. */
   language: string
-  /** The words spoken just before the samples. */
-  precedingText: string
 }
 
 export interface Recognition {

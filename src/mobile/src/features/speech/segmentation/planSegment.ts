@@ -7,6 +7,7 @@ import {
   clipRanges,
   countSamples,
   getEndSample,
+  locateSample,
   toSampleCount,
 } from './sampleRanges'
 
@@ -55,15 +56,6 @@ function padPhrases(
     appendRange(ranges, paddedPhrase, MAX_DECODED_GAP)
   }
   return clipRanges(ranges, audio.startSample, audio.endSample)
-}
-
-/** The position in the recording that lies `offset` samples into `ranges`. */
-function locateSample(ranges: SampleRange[], offset: number): number {
-  const [first, ...rest] = ranges
-  const length = countSamples([first])
-  return offset <= length
-    ? first.startSample + offset
-    : locateSample(rest, offset - length)
 }
 
 /** The longest pause is the likeliest end of a sentence. */

@@ -33,6 +33,24 @@ export function clipRanges(
     }))
 }
 
+/** The position in the recording that lies `offset` samples into `ranges`. */
+export function locateSample(ranges: SampleRange[], offset: number): number {
+  const [first, ...rest] = ranges
+  const length = countSamples([first])
+  return offset <= length
+    ? first.startSample + offset
+    : locateSample(rest, offset - length)
+}
+
+/** The last `sampleCount` samples of `ranges`, or all of them when there are fewer. */
+export function getTailRanges(
+  ranges: SampleRange[],
+  sampleCount: number
+): SampleRange[] {
+  const offset = Math.max(0, countSamples(ranges) - sampleCount)
+  return clipRanges(ranges, locateSample(ranges, offset), Infinity)
+}
+
 /** Appends `range`, or extends the last of `ranges` over it when the gap is at most `maxGap`. */
 export function appendRange(
   ranges: SampleRange[],
