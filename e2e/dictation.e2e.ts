@@ -1,0 +1,102 @@
+import { readdir } from 'node:fs/promises'
+import { join } from 'node:path'
+import { inject, it } from 'vitest'
+import { DICTATION_AUDIO_DIRECTORY } from '@/features/dictation/storage/audioPaths'
+import {
+  dictateClip,
+  getLatestResult,
+  startRecording,
+} from './support/dictateClip'
+import { installModel } from './support/installModel'
+import { expect, openPhone } from './support/openPhone'
+
+const MESSAGE_PATTERN =
+  /running a little late,? so please start without me and save me a seat/i
+
+it('First model download', async () => {
+  const phone = await openPhone()
+  await phone.pressButton('Dictate')
+  await expect(phone.app.getByRole('heading', { name: 'Models' })).toBeVisible()
+  await phone.pressButton('Download Micro')
+  await phone.pressButton('Continue')
+  const requestUrls: string[] = []
+  phone.page.on('request', (request) => requestUrls.push(request.url()))
+  await phone.page.getByLabel('Airplane mode').check()
+  await phone.restartApp()
+
+  await dictateClip(phone, 'message.wav')
+
+  await expect(getLatestResult(phone)).toHaveValue(MESSAGE_PATTERN)
+  await expect(phone.getText(/1[56] words today/)).toBeVisible()
+  // The preview's own origin serves the app's code and the sample clip.
+  const previewOrigin = new URL(inject('previewUrl')).origin
+  expect(
+    requestUrls.filter((url) => new URL(url).origin !== previewOrigin)
+  ).toEqual([])
+})
+
+it('continues a dictation after a call', async () => {
+  const phone = await openPhone()
+  await installModel(phone)
+  await startRecording(phone)
+  await phone.playClip('call-kwan.wav')
+  await phone.page.getByLabel('Incoming call').check()
+  await expect(
+    phone.getText('A call or another app took the microphone.')
+  ).toBeVisible()
+  await phone.page.getByLabel('Incoming call').uncheck()
+
+  await startRecording(phone, 'Continue recording')
+  await phone.playClip('message.wav')
+  await phone.pressButton('Stop')
+
+  await expect(getLatestResult(phone)).toHaveValue(/^Call .*save me a seat/)
+})
+
+it('lets a free user finish a dictation after a force quit', async () => {
+  const phone = await openPhone()
+  await installModel(phone)
+  await startRecording(phone)
+  await phone.playClip('call-kwan.wav')
+  await phone.restartApp()
+
+  await phone.pressButton('Resume')
+  await phone.pressButton('Finish now')
+
+  await expect(getLatestResult(phone)).toHaveValue(/^Call/)
+  expect(
+    await readdir(join(phone.dataDirectory, DICTATION_AUDIO_DIRECTORY))
+  ).toEqual([])
+})
+
+it('saves a subscriber’s edit of the result', async () => {
+  const phone = await openPhone({ subscription: 'active' })
+  await installModel(phone)
+  await dictateClip(phone, 'call-kwan.wav')
+
+  await getLatestResult(phone).fill('Call Quan today.')
+  await phone.pressButton('Save')
+  await expect(phone.getText('Saved to History')).toBeVisible()
+  await phone.restartApp()
+
+  await expect(getLatestResult(phone)).toHaveValue('Call Quan today.')
+})
+
+it('explains a denied microphone, and records once it is allowed', async () => {
+  const phone = await openPhone({
+    permissions: {
+      microphone: 'requestable',
+      notifications: 'granted',
+      location: 'requestable',
+    },
+  })
+  await installModel(phone)
+  await phone.pressButton('Dictate')
+  await phone.answerDialog('Deny')
+
+  await phone.pressButton('Open Settings')
+  await phone.answerDialog('Allow')
+  await startRecording(phone)
+
+  await expect(phone.getText('Listening…')).toBeVisible()
+})

@@ -1,0 +1,26 @@
+// The process that e2e/dictationKills.e2e.ts kills. Its argument is a data directory.
+// It prints a dictation's id once for each buffer that the dictation hears.
+import { writeSync } from 'node:fs'
+import { join } from 'node:path'
+import { setTimeout as sleep } from 'node:timers/promises'
+import { createNodeFileStore } from '../../dev/node/createNodeFileStore'
+import { createTestDatabase } from '../createTestDatabase'
+import { createDictationFixture } from './createDictationFixture'
+
+const DICTATION_MS = 2_000
+
+const [dataDirectory] = process.argv.slice(2)
+const fixture = await createDictationFixture({
+  database: await createTestDatabase(join(dataDirectory, 'orbquill.db')),
+  fileStore: createNodeFileStore(dataDirectory),
+  isEntitled: true,
+})
+
+while (true) {
+  const handle = fixture.startDictation({
+    onLevel: () => void writeSync(process.stdout.fd, `${handle.dictationId}\n`),
+  })
+  await sleep(DICTATION_MS)
+  handle.stop(Date.now())
+  await handle.outcome
+}
