@@ -27,6 +27,8 @@ export interface FakeHostOptions extends Partial<EditorContent> {
   storage?: Record<string, string>
   /** The shared container. */
   documents?: Record<string, string>
+  /** Whether the editor reports its text after the engine's own edits, as on Android. */
+  reportsEdits?: boolean
   /** Called after the host has performed the effect. */
   onEffect?(effect: Effect): void
 }
@@ -71,7 +73,8 @@ export function createFakeHost(
     output.effects.forEach(performEffect)
     if (output.view) view = assembleView(output.view)
 
-    if (refusedEdits.length > 0) reportEditor()
+    const reportedEdits = options.reportsEdits ? output.edits : refusedEdits
+    if (reportedEdits.length > 0) reportEditor()
     for (const effect of output.effects) {
       if (effect.type === 'readEditor') reportEditor()
       if (effect.type === 'readDocument') reportDocument(effect.name)
@@ -143,6 +146,13 @@ export function createFakeHost(
     getElement(elementId: string): ViewElement {
       const element = findElement(elementId)
       if (!element) throw new Error(`no visible element has id ${elementId}`)
+      return element
+    },
+    getLabeledElement(label: string): ViewElement {
+      const element = getElements().find(
+        ({ accessibility }) => accessibility?.label === label
+      )
+      if (!element) throw new Error(`no visible element has label ${label}`)
       return element
     },
     /** The words in the bar, from the left. */

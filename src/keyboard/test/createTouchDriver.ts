@@ -39,6 +39,11 @@ export function createTouchDriver(host: FakeHost) {
     sendTouch('up', point)
   }
 
+  function tapTarget(target: TouchTarget): void {
+    host.advanceTime(TAP_GAP_MS)
+    holdTarget(target, TAP_DURATION_MS)
+  }
+
   /** Leaves the finger down. */
   function startLongPress(target: TouchTarget): void {
     sendTouch('down', target)
@@ -73,10 +78,8 @@ export function createTouchDriver(host: FakeHost) {
     sendTouch,
     holdTarget,
     startLongPress,
-    tapTarget(target: TouchTarget): void {
-      host.advanceTime(TAP_GAP_MS)
-      holdTarget(target, TAP_DURATION_MS)
-    },
+    tapTarget,
+    tapLabel: (label: string) => tapTarget(host.getLabeledElement(label).id),
     /** Touches the first target, moves through the others and lifts on the last. */
     dragThrough(targets: TouchTarget[], stepDurationMs = 150): void {
       sendTouch('down', targets[0])

@@ -12,11 +12,11 @@ export function splitSearchTerms(text: string): string[] {
   return foldedText.match(/[a-z0-9]+/g) ?? []
 }
 
-/** From 0, the best: the whole label, a word of the label, a keyword, the start of a word. */
+/** From 0, the best: the label, words of the label, a keyword, the label's start, the rest. */
 function rankMatch({ searchText }: Emoji, phrase: string): number {
   if (searchText.startsWith(`${phrase}|`)) return 0
   const phraseIndex = searchText.indexOf(phrase)
-  if (phraseIndex < 0) return 3
+  if (phraseIndex < 0) return searchText.startsWith(phrase.trimEnd()) ? 3 : 4
   return phraseIndex < searchText.indexOf('|') ? 1 : 2
 }
 
@@ -30,7 +30,7 @@ export function searchEmoji(catalog: Emoji[], query: string): Emoji[] {
     catalog
   )
   const phrase = `${prefixes.join('')} `
-  const matchesByRank: Emoji[][] = [[], [], [], []]
+  const matchesByRank: Emoji[][] = [[], [], [], [], []]
   for (const emoji of matches)
     matchesByRank[rankMatch(emoji, phrase)].push(emoji)
   return matchesByRank.flat().slice(0, MAX_RESULT_COUNT)

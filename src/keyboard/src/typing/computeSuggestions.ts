@@ -19,22 +19,9 @@ const NO_SUGGESTIONS: Suggestions = {
   items: [],
 }
 
-function findCursorWord({
-  textBefore,
-  textAfter,
-  selectedText,
-}: EditorSnapshot): CursorWord | null {
+function findCursorWord({ textBefore, textAfter }: EditorSnapshot): CursorWord {
   const head = getTrailingWord(textBefore)
   const tail = getLeadingWord(textAfter)
-  if (selectedText !== '') {
-    const isOneWord =
-      selectedText !== null &&
-      head + tail === '' &&
-      getLeadingWord(selectedText) === selectedText
-    return isOneWord
-      ? { textBefore, text: selectedText, tailLength: 0, isSelected: true }
-      : null
-  }
   const text = head + tail
   // A word picked directly after punctuation gets a space in front of it.
   const space = text === '' && needsLeadingSpace(textBefore) ? ' ' : ''
@@ -42,7 +29,6 @@ function findCursorWord({
     textBefore: textBefore.slice(0, textBefore.length - head.length) + space,
     text,
     tailLength: tail.length,
-    isSelected: false,
   }
 }
 
@@ -80,6 +66,7 @@ function listCandidates(
 }
 
 function listItems(
+  { predictor }: EngineContext,
   typedWord: string,
   correction: string | null,
   candidates: string[]
@@ -92,7 +79,18 @@ function listItems(
       typedItem,
       ...candidateItems,
     ]
-  return typedWord === '' ? candidateItems : [...candidateItems, typedItem]
+  if (typedWord === '') return candidateItems
+  // An unknown word keeps a slot so that a tap can learn it, and a learned one so that it can be removed.
+  const isKnownPrefix = candidates.some((word) =>
+    word.toLowerCase().startsWith(typedWord.toLowerCase())
+  )
+  const typedRank =
+    isKnownPrefix && !predictor.isLearnedWord(typedWord) ? SUGGESTION_COUNT : 1
+  return [
+    ...candidateItems.slice(0, typedRank),
+    typedItem,
+    ...candidateItems.slice(typedRank),
+  ]
 }
 
 export function computeSuggestions(
@@ -102,7 +100,7 @@ export function computeSuggestions(
 ): Suggestions {
   const snapshot = context.editor.getSnapshot()
   // Replacing a word requires text that the host can verify.
-  if (!snapshot.isKnown) return NO_SUGGESTIONS
+  if (!snapshot.isKnown || snapshot.selectedText !== '') return NO_SUGGESTIONS
   if (state.type === 'glided') {
     const items = listCandidates(state.candidates, [state.word]).slice(
       0,
@@ -112,11 +110,7 @@ export function computeSuggestions(
   }
   if (!allowsSuggestions(context.state.field)) return NO_SUGGESTIONS
   const word = findCursorWord(snapshot)
-  if (
-    word === null ||
-    word.text.length > MAX_WORD_LENGTH ||
-    isInsideAddress(word.textBefore)
-  ) {
+  if (word.text.length > MAX_WORD_LENGTH || isInsideAddress(word.textBefore)) {
     return NO_SUGGESTIONS
   }
 
@@ -135,7 +129,7 @@ export function computeSuggestions(
     context.preferences.get().typingOptions.autocorrect &&
     isSafeCorrection(word, proposal)
   const correction = shouldCorrect ? proposal : null
-  const items = listItems(word.text, correction, candidates).slice(
+  const items = listItems(context, word.text, correction, candidates).slice(
     0,
     SUGGESTION_COUNT
   )

@@ -75,7 +75,7 @@ export function createTypingController(
     insertGlide: (points) => insertGlide(session, points),
     isSpaceIntended(tap) {
       const { word } = session.getSuggestions()
-      if (word === null || word.isSelected || word.tailLength > 0) return null
+      if (word === null || word.tailLength > 0) return null
       const characters = [...attachTouches(word, session.getState()), tap]
       return predictor.isSpaceIntended({
         textBefore: word.textBefore,

@@ -16,7 +16,7 @@ function getReplacedWord({
   const textBefore = context.editor
     .getSnapshot()
     .textBefore.slice(0, -state.word.length)
-  return { textBefore, text: state.word, tailLength: 0, isSelected: false }
+  return { textBefore, text: state.word, tailLength: 0 }
 }
 
 /** Replaces the word at the cursor with `pickedWord`, or inserts it between words. */
@@ -34,9 +34,7 @@ export function pickSuggestion(
   const nextCharacter = textAfter.slice(0, 1)
   const trailingSpace =
     isSeparator(nextCharacter) && nextCharacter !== '\n' ? '' : ' '
-  if (word.isSelected) {
-    editor.insertText(pickedWord + trailingSpace)
-  } else if (word.text === '') {
+  if (word.text === '') {
     const leadingSpace = needsLeadingSpace(textBefore) ? ' ' : ''
     editor.insertText(leadingSpace + pickedWord + trailingSpace)
   } else {

@@ -40,13 +40,12 @@ export interface TypingSession {
   getSuggestions(): Suggestions
 }
 
-/** The word that the cursor touches or selects. It is empty between words. */
+/** The word that the cursor touches. It is empty between words. */
 export interface CursorWord {
   textBefore: string
   text: string
   /** The length of the word's part after the cursor. */
   tailLength: number
-  isSelected: boolean
 }
 
 export interface Suggestion {

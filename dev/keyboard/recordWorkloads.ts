@@ -1,0 +1,129 @@
+import { readFileSync } from 'node:fs'
+import { join } from 'node:path'
+import type { FakeHostOptions } from '../../src/keyboard/test/createFakeHost'
+import type { TouchSample } from '../../src/keyboard/test/createTouchDriver'
+import { createSettingsContent } from '../../src/keyboard/test/factories'
+import { createRecorder } from './createRecorder'
+import type { Recorder, Recording } from './createRecorder'
+
+const COMPARISON_PRESS_COUNT = 3000
+const GLIDE_COUNT = 300
+const LONG_FIELD_TEXT = 'This is a sentence. '.repeat(5000)
+const LONG_WORD_LENGTH = 500
+
+interface TapRecord {
+  context: string | null
+  taps: TouchSample[]
+}
+
+interface SwipeRecord {
+  context: string | null
+  points: TouchSample[]
+}
+
+export type Workloads = Record<
+  | 'start'
+  | 'typing'
+  | 'shortField'
+  | 'longField'
+  | 'twoLanguages'
+  | 'longWord'
+  | 'glides'
+  | 'emoji',
+  Recording
+>
+
+function readRecords<Value>(path: string): Value[] {
+  return readFileSync(path, 'utf8')
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line))
+}
+
+/** Types people's taps, repeating the records as needed. `prefix` precedes each sentence. */
+function recordTyping(
+  records: TapRecord[],
+  pressCount: number,
+  options: FakeHostOptions,
+  prefix = ''
+): Recorder {
+  const recorder = createRecorder(options)
+  for (let index = 0, typedCount = 0; typedCount < pressCount; index++) {
+    const { context, taps } = records[index % records.length]
+    recorder.host.setEditorContent({ textBefore: prefix + (context ?? '') })
+    recorder.driver.playTaps(taps)
+    recorder.driver.tapTarget('key-space')
+    typedCount += taps.length + 1
+  }
+  return recorder
+}
+
+function recordLongWord(): Recording {
+  const { recording, driver } = createRecorder({})
+  for (const letter of 'international'
+    .repeat(LONG_WORD_LENGTH)
+    .slice(0, LONG_WORD_LENGTH)) {
+    driver.tapTarget(`key-${letter}`)
+  }
+  return recording
+}
+
+function recordGlides(records: SwipeRecord[]): Recording {
+  const { recording, host, driver } = createRecorder({})
+  const stride = Math.ceil(records.length / GLIDE_COUNT)
+  for (const { context, points } of records.filter(
+    (_, index) => index % stride === 0
+  )) {
+    host.setEditorContent({ textBefore: context ?? '' })
+    driver.playGlide(points)
+    host.advanceTime(1000)
+  }
+  return recording
+}
+
+function recordEmoji(): Recording {
+  const { recording, host, driver } = createRecorder({})
+  driver.tapTarget('key-emoji')
+  for (let flickIndex = 0; flickIndex < 20; flickIndex++) {
+    driver.dragThrough(
+      [
+        { x: 300, y: 100 },
+        { x: 150, y: 100 },
+      ],
+      50
+    )
+    host.advanceTime(2000)
+  }
+  driver.tapTarget('emoji-search')
+  for (const letter of 'smile') driver.tapTarget(`key-${letter}`)
+  return recording
+}
+
+export function recordWorkloads(
+  dataDirectory: string,
+  pressCount: number
+): Workloads {
+  const taps = readRecords<TapRecord>(
+    join(dataDirectory, 'taps_velocitap.jsonl')
+  )
+  const swipes = readRecords<SwipeRecord>(
+    join(dataDirectory, 'swipes_futo.jsonl')
+  )
+  const typing = recordTyping(taps, pressCount, {})
+  typing.host.hideKeyboard()
+  const documents = { settings: createSettingsContent() }
+  return {
+    typing: typing.recording,
+    start: createRecorder({ storage: typing.host.storage, documents })
+      .recording,
+    shortField: recordTyping(taps, COMPARISON_PRESS_COUNT, {}).recording,
+    longField: recordTyping(taps, COMPARISON_PRESS_COUNT, {}, LONG_FIELD_TEXT)
+      .recording,
+    twoLanguages: recordTyping(taps, COMPARISON_PRESS_COUNT, {
+      languages: ['en', 'es'],
+    }).recording,
+    longWord: recordLongWord(),
+    glides: recordGlides(swipes),
+    emoji: recordEmoji(),
+  }
+}
