@@ -19,7 +19,7 @@ export const fr: VoiceLabels = {
       'Pour dicter, autorisez l’accès complet dans Réglages › Orbquill.',
     translationNeedsFullAccess:
       'Pour traduire, autorisez l’accès complet dans Réglages › Orbquill.',
-    keyboardModeOff: 'Activez le mode Clavier dans Orbquill pour dicter.',
+    keyboardModeOff: 'Activez le mode clavier dans Orbquill pour dicter.',
     appStopped: 'Orbquill s’est arrêté. Ouvrez l’app pour continuer.',
     selectionChanged: 'La sélection a changé. Rien n’a été remplacé.',
     noSpeech: 'Aucune parole entendue. Touchez l’orbe pour réessayer.',

@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/AppText'
+
+interface IntroductionProps {
+  illustration?: ReactNode
+  title: string
+  message: string
+}
+
+/** A picture, a heading and a message, centered in the height that the screen has left. */
+export function Introduction({
+  illustration,
+  title,
+  message,
+}: IntroductionProps): ReactElement {
+  return (
+    <View style={styles.introduction}>
+      {illustration ? (
+        <View style={styles.illustration}>{illustration}</View>
+      ) : null}
+      <AppText role="heading" variant="title" align="center">
+        {title}
+      </AppText>
+      <AppText color="textSecondary" align="center" style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  introduction: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 8,
+    paddingBottom: 12,
+  },
+  illustration: { alignItems: 'center', marginBottom: 12 },
+  message: { alignSelf: 'center', width: '100%', maxWidth: 330 },
+})

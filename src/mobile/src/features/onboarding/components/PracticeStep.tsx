@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '@/components/Button'
+import { Screen } from '@/components/Screen'
+import { TextField } from '@/components/TextField'
+import { KeyboardModeCard } from '@/features/keyboardMode/components/KeyboardModeCard'
+import { useServices } from '@/runtime/RuntimeContext'
+import type { StepProps } from '../types'
+import { IdleOrb } from './IdleOrb'
+import { Introduction } from './Introduction'
+
+export function PracticeStep({ header, onContinue }: StepProps): ReactElement {
+  const { t } = useTranslation('onboarding', { keyPrefix: 'practice' })
+  const { platform } = useServices().device
+  return (
+    <Screen
+      header={header}
+      footer={<Button label={t('finish')} onPress={onContinue} />}
+    >
+      <Introduction
+        illustration={<IdleOrb size={150} />}
+        title={t('title')}
+        message={t('message')}
+      />
+      <KeyboardModeCard />
+      <TextField
+        multiline
+        isLabelHidden
+        label={t('field')}
+        placeholder={t('placeholder')}
+        hint={t(`hint.${platform}`)}
+      />
+    </Screen>
+  )
+}
