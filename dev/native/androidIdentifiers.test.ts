@@ -1,4 +1,5 @@
 import { controlDocumentSchema } from '@orbquill/contracts/control'
+import { HEARTBEAT_TIMEOUT_MS } from '@orbquill/contracts/handoff'
 import { KEYBOARD_LANGUAGES } from '@orbquill/contracts/keyboardSettings'
 import {
   WIDGET_ACTIONS,
@@ -104,6 +105,15 @@ describe('the Android app', () => {
 })
 
 describe('the Kotlin/JVM build', () => {
+  it('has the heartbeat timeout of the contract', () => {
+    const [literal] = searchCoreFile(
+      'container/KeyboardModeControl.kt',
+      /HEARTBEAT_TIMEOUT_MS = ([\d_]+)/g
+    )
+
+    expect(Number(literal.replaceAll('_', ''))).toBe(HEARTBEAT_TIMEOUT_MS)
+  })
+
   it('has the widget actions of the contract', () => {
     expect(searchCoreFile('AppLinks.kt', /[A-Z]\("([\w-]+)"\)/g)).toEqual(
       WIDGET_ACTIONS
