@@ -1,11 +1,15 @@
 import { NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
-import { useServices } from '@/runtime/RuntimeContext'
+import { LinkHandler } from '@/features/links/LinkHandler'
+import { useRuntime } from '@/runtime/RuntimeContext'
 import { DictationScreen } from '@/screens/DictationScreen'
 import { DictationSettingsScreen } from '@/screens/DictationSettingsScreen'
+import { KeyboardModeReadyScreen } from '@/screens/KeyboardModeReadyScreen'
+import { KeyboardSettingsScreen } from '@/screens/KeyboardSettingsScreen'
 import { MicrophoneDeniedScreen } from '@/screens/MicrophoneDeniedScreen'
 import { ModelsScreen } from '@/screens/ModelsScreen'
+import { OnboardingScreen } from '@/screens/OnboardingScreen'
 import { TabNavigator } from './TabNavigator'
 import type { RootStackParamList } from './types'
 import { useNavigationTheme } from './useNavigationTheme'
@@ -13,13 +17,18 @@ import { useNavigationTheme } from './useNavigationTheme'
 const Stack = createNativeStackNavigator<RootStackParamList>()
 
 export function RootNavigator(): ReactElement {
-  const { lifecycle } = useServices()
+  const { services, onboardingStore } = useRuntime()
   return (
     <NavigationContainer
       theme={useNavigationTheme()}
-      onReady={() => void lifecycle.hideSplashScreen()}
+      onReady={() => void services.lifecycle.hideSplashScreen()}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        initialRouteName={
+          onboardingStore.getState().isCompleted ? 'Tabs' : 'Onboarding'
+        }
+        screenOptions={{ headerShown: false }}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Models" component={ModelsScreen} />
         <Stack.Screen
@@ -35,7 +44,17 @@ export function RootNavigator(): ReactElement {
           name="MicrophoneDenied"
           component={MicrophoneDeniedScreen}
         />
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        <Stack.Screen
+          name="KeyboardSettings"
+          component={KeyboardSettingsScreen}
+        />
+        <Stack.Screen
+          name="KeyboardModeReady"
+          component={KeyboardModeReadyScreen}
+        />
       </Stack.Navigator>
+      <LinkHandler />
     </NavigationContainer>
   )
 }

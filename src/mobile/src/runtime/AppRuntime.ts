@@ -7,9 +7,13 @@ import type { AudioCapture } from '@/features/audio/types'
 import type { DictationController } from '@/features/dictation/createDictationController'
 import type { DictationSettings } from '@/features/dictation/dictationSettings'
 import type { DictationRepository } from '@/features/dictation/storage/createDictationRepository'
+import type { KeyboardMode } from '@/features/keyboardMode/createKeyboardMode'
+import type { KeyboardSettings } from '@/features/keyboardSettings/createKeyboardSettings'
 import type { ModelLibrary } from '@/features/models/createModelLibrary'
+import type { OnboardingStore } from '@/features/onboarding/createOnboardingStore'
 import type { SpeechPipeline } from '@/features/speech/types'
 import type { AccessStore } from '@/features/subscription/types'
+import type { WidgetPublisher } from '@/features/widgets/createWidgetPublisher'
 import type { AppServices } from '@/services/AppServices'
 import type { Emitter } from '@/utils/createEmitter'
 
@@ -29,4 +33,8 @@ export interface AppRuntime {
   dictationRepository: DictationRepository
   dictationSettingsStore: StoreApi<DictationSettings>
   dictationController: DictationController
+  keyboardMode: KeyboardMode
+  keyboardSettings: KeyboardSettings
+  widgetPublisher: WidgetPublisher
+  onboardingStore: OnboardingStore
 }

@@ -11,8 +11,13 @@ import { createAudioCapture } from '@/features/audio/createAudioCapture'
 import { createDictationController } from '@/features/dictation/createDictationController'
 import { createDictationSettingsStore } from '@/features/dictation/dictationSettings'
 import { createDictationRepository } from '@/features/dictation/storage/createDictationRepository'
+import { startHandoffServer } from '@/features/handoff/startHandoffServer'
+import { createKeyboardMode } from '@/features/keyboardMode/createKeyboardMode'
+import { createKeyboardSettings } from '@/features/keyboardSettings/createKeyboardSettings'
 import { createModelLibrary } from '@/features/models/createModelLibrary'
+import { createOnboardingStore } from '@/features/onboarding/createOnboardingStore'
 import { createSpeechPipeline } from '@/features/speech/createSpeechPipeline'
+import { createWidgetPublisher } from '@/features/widgets/createWidgetPublisher'
 import type { AppServices } from '@/services/AppServices'
 import { createEmitter } from '@/utils/createEmitter'
 import { createPersistedStore } from '@/utils/createPersistedStore'
@@ -62,6 +67,36 @@ export async function createAppRuntime(
     getTerms: async () => [],
     findCurrentPlace: async () => null,
   })
+  const keyboardMode = createKeyboardMode({
+    ...services,
+    audioCapture,
+    dictationController,
+  })
+  startHandoffServer({
+    ...services,
+    keyboardMode,
+    dictationController,
+    dictationSettingsStore,
+    translateSelection: async () => ({
+      status: 'error',
+      errorCode: 'missingPacks',
+    }),
+  })
+  const keyboardSettings = await createKeyboardSettings({
+    ...services,
+    appearanceStore,
+    accessStore,
+    recordChanges,
+    getTerms: async () => [],
+  })
+  const widgetPublisher = createWidgetPublisher({
+    ...services,
+    dictationRepository,
+    accessStore,
+    recordChanges,
+    getUnlockedUntil: () => null,
+  })
+  const onboardingStore = await createOnboardingStore(services.keyValueStorage)
 
   return {
     services,
@@ -77,5 +112,9 @@ export async function createAppRuntime(
     dictationRepository,
     dictationSettingsStore,
     dictationController,
+    keyboardMode,
+    keyboardSettings,
+    widgetPublisher,
+    onboardingStore,
   }
 }
