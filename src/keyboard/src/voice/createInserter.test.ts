@@ -1,0 +1,94 @@
+import { describe, expect, it } from 'vitest'
+import { createVoiceKeyboard } from '../../test/createVoiceKeyboard'
+import { createSettingsContent } from '../../test/factories'
+
+describe('an insertion', () => {
+  it('is fitted to the sentence at the cursor', () => {
+    const keyboard = createVoiceKeyboard({ textBefore: 'Meet me' })
+
+    keyboard.dictateText('At the station.')
+
+    expect(keyboard.getText()).toBe('Meet me at the station.')
+  })
+
+  it('keeps the case of a vocabulary phrase', () => {
+    const settings = createSettingsContent({ vocabularyPhrases: ['Blue Door'] })
+    const keyboard = createVoiceKeyboard({
+      textBefore: 'Meet at',
+      documents: { settings },
+    })
+
+    keyboard.dictateText('Blue Door tonight.')
+
+    expect(keyboard.getText()).toBe('Meet at Blue Door tonight.')
+  })
+
+  it('is not repeated or offered by a restarted keyboard that reads the same result', () => {
+    const { dictateText, storage, documents } = createVoiceKeyboard()
+    dictateText('Hello.')
+    const restartedKeyboard = createVoiceKeyboard({ storage })
+
+    restartedKeyboard.writeDocument('session', documents.session)
+
+    expect(restartedKeyboard.getText()).toBe('')
+    expect(restartedKeyboard.findElement('voice-accept')).toBeUndefined()
+  })
+})
+
+describe('Undo', () => {
+  it.each([
+    { name: 'plain text', content: { textBefore: 'One.' }, text: 'Two.' },
+    {
+      name: 'a replaced selection',
+      content: { selectedText: 'old' },
+      text: 'New.',
+    },
+    {
+      name: 'a replaced space',
+      content: { textBefore: 'Yes ' },
+      text: ', please.',
+    },
+  ])('restores the field after $name', ({ content, text }) => {
+    const keyboard = createVoiceKeyboard(content)
+    const expectedText = keyboard.getText()
+    keyboard.dictateText(text)
+
+    keyboard.tapTarget('voice-undo')
+
+    expect(keyboard.getText()).toBe(expectedText)
+  })
+
+  it.each(['ios', 'android'] as const)(
+    'removes a text longer than the editor reports on %s',
+    (platform) => {
+      const keyboard = createVoiceKeyboard({
+        platform,
+        textBefore: 'Start. ',
+        selectedText: 'old',
+      })
+      keyboard.dictateText('We met the 👩‍👩‍👧 family at the café.\n'.repeat(30))
+
+      keyboard.tapTarget('voice-undo')
+
+      expect(keyboard.getText()).toBe('Start. old')
+    }
+  )
+
+  it('is withdrawn after the next key', () => {
+    const keyboard = createVoiceKeyboard()
+    keyboard.dictateText('Hello.')
+
+    keyboard.tapTarget('key-space')
+
+    expect(keyboard.findElement('voice-undo')).toBeUndefined()
+  })
+
+  it('is withdrawn when the app changes the text', () => {
+    const keyboard = createVoiceKeyboard()
+    keyboard.dictateText('Hello there.')
+
+    keyboard.setEditorContent({ textBefore: 'Hello' })
+
+    expect(keyboard.findElement('voice-undo')).toBeUndefined()
+  })
+})
