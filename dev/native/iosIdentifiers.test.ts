@@ -1,10 +1,15 @@
 import { controlDocumentSchema } from '@orbquill/contracts/control'
+import {
+  HEARTBEAT_TIMEOUT_MS,
+  sessionDocumentSchema,
+} from '@orbquill/contracts/handoff'
 import { sharedTextDocumentSchema } from '@orbquill/contracts/sharedText'
 import {
   WIDGET_ACTIONS,
   widgetDocumentSchema,
 } from '@orbquill/contracts/widget'
 import { describe, expect, it } from 'vitest'
+import { APPLICATION_ID } from '../../src/backend/src/entitlement/verifier'
 import { name as appName } from '../../src/mobile/app.json'
 import {
   listIosPaths,
@@ -23,11 +28,16 @@ function readSwiftIdentifier(name: string) {
   return searchIosFiles([path], new RegExp(`${name} = "(.+)"`, 'g'))[0]
 }
 
+function listSwiftFields(typeName: string) {
+  const path = `${DOCUMENTS_DIRECTORY}/${typeName}.swift`
+  return searchIosFiles([path], /^ {2}(?:public )?let (\w+)/gm)
+}
+
 const BUNDLE_IDS: Record<string, string> = {
-  Orbquill: 'app.orbquill',
+  Orbquill: APPLICATION_ID,
   OrbquillKeyboard: readSwiftIdentifier('keyboardBundle'),
-  OrbquillWidgets: 'app.orbquill.widgets',
-  OrbquillShare: 'app.orbquill.share',
+  OrbquillWidgets: `${APPLICATION_ID}.widgets`,
+  OrbquillShare: `${APPLICATION_ID}.share`,
 }
 
 describe.each(readIosTargets())('the $name target', (target) => {
@@ -92,12 +102,19 @@ describe('the Swift package', () => {
     ['SharedTextDocument', sharedTextDocumentSchema],
     ['WidgetDocument', widgetDocumentSchema],
   ])('gives %s the fields of the contract', (typeName, schema) => {
-    const fieldNames = searchIosFiles(
-      [`${DOCUMENTS_DIRECTORY}/${typeName}.swift`],
-      /^ {2}(?:public )?let (\w+)/gm
-    )
+    expect(listSwiftFields(typeName)).toEqual(Object.keys(schema.shape))
+  })
 
-    expect(fieldNames).toEqual(Object.keys(schema.shape))
+  it('reads only fields that the session document has', () => {
+    expect(Object.keys(sessionDocumentSchema.shape)).toEqual(
+      expect.arrayContaining(listSwiftFields('SessionDocument'))
+    )
+  })
+
+  it('has the heartbeat timeout of the contract', () => {
+    expect(
+      readIosFile(`${DOCUMENTS_DIRECTORY}/SessionDocument.swift`)
+    ).toContain(`heartbeatTimeoutMs = ${HEARTBEAT_TIMEOUT_MS}.0`)
   })
 
   it('names every field and string literal of the keyboard protocol', () => {
