@@ -41,9 +41,7 @@ it('continues a dictation after a call', async () => {
   await startRecording(phone)
   await phone.playClip('call-kwan.wav')
   await phone.page.getByLabel('Incoming call').check()
-  await expect(
-    phone.getText('A call or another app took the microphone.')
-  ).toBeVisible()
+  await expect(phone.getText('The microphone was interrupted')).toBeVisible()
   await phone.page.getByLabel('Incoming call').uncheck()
 
   await startRecording(phone, 'Continue recording')

@@ -15,6 +15,7 @@ import { LatestResult } from '@/features/dictation/components/LatestResult'
 import { ModelPill } from '@/features/dictation/components/ModelPill'
 import { WordsToday } from '@/features/dictation/components/WordsToday'
 import { useModelPreload } from '@/features/dictation/hooks/useModelPreload'
+import { KeyboardModeCard } from '@/features/keyboardMode/components/KeyboardModeCard'
 import type { TabScreenProps } from '@/navigation/types'
 import { useRuntime } from '@/runtime/RuntimeContext'
 
@@ -77,8 +78,9 @@ export function HomeScreen({
         />
         <LanguageButton />
       </View>
-      <IncompleteDictations />
       <LatestResult />
+      <IncompleteDictations />
+      <KeyboardModeCard />
     </Screen>
   )
 }

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
+import { Badge } from '@/components/Badge'
 import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
 import { IconTile } from '@/components/IconTile'
 import { GAP } from '@/components/metrics'
-import { Row } from '@/components/Row'
-import { RowGroup } from '@/components/RowGroup'
 import { Screen } from '@/components/Screen'
 import { StackHeader } from '@/components/StackHeader'
 import type { RootScreenProps } from '@/navigation/types'
@@ -19,6 +19,7 @@ export function MicrophoneDeniedScreen({
 }: RootScreenProps<'MicrophoneDenied'>): ReactElement {
   const { t } = useTranslation('dictation', { keyPrefix: 'microphoneDenied' })
   const { device, lifecycle, permissions } = useServices()
+  const steps = ['open', device.platform, 'return'] as const
 
   const closeWhenGranted = useCallback(async () => {
     if ((await permissions.getStatus('microphone')) === 'granted')
@@ -52,11 +53,14 @@ export function MicrophoneDeniedScreen({
           {t('message')}
         </AppText>
       </View>
-      <RowGroup>
-        <Row icon="settings" title={t('steps.open')} />
-        <Row icon="mic" title={t(`steps.${device.platform}`)} />
-        <Row icon="undo-2" title={t('steps.return')} />
-      </RowGroup>
+      <Card>
+        {steps.map((step, index) => (
+          <View key={step} style={styles.step}>
+            <Badge label={String(index + 1)} />
+            <AppText style={styles.stepText}>{t(`steps.${step}`)}</AppText>
+          </View>
+        ))}
+      </Card>
     </Screen>
   )
 }
@@ -70,4 +74,6 @@ const styles = StyleSheet.create({
     paddingVertical: 24,
   },
   title: { marginTop: 8 },
+  step: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  stepText: { flex: 1 },
 })

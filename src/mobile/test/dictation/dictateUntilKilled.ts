@@ -9,18 +9,22 @@ import { createDictationFixture } from './createDictationFixture'
 
 const DICTATION_MS = 2_000
 
-const [dataDirectory] = process.argv.slice(2)
-const fixture = await createDictationFixture({
-  database: await createTestDatabase(join(dataDirectory, 'orbquill.db')),
-  fileStore: createNodeFileStore(dataDirectory),
-  isEntitled: true,
-})
-
-while (true) {
-  const handle = fixture.startDictation({
-    onLevel: () => void writeSync(process.stdout.fd, `${handle.dictationId}\n`),
+async function dictateUntilKilled(dataDirectory: string) {
+  const fixture = await createDictationFixture({
+    database: await createTestDatabase(join(dataDirectory, 'orbquill.db')),
+    fileStore: createNodeFileStore(dataDirectory),
+    isEntitled: true,
   })
-  await sleep(DICTATION_MS)
-  handle.stop(Date.now())
-  await handle.outcome
+
+  while (true) {
+    const handle = fixture.startDictation({
+      onLevel: () =>
+        void writeSync(process.stdout.fd, `${handle.dictationId}\n`),
+    })
+    await sleep(DICTATION_MS)
+    handle.stop(Date.now())
+    await handle.outcome
+  }
 }
+
+void dictateUntilKilled(process.argv[2])

@@ -1,3 +1,4 @@
+import { createDeferred } from './createDeferred'
 import type { RingBuffer } from './createRingBuffer'
 import type { SampleClock } from './createSampleClock'
 import type { AudioGate, AudioGateOptions } from './types'
@@ -18,12 +19,11 @@ export function createGate(
   let passedCount = 0
   let stopTimeMs = Infinity
   let isOpen = true
-  let resolveClosure: () => void
-  const closure = new Promise<void>((resolve) => (resolveClosure = resolve))
+  const closure = createDeferred()
 
   function markClosed(): void {
     isOpen = false
-    resolveClosure()
+    closure.resolve()
   }
 
   function passSamples(): void {
@@ -57,7 +57,7 @@ export function createGate(
       // A timestamp from the future must not hold the gate open.
       stopTimeMs = Math.min(stopTimeMs, stoppedAtMs, Date.now())
       passSamples()
-      await closure
+      await closure.promise
       const countBeforeStop = clock.getSampleIndex(stopTimeMs) - startIndex
       return Math.max(0, Math.min(passedCount, countBeforeStop))
     },

@@ -120,7 +120,7 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: 8,
+    gap: 8,
     marginTop: 6,
   },
   action: { flexGrow: 1 },

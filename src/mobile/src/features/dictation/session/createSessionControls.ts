@@ -1,5 +1,5 @@
+import { createDeferred } from '@/features/audio/createDeferred'
 import type { DictationHandle } from '../types'
-import { createDeferred } from './createDeferred'
 
 export class CancellationError extends Error {
   override name = 'CancellationError'
