@@ -1,0 +1,23 @@
+import * as z from 'zod'
+import { extractNotes } from '@/features/notes/extractNotes'
+import type { Notes } from '@/features/notes/types'
+
+export const timedTextSchema = z.object({
+  text: z.string(),
+  startSec: z.number().nonnegative(),
+  endSec: z.number().nonnegative(),
+})
+
+const inputSchema = z.object({
+  sentences: z.array(timedTextSchema),
+  language: z.string().default('en'),
+})
+
+/** Returns the notes that the app makes of a transcript. */
+export async function replayNotes(input: unknown): Promise<Notes> {
+  const result = inputSchema.safeParse(input)
+  if (!result.success) {
+    throw new Error(`invalid notes input: ${z.prettifyError(result.error)}`)
+  }
+  return extractNotes(result.data)
+}
