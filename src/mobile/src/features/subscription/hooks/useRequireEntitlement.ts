@@ -1,5 +1,7 @@
+import { useRef } from 'react'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useRuntime } from '@/runtime/RuntimeContext'
+import type { Unsubscribe } from '@/utils/createEmitter'
 import type { PaidFeature } from '../types'
 
 /** Returns a function that runs `action` now, or on return from the Paywall after a purchase. */
@@ -9,10 +11,13 @@ export function useRequireEntitlement(): (
 ) => void {
   const { accessStore } = useRuntime()
   const navigation = useAppNavigation()
+  const cancelPendingAction = useRef<Unsubscribe>(null)
   return (feature, action) => {
+    // A double tap must not run the action twice.
+    cancelPendingAction.current?.()
     if (accessStore.getState().isEntitled) return action()
-    const unsubscribe = navigation.addListener('focus', () => {
-      unsubscribe()
+    cancelPendingAction.current = navigation.addListener('focus', () => {
+      cancelPendingAction.current?.()
       if (accessStore.getState().isEntitled) action()
     })
     navigation.navigate('Paywall', { feature })
