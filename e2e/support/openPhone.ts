@@ -5,6 +5,8 @@ import { expect as playwrightExpect } from '@playwright/test'
 import { inject, onTestFinished } from 'vitest'
 import { SAMPLE_RATE } from '@/services/Microphone'
 import { launchChromium } from '../../dev/launchChromium'
+import { getCannedToken } from '../../src/backend/dev/cannedReceipts'
+import { verifyCannedToken } from '../../src/backend/dev/verifyCannedToken'
 import { PHONE_STORAGE_KEY } from '../../src/mobile/dev/phone/phoneState'
 import type { PhoneState } from '../../src/mobile/dev/phone/phoneState'
 
@@ -19,6 +21,18 @@ interface PhoneOptions extends Partial<PhoneState> {
   colorScheme?: 'light' | 'dark'
   /** The state of the app's persisted stores, by key. */
   settings?: Record<string, object>
+}
+
+async function createDefaultSettings({ subscription }: Partial<PhoneState>) {
+  const onboarding = { isCompleted: true }
+  if (subscription !== 'active') return { onboarding }
+  const entitlement = await verifyCannedToken(
+    getCannedToken('active', 'yearly')
+  )
+  return {
+    onboarding,
+    subscription: { entitlement, lastCheckedAt: Date.now() },
+  }
 }
 
 /** Opens a freshly installed app, past onboarding. An error that the app reports fails the test. */
@@ -40,12 +54,13 @@ export async function openPhone({
   }
   const localStorage = [
     { name: PHONE_STORAGE_KEY, value: JSON.stringify({ state, version: 0 }) },
-    ...Object.entries({ onboarding: { isCompleted: true }, ...settings }).map(
-      ([key, value]) => ({
-        name: `settings/${key}`,
-        value: JSON.stringify({ state: value, version: 1 }),
-      })
-    ),
+    ...Object.entries({
+      ...(await createDefaultSettings(phoneState)),
+      ...settings,
+    }).map(([key, value]) => ({
+      name: `settings/${key}`,
+      value: JSON.stringify({ state: value, version: 1 }),
+    })),
   ]
 
   const browser = await launchChromium()

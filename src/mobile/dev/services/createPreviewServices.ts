@@ -10,6 +10,7 @@ import { createPreviewHttpClient } from './createPreviewHttpClient'
 import { createPreviewMicrophone } from './createPreviewMicrophone'
 import { createPreviewShareSheet } from './createPreviewShareSheet'
 import { createPreviewTranscriber } from './createPreviewTranscriber'
+import { previewBilling } from './previewBilling'
 import { previewLifecycle } from './previewLifecycle'
 import { previewLinks } from './previewLinks'
 import { previewPermissions } from './previewPermissions'
@@ -78,6 +79,7 @@ export async function createPreviewServices(): Promise<AppServices> {
     sharedContainer: previewSharedContainer,
     shareSheet: createPreviewShareSheet(fileStore),
     systemKeyboard: previewSystemKeyboard,
+    billing: previewBilling,
     transcriber: createPreviewTranscriber(host),
   }
 }

@@ -10,6 +10,7 @@ import { KeyboardSettingsScreen } from '@/screens/KeyboardSettingsScreen'
 import { MicrophoneDeniedScreen } from '@/screens/MicrophoneDeniedScreen'
 import { ModelsScreen } from '@/screens/ModelsScreen'
 import { OnboardingScreen } from '@/screens/OnboardingScreen'
+import { PaywallScreen } from '@/screens/PaywallScreen'
 import { TabNavigator } from './TabNavigator'
 import type { RootStackParamList } from './types'
 import { useNavigationTheme } from './useNavigationTheme'
@@ -52,6 +53,11 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen
           name="KeyboardModeReady"
           component={KeyboardModeReadyScreen}
+        />
+        <Stack.Screen
+          name="Paywall"
+          component={PaywallScreen}
+          options={{ animation: 'slide_from_bottom' }}
         />
       </Stack.Navigator>
       <LinkHandler />

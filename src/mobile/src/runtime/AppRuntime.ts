@@ -12,6 +12,7 @@ import type { KeyboardSettings } from '@/features/keyboardSettings/createKeyboar
 import type { ModelLibrary } from '@/features/models/createModelLibrary'
 import type { OnboardingStore } from '@/features/onboarding/createOnboardingStore'
 import type { SpeechPipeline } from '@/features/speech/types'
+import type { Subscription } from '@/features/subscription/createSubscription'
 import type { AccessStore } from '@/features/subscription/types'
 import type { WidgetPublisher } from '@/features/widgets/createWidgetPublisher'
 import type { AppServices } from '@/services/AppServices'
@@ -37,4 +38,5 @@ export interface AppRuntime {
   keyboardSettings: KeyboardSettings
   widgetPublisher: WidgetPublisher
   onboardingStore: OnboardingStore
+  subscription: Subscription
 }

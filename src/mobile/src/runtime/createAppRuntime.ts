@@ -3,7 +3,6 @@ import {
   DEFAULT_APPEARANCE,
 } from '@orbquill/contracts/appearance'
 import type { i18n as I18n } from 'i18next'
-import { createStore } from 'zustand/vanilla'
 import { createQueryClient, RECORDS_QUERY_KEY } from '@/api/createQueryClient'
 import { createToasts } from '@/components/createToasts'
 import { prepareDatabase } from '@/database/prepareDatabase'
@@ -17,6 +16,7 @@ import { createKeyboardSettings } from '@/features/keyboardSettings/createKeyboa
 import { createModelLibrary } from '@/features/models/createModelLibrary'
 import { createOnboardingStore } from '@/features/onboarding/createOnboardingStore'
 import { createSpeechPipeline } from '@/features/speech/createSpeechPipeline'
+import { createSubscription } from '@/features/subscription/createSubscription'
 import { createWidgetPublisher } from '@/features/widgets/createWidgetPublisher'
 import type { AppServices } from '@/services/AppServices'
 import { createEmitter } from '@/utils/createEmitter'
@@ -38,7 +38,8 @@ export async function createAppRuntime(
   recordChanges.subscribe(
     () => void queryClient.invalidateQueries({ queryKey: [RECORDS_QUERY_KEY] })
   )
-  const accessStore = createStore(() => ({ isEntitled: false }))
+  const subscription = await createSubscription(services)
+  const { accessStore } = subscription
   const appearanceStore = await createPersistedStore({
     storage: services.keyValueStorage,
     key: 'appearance',
@@ -94,7 +95,7 @@ export async function createAppRuntime(
     dictationRepository,
     accessStore,
     recordChanges,
-    getUnlockedUntil: () => null,
+    getUnlockedUntil: subscription.getUnlockedUntil,
   })
   const onboardingStore = await createOnboardingStore(services.keyValueStorage)
 
@@ -116,5 +117,6 @@ export async function createAppRuntime(
     keyboardSettings,
     widgetPublisher,
     onboardingStore,
+    subscription,
   }
 }

@@ -1,4 +1,5 @@
 import type { AxiosInstance } from 'axios'
+import type { Billing } from './Billing'
 import type { Clipboard } from './Clipboard'
 import type { Database } from './Database'
 import type { Device } from './Device'
@@ -39,5 +40,6 @@ export interface AppServices {
   sharedContainer: SharedContainer
   shareSheet: ShareSheet
   systemKeyboard: SystemKeyboard
+  billing: Billing
   transcriber: Transcriber
 }

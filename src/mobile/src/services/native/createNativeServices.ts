@@ -1,8 +1,10 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage'
 import Clipboard from '@react-native-clipboard/clipboard'
 import { createHttpClient } from '@/api/createHttpClient'
+import NativeBilling from '../../../specs/NativeOrbquillBilling'
 import NativeSystem from '../../../specs/NativeOrbquillSystem'
 import type { AppServices } from '../AppServices'
+import { createNativeBilling } from './createNativeBilling'
 import { createNativeDevice } from './createNativeDevice'
 import { createNativeErrorReporter } from './createNativeErrorReporter'
 import { createNativeFileStore } from './createNativeFileStore'
@@ -61,6 +63,7 @@ export function createNativeServices({
       openSettings: () => NativeSystem.openKeyboardSettings(),
       showPicker: () => NativeSystem.showKeyboardPicker(),
     },
+    billing: createNativeBilling(NativeBilling, device.platform),
     transcriber: createNativeTranscriber(device.processorCount),
   }
 }
