@@ -1,3 +1,6 @@
+/** What fits into Whisper's largest reduced context, with silence after it. */
+export const MAX_RECOGNITION_SEC = 22.5
+
 export type ModelFamily = 'whisper' | 'parakeet'
 
 export interface SampleRange {
@@ -17,7 +20,7 @@ export interface Recognition {
 }
 
 export interface SpeechRecognizer {
-  /** One call at a time. */
+  /** One call at a time, with at most `MAX_RECOGNITION_SEC` of samples. */
   transcribe(
     samples: Int16Array,
     options: RecognitionOptions
@@ -25,9 +28,12 @@ export interface SpeechRecognizer {
   release(): Promise<void>
 }
 
+/** Takes one call at a time, and keeps no state between calls. */
 export interface VoiceDetector {
-  /** One call at a time. Keeps no state between calls. */
+  /** Errs toward speech, so that no soft word is cut off. */
   detectSpeech(samples: Int16Array): Promise<SampleRange[]>
+  /** Errs toward noise: false for most coughs, cries and barks. */
+  hasClearSpeech(samples: Int16Array): Promise<boolean>
   release(): Promise<void>
 }
 

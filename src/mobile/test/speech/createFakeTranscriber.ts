@@ -14,6 +14,8 @@ interface FakeTranscriberScript {
       ) => string | Promise<string>)
   /** What `auto` resolves to. */
   detectedLanguage: string | null
+  /** False makes every sound a noise that only resembles speech. */
+  isSpeechClear: boolean
   /** Runs as a recognizer loads. It may throw or stay pending. */
   onLoad(path: string): void | Promise<void>
 }
@@ -44,6 +46,7 @@ export function createFakeTranscriber(
   const transcriber: FakeTranscriber = {
     transcript: 'Hello world.',
     detectedLanguage: 'en',
+    isSpeechClear: true,
     onLoad() {},
     ...overrides,
     requests: [],
@@ -75,6 +78,7 @@ export function createFakeTranscriber(
     async loadVoiceDetector() {
       return {
         detectSpeech: async (samples) => findNonZeroRanges(samples),
+        hasClearSpeech: async () => transcriber.isSpeechClear,
         async release() {},
       }
     },

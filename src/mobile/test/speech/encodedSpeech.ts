@@ -1,3 +1,4 @@
+import { concatenateSamples } from '@/features/speech/concatenateSamples'
 import { SAMPLE_RATE } from '@/services/Microphone'
 
 export const WORD_DURATION_SEC = 0.4
@@ -22,15 +23,7 @@ export function encodeSpeech(...parts: (string | number)[]) {
       ? [new Int16Array(Math.round(part * SAMPLE_RATE))]
       : part.split(' ').map(encodeWord)
   )
-  const samples = new Int16Array(
-    chunks.reduce((count, chunk) => count + chunk.length, 0)
-  )
-  let offset = 0
-  for (const chunk of chunks) {
-    samples.set(chunk, offset)
-    offset += chunk.length
-  }
-  return samples
+  return concatenateSamples(chunks)
 }
 
 /** A `transcript` for the fake transcriber. Like Whisper, it makes a sentence of any fragment. */

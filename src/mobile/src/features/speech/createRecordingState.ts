@@ -1,3 +1,5 @@
+import { TranscriptionCanceledError } from './types'
+
 /** What the caller has reported about a recording, for the loop that transcribes it. */
 export interface RecordingStatus {
   sampleCount: number
@@ -7,6 +9,7 @@ export interface RecordingStatus {
 export interface RecordingState {
   getStatus(): RecordingStatus
   updateStatus(changes: Partial<RecordingStatus>): void
+  throwIfCanceled(): void
   /** Resolves once `predicate` holds, or after `timeoutMs`. One waiter at a time. */
   waitUntil(
     predicate: (status: RecordingStatus) => boolean,
@@ -23,6 +26,11 @@ export function createRecordingState(sampleCount: number): RecordingState {
     updateStatus(changes) {
       status = { ...status, ...changes }
       notifyWaiter()
+    },
+    throwIfCanceled() {
+      if (status.phase === 'canceled') {
+        throw new TranscriptionCanceledError('transcription was canceled')
+      }
     },
     waitUntil: (predicate, timeoutMs) =>
       new Promise((resolve) => {

@@ -5,7 +5,6 @@ import type { DecodeSchedulerServices } from './engine/createDecodeScheduler'
 import { createSpeechEngine } from './engine/createSpeechEngine'
 import type { SpeechEngineServices } from './engine/createSpeechEngine'
 import { transcribeRecording } from './transcribeRecording'
-import { TranscriptionCanceledError } from './types'
 import type {
   AudioSource,
   SpeechPipeline,
@@ -21,9 +20,7 @@ function guardSource(
 ): AudioSource {
   return {
     async readSamples(startSample, endSample) {
-      if (recording.getStatus().phase === 'canceled') {
-        throw new TranscriptionCanceledError()
-      }
+      recording.throwIfCanceled()
       return source.readSamples(startSample, endSample)
     },
   }
@@ -39,12 +36,19 @@ export function createSpeechPipeline(
     recording: RecordingState,
     options: TranscriptionOptions
   ): Promise<Transcript> {
+    const { startSample = 0, priority = 'interactive' } = options
+    const source = guardSource(options.source, recording)
     const transcribe = (): Promise<Transcript> =>
-      transcribeRecording(
-        { engine, scheduler, recording },
-        { ...options, source: guardSource(options.source, recording) }
-      )
-    if (options.priority === 'batch') return transcribe()
+      transcribeRecording({
+        ...options,
+        startSample,
+        priority,
+        source,
+        engine,
+        scheduler,
+        recording,
+      })
+    if (priority === 'batch') return transcribe()
 
     void engine.preloadRecognizer(options.model)
     return scheduler.runInteractive(transcribe)

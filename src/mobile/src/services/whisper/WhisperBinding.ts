@@ -1,15 +1,13 @@
 export interface EngineOptions {
   maxThreads: number
   language?: string
-  prompt?: string
-  temperature?: number
   temperatureInc?: number
+  beamSize?: number
   bestOf?: number
   /** This option and those below come from the patches to both bindings. */
   audioCtx?: number
   maxTokens?: number
   noTimestamps?: boolean
-  singleSegment?: boolean
 }
 
 export interface EngineResult {

@@ -1,31 +1,23 @@
 import { SAMPLE_RATE } from '@/services/Microphone'
+import { MAX_RECOGNITION_SEC } from '@/services/Transcriber'
 import type { Recognition, SpeechRecognizer } from '@/services/Transcriber'
 import { copyToPcmBuffer } from './WhisperBinding'
-import type {
-  EngineContext,
-  EngineOptions,
-  WhisperBinding,
-} from './WhisperBinding'
+import type { EngineContext, WhisperBinding } from './WhisperBinding'
+import { getFallbackOptions, getFastOptions } from './whisperOptions'
+import type { DecodeOptions } from './whisperOptions'
 
-const CONTEXT_POSITIONS_PER_SECOND = 50
-const CONTEXT_STEP = 256
-const MIN_CONTEXT = 512
-const MAX_CONTEXT = 1280
-const TRAILING_SILENCE_SEC = 3
+/** About three words: people seldom end on the same three words that they just said. */
+const REPEAT_LETTER_COUNT = 12
 
-function getAudioContext(durationSec: number): number {
-  const positionCount =
-    (durationSec + TRAILING_SILENCE_SEC) * CONTEXT_POSITIONS_PER_SECOND
-  return Math.max(
-    MIN_CONTEXT,
-    Math.ceil(positionCount / CONTEXT_STEP) * CONTEXT_STEP
-  )
-}
-
+/** How a reduced context fails: the model goes on past the speech with words that it already wrote. */
 function endsWithRepeat(text: string): boolean {
   const letters = text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '')
-  const tail = letters.slice(-Math.min(10, Math.ceil(letters.length / 2)))
-  return letters.indexOf(tail) < letters.length - tail.length
+  const tailLength = Math.min(
+    REPEAT_LETTER_COUNT,
+    Math.ceil(letters.length / 2)
+  )
+  const tailIndex = letters.length - tailLength
+  return letters.indexOf(letters.slice(tailIndex)) < tailIndex
 }
 
 export function loadWhisperContext(
@@ -49,27 +41,33 @@ export async function loadWhisperRecognizer(
 
   async function decodeSamples(
     samples: Int16Array,
-    options: Omit<EngineOptions, 'maxThreads'>
+    options: DecodeOptions
   ): Promise<Recognition> {
     const { result, language } = await context.transcribeData(
       copyToPcmBuffer(samples),
       { ...options, maxThreads: threadCount }
     ).promise
-    return { text: result.trim(), language: language ?? null }
+    return { text: result.trim(), language: language || null }
   }
 
   return {
     async transcribe(samples, { language }) {
       const durationSec = samples.length / SAMPLE_RATE
-      const recognition = await decodeSamples(samples, {
-        language,
-        audioCtx: getAudioContext(durationSec),
-        noTimestamps: true,
-        temperatureInc: 0,
-        maxTokens: Math.ceil(durationSec * 8) + 12,
-      })
-      if (!endsWithRepeat(recognition.text)) return recognition
-      return decodeSamples(samples, { language, audioCtx: MAX_CONTEXT })
+      if (durationSec > MAX_RECOGNITION_SEC) {
+        throw new RangeError(
+          `durationSec is ${durationSec}; expected at most ${MAX_RECOGNITION_SEC}`
+        )
+      }
+      const recognition = await decodeSamples(
+        samples,
+        getFastOptions(language, durationSec)
+      )
+      return endsWithRepeat(recognition.text)
+        ? decodeSamples(
+            samples,
+            getFallbackOptions(recognition.language ?? language)
+          )
+        : recognition
     },
     release: () => context.release(),
   }

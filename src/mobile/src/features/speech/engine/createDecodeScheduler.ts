@@ -21,11 +21,11 @@ export interface DecodeRequest {
 export interface DecodeScheduler {
   /** Refuses batch decodes until `task` settles. */
   runInteractive<Result>(task: () => Promise<Result>): Promise<Result>
-  /** Resolves false, without running `decode`, when the request has to wait. */
-  tryDecode(
+  /** Resolves null, without running `decode`, when the request has to wait. */
+  tryDecode<Result>(
     request: DecodeRequest,
-    decode: () => Promise<void>
-  ): Promise<boolean>
+    decode: () => Promise<Result>
+  ): Promise<Result | null>
 }
 
 export function createDecodeScheduler({
@@ -55,10 +55,10 @@ export function createDecodeScheduler({
       }
     },
     tryDecode: (request, decode) =>
-      enqueue(async () => {
-        if (!(await canDecode(request))) return false
-        await budget.measureDecode(request.sampleCount, decode)
-        return true
-      }),
+      enqueue(async () =>
+        (await canDecode(request))
+          ? budget.measureDecode(request.sampleCount, decode)
+          : null
+      ),
   }
 }

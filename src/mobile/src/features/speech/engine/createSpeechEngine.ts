@@ -29,6 +29,7 @@ export interface SpeechEngine {
     options: RecognitionOptions
   ): Promise<Recognition>
   detectSpeech(model: ModelFiles, samples: Int16Array): Promise<SampleRange[]>
+  hasClearSpeech(model: ModelFiles, samples: Int16Array): Promise<boolean>
 }
 
 /** Loads models on demand, and releases them when they are idle or memory is short. */
@@ -88,5 +89,9 @@ export function createSpeechEngine({
       ),
     detectSpeech: (model, samples) =>
       detectorSlot.runTask(model, (detector) => detector.detectSpeech(samples)),
+    hasClearSpeech: (model, samples) =>
+      detectorSlot.runTask(model, (detector) =>
+        detector.hasClearSpeech(samples)
+      ),
   }
 }

@@ -1,3 +1,4 @@
+import { MAX_RECOGNITION_SEC } from '@/services/Transcriber'
 import type { SampleRange } from '@/services/Transcriber'
 import type { AudioSource } from '../types'
 import { MIN_PAUSE_LENGTH } from './createSpeechScanner'
@@ -11,8 +12,11 @@ import {
   toSampleCount,
 } from './sampleRanges'
 
-/** Leaves Whisper the trailing silence that it needs within a reduced audio context. */
-export const MAX_SEGMENT_LENGTH = toSampleCount(20)
+/** How much of a segment is decoded again with the next: enough for two words that both agree on. */
+export const OVERLAP_LENGTH = toSampleCount(2.5)
+
+export const MAX_SEGMENT_LENGTH =
+  toSampleCount(MAX_RECOGNITION_SEC) - OVERLAP_LENGTH
 
 /** The detector reports speech late, and misses soft first sounds. */
 export const LEADING_PADDING = toSampleCount(0.5)

@@ -1,5 +1,6 @@
 import { SAMPLE_RATE } from '@/services/Microphone'
 import type { SampleRange } from '@/services/Transcriber'
+import { concatenateSamples } from '../concatenateSamples'
 import type { AudioSource } from '../types'
 
 export function toSampleCount(seconds: number): number {
@@ -70,11 +71,10 @@ export async function readRanges(
   source: AudioSource,
   ranges: SampleRange[]
 ): Promise<Int16Array> {
-  const samples = new Int16Array(countSamples(ranges))
-  let offset = 0
-  for (const { startSample, endSample } of ranges) {
-    samples.set(await source.readSamples(startSample, endSample), offset)
-    offset += endSample - startSample
-  }
-  return samples
+  const chunks = await Promise.all(
+    ranges.map((range) =>
+      source.readSamples(range.startSample, range.endSample)
+    )
+  )
+  return concatenateSamples(chunks)
 }
