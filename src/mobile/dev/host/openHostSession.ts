@@ -1,9 +1,11 @@
 import { mkdirSync, statfsSync } from 'node:fs'
 import { totalmem } from 'node:os'
 import { join } from 'node:path'
+import type { PdfRenderer } from '@/services/PdfRenderer'
 import type { Transcriber } from '@/services/Transcriber'
 import { createNodeFileStore } from '../node/createNodeFileStore'
 import { openNodeDatabase } from '../node/openNodeDatabase'
+import { renderChromiumPdf } from '../node/renderChromiumPdf'
 
 export interface HostOptions {
   backendUrl: string
@@ -29,6 +31,7 @@ export interface HostFunctions {
     ...parameters: Parameters<Transcriber['loadRecognizer']>
   ): Promise<ObjectHandle>
   loadVoiceDetector(path: string): Promise<ObjectHandle>
+  renderPdf: PdfRenderer['renderPdf']
   callMethod(
     objectId: number,
     methodName: string,
@@ -79,6 +82,7 @@ export function openHostSession(
         ),
       loadVoiceDetector: async (path) =>
         exposeObject(await (await getTranscriber()).loadVoiceDetector(path)),
+      renderPdf: renderChromiumPdf,
       callMethod(objectId, methodName, parameters) {
         const method = objects.get(objectId)?.[methodName]
         if (!method)

@@ -14,6 +14,7 @@ import { previewBilling } from './previewBilling'
 import { previewLifecycle } from './previewLifecycle'
 import { previewLinks } from './previewLinks'
 import { previewPermissions } from './previewPermissions'
+import { previewRefiner } from './previewRefiner'
 import { previewSharedContainer } from './previewSharedContainer'
 import { previewSystemKeyboard } from './previewSystemKeyboard'
 
@@ -80,6 +81,9 @@ export async function createPreviewServices(): Promise<AppServices> {
     shareSheet: createPreviewShareSheet(fileStore),
     systemKeyboard: previewSystemKeyboard,
     billing: previewBilling,
+    keepAwake: { setEnabled() {} },
+    pdfRenderer: { renderPdf: host.renderPdf },
+    refiner: previewRefiner,
     transcriber: createPreviewTranscriber(host),
   }
 }

@@ -1,11 +1,15 @@
-import type { PropsWithChildren, ReactElement } from 'react'
+import type { PropsWithChildren, ReactElement, Ref } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { SCREEN_PADDING } from './metrics'
 
 /** A line of chips that scrolls to the screen's edges. */
-export function ChipBar({ children }: PropsWithChildren): ReactElement {
+export function ChipBar({
+  ref,
+  children,
+}: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -7,13 +7,16 @@ import type { Dialogs } from './Dialogs'
 import type { ErrorReporter } from './ErrorReporter'
 import type { FileStore } from './FileStore'
 import type { Haptics } from './Haptics'
+import type { KeepAwake } from './KeepAwake'
 import type { KeyValueStorage } from './KeyValueStorage'
 import type { Lifecycle } from './Lifecycle'
 import type { Links } from './Links'
 import type { Microphone } from './Microphone'
 import type { MicrophoneService } from './MicrophoneService'
 import type { Network } from './Network'
+import type { PdfRenderer } from './PdfRenderer'
 import type { Permissions } from './Permissions'
+import type { Refiner } from './Refiner'
 import type { SharedContainer } from './SharedContainer'
 import type { ShareSheet } from './ShareSheet'
 import type { SystemKeyboard } from './SystemKeyboard'
@@ -41,5 +44,8 @@ export interface AppServices {
   shareSheet: ShareSheet
   systemKeyboard: SystemKeyboard
   billing: Billing
+  keepAwake: KeepAwake
+  pdfRenderer: PdfRenderer
+  refiner: Refiner
   transcriber: Transcriber
 }

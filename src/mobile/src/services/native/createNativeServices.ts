@@ -15,9 +15,12 @@ import { createNativeShareSheet } from './createNativeShareSheet'
 import { createNativeTranscriber } from './createNativeTranscriber'
 import { nativeDialogs } from './nativeDialogs'
 import { nativeHaptics } from './nativeHaptics'
+import { nativeKeepAwake } from './nativeKeepAwake'
 import { nativeLifecycle } from './nativeLifecycle'
 import { nativeLinks } from './nativeLinks'
+import { nativePdfRenderer } from './nativePdfRenderer'
 import { nativePermissions } from './nativePermissions'
+import { nativeRefiner } from './nativeRefiner'
 import { nativeSharedContainer } from './nativeSharedContainer'
 import { openNativeDatabase } from './openNativeDatabase'
 
@@ -64,6 +67,9 @@ export function createNativeServices({
       showPicker: () => NativeSystem.showKeyboardPicker(),
     },
     billing: createNativeBilling(NativeBilling, device.platform),
+    keepAwake: nativeKeepAwake,
+    pdfRenderer: nativePdfRenderer,
+    refiner: nativeRefiner,
     transcriber: createNativeTranscriber(device.processorCount),
   }
 }
