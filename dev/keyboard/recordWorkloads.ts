@@ -1,14 +1,19 @@
 import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
+import { createPredictor } from '@orbquill/keyboard/prediction/createPredictor'
+import { LEARNED_WORDS_STORAGE_KEY } from '@orbquill/keyboard/typing/learnedWords'
+import fc from 'fast-check'
 import type { FakeHostOptions } from '../../src/keyboard/test/createFakeHost'
 import type { TouchSample } from '../../src/keyboard/test/createTouchDriver'
 import { createSettingsContent } from '../../src/keyboard/test/factories'
+import { readBundledResource } from '../../src/keyboard/test/readBundledResource'
 import { createRecorder } from './createRecorder'
-import type { Recorder, Recording } from './createRecorder'
+import type { Recording } from './createRecorder'
 
 const COMPARISON_PRESS_COUNT = 3000
 const GLIDE_COUNT = 300
 const LONG_FIELD_TEXT = 'This is a sentence. '.repeat(5000)
+const INVENTED_WORD_COUNT = 5000
 const LONG_WORD_LENGTH = 500
 
 interface TapRecord {
@@ -24,6 +29,7 @@ interface SwipeRecord {
 export type Workloads = Record<
   | 'start'
   | 'typing'
+  | 'fullStorage'
   | 'shortField'
   | 'longField'
   | 'twoLanguages'
@@ -46,7 +52,7 @@ function recordTyping(
   pressCount: number,
   options: FakeHostOptions,
   prefix = ''
-): Recorder {
+): Recording {
   const recorder = createRecorder(options)
   for (let index = 0, typedCount = 0; typedCount < pressCount; index++) {
     const { context, taps } = records[index % records.length]
@@ -55,7 +61,32 @@ function recordTyping(
     recorder.driver.tapTarget('key-space')
     typedCount += taps.length + 1
   }
-  return recorder
+  return recorder.recording
+}
+
+/** Learns more invented words, and pairs of them, than the keyboard retains. */
+function buildFullStorage(): Record<string, string> {
+  const predictor = createPredictor({
+    readResource: readBundledResource,
+    learnedWordsSnapshot: null,
+  })
+  predictor.setLanguages(['en'])
+  predictor.startField({ allowsLearning: true })
+  const words = fc.sample(fc.stringMatching(/^[a-z]{6,10}$/), {
+    seed: 1,
+    numRuns: INVENTED_WORD_COUNT,
+  })
+  words.forEach((word, index) => {
+    predictor.recordWord({ textBefore: '', word: `${word}s`, source: 'typed' })
+    predictor.recordWord({
+      textBefore: `${words.at(index - 1)} `,
+      word,
+      source: 'picked',
+    })
+  })
+  return {
+    [LEARNED_WORDS_STORAGE_KEY]: predictor.takeLearnedWordsSnapshot() ?? '',
+  }
 }
 
 function recordLongWord(): Recording {
@@ -109,19 +140,17 @@ export function recordWorkloads(
   const swipes = readRecords<SwipeRecord>(
     join(dataDirectory, 'swipes_futo.jsonl')
   )
-  const typing = recordTyping(taps, pressCount, {})
-  typing.host.hideKeyboard()
+  const storage = buildFullStorage()
   const documents = { settings: createSettingsContent() }
   return {
-    typing: typing.recording,
-    start: createRecorder({ storage: typing.host.storage, documents })
-      .recording,
-    shortField: recordTyping(taps, COMPARISON_PRESS_COUNT, {}).recording,
-    longField: recordTyping(taps, COMPARISON_PRESS_COUNT, {}, LONG_FIELD_TEXT)
-      .recording,
+    typing: recordTyping(taps, pressCount, {}),
+    fullStorage: recordTyping(taps, COMPARISON_PRESS_COUNT, { storage }),
+    start: createRecorder({ storage, documents }).recording,
+    shortField: recordTyping(taps, COMPARISON_PRESS_COUNT, {}),
+    longField: recordTyping(taps, COMPARISON_PRESS_COUNT, {}, LONG_FIELD_TEXT),
     twoLanguages: recordTyping(taps, COMPARISON_PRESS_COUNT, {
       languages: ['en', 'es'],
-    }).recording,
+    }),
     longWord: recordLongWord(),
     glides: recordGlides(swipes),
     emoji: recordEmoji(),

@@ -7,7 +7,7 @@ await build({
   outfile: 'dist/keyboard.js',
   bundle: true,
   format: 'iife',
-  target: 'es2020',
+  target: 'es2022',
   // Both hosts parse the script at every start.
   minify: true,
   logLevel: 'warning',

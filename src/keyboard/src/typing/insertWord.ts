@@ -32,8 +32,8 @@ export function pickSuggestion(
   if (word.tailLength > 0) editor.moveCursor(word.tailLength)
   const { textBefore, textAfter } = editor.getSnapshot()
   const nextCharacter = textAfter.slice(0, 1)
-  const trailingSpace =
-    isSeparator(nextCharacter) && nextCharacter !== '\n' ? '' : ' '
+  const isSeparated = isSeparator(nextCharacter) && nextCharacter !== '\n'
+  const trailingSpace = !isSeparated && needsLeadingSpace(pickedWord) ? ' ' : ''
   if (word.text === '') {
     const leadingSpace = needsLeadingSpace(textBefore) ? ' ' : ''
     editor.insertText(leadingSpace + pickedWord + trailingSpace)

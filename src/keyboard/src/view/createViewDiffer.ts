@@ -1,4 +1,5 @@
 import type { HexColor } from '@orbquill/orb'
+import isDeepEqual from 'fast-deep-equal'
 import type { ViewLayer, ViewUpdate } from '../protocol'
 
 export interface View {
@@ -16,23 +17,17 @@ export interface ViewDiffer {
 }
 
 export function createViewDiffer(): ViewDiffer {
-  const sentLayers = new Map<string, { layer: ViewLayer; json: string }>()
+  const sentLayers = new Map<string, ViewLayer>()
   let sentOutline = ''
-
-  /** Returns whether `layer` differs from the host's copy. */
-  function recordLayer(layer: ViewLayer): boolean {
-    const sent = sentLayers.get(layer.id)
-    // Large layers are memoized, so identity spares serializing them.
-    if (sent?.layer === layer) return false
-    const json = JSON.stringify(layer)
-    sentLayers.set(layer.id, { layer, json })
-    return sent?.json !== json
-  }
 
   return {
     diff({ height, background, layers }) {
       const visibleLayerIds = layers.map((layer) => layer.id)
-      const changedLayers = layers.filter(recordLayer)
+      // Large layers are memoized, so most comparisons end at their identity.
+      const changedLayers = layers.filter(
+        (layer) => !isDeepEqual(layer, sentLayers.get(layer.id))
+      )
+      for (const layer of layers) sentLayers.set(layer.id, layer)
       const outline = [height, background, ...visibleLayerIds].join()
       if (changedLayers.length === 0 && outline === sentOutline) return null
       sentOutline = outline
