@@ -26,8 +26,8 @@ const SCENARIO_MS = 25_000
 const requestDelayArbitrary = fc.oneof(fc.constant(0), fc.nat(900))
 
 const stepArbitrary = fc.record({
-  idleMs: fc.integer({ min: 1, max: 2_500 }),
-  durationMs: fc.nat(3_000),
+  idleMs: fc.oneof(fc.constant(1), fc.integer({ min: 1, max: 2_500 })),
+  durationMs: fc.oneof(fc.nat(200), { arbitrary: fc.nat(3_000), weight: 4 }),
   ending: fc.constantFrom('stop', 'stop', 'cancel'),
   startDelayMs: requestDelayArbitrary,
   endDelayMs: requestDelayArbitrary,
@@ -53,13 +53,28 @@ const dictationsArbitrary = fc
     })
   })
 
-export const scenarioArbitrary: fc.Arbitrary<Scenario> = fc.record({
-  dictations: dictationsArbitrary,
-  interruptionsMs: fc.array(fc.nat(10_000), { maxLength: 2 }),
-  bufferDelaysMs: fc
-    .array(fc.nat(95), { maxLength: 6 })
-    .map((delays) => [0, ...delays]),
-})
+/** Half of the interruptions fall while a request is on its way. */
+function createInterruptionArbitrary(dictations: PlannedDictation[]) {
+  const timesInFlight = dictations.flatMap((plan) => [
+    fc.integer({ min: plan.startMs, max: plan.startArrivalMs }),
+    fc.integer({ min: plan.endMs, max: plan.endArrivalMs }),
+  ])
+  return fc.oneof(fc.nat(10_000), fc.oneof(...timesInFlight))
+}
+
+export const scenarioArbitrary: fc.Arbitrary<Scenario> = fc.noBias(
+  dictationsArbitrary.chain((dictations) =>
+    fc.record({
+      dictations: fc.constant(dictations),
+      interruptionsMs: fc.array(createInterruptionArbitrary(dictations), {
+        maxLength: 3,
+      }),
+      bufferDelaysMs: fc
+        .array(fc.nat(95), { maxLength: 6 })
+        .map((delays) => [0, ...delays]),
+    })
+  )
+)
 
 /** Collects the sample values that reach the engine, the voice detector and the files. */
 export function observeSamples({ transcriber, fileStore }: DictationFixture) {

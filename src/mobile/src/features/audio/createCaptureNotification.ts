@@ -2,7 +2,10 @@ import type { i18n as I18n } from 'i18next'
 import type { MicrophoneService } from '@/services/MicrophoneService'
 import type { CapturePurpose } from './types'
 
-/** Keyboard Mode precedes dictation, so that its notification does not change at every tap. */
+/**
+ * Keyboard Mode precedes dictation, so that its notification does not change at every tap.
+ * `voicePreview` runs only in the foreground, and needs no service.
+ */
 const PURPOSES_BY_PRIORITY = ['meeting', 'keyboardMode', 'dictation'] as const
 
 export interface CaptureNotification {

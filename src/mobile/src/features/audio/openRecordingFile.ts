@@ -1,3 +1,4 @@
+import { concatenateSamples } from '@/features/speech/concatenateSamples'
 import type { AudioSource } from '@/features/speech/types'
 import type { FileStore } from '@/services/FileStore'
 import { createSerialQueue } from '@/utils/createSerialQueue'
@@ -16,18 +17,6 @@ export interface RecordingFile extends AudioSource {
   /** No effect when the file is no longer than `sampleCount`. */
   truncate(sampleCount: number): Promise<void>
   delete(): Promise<void>
-}
-
-function concatenateSamples(chunks: Int16Array[]): Int16Array {
-  const samples = new Int16Array(
-    chunks.reduce((sum, chunk) => sum + chunk.length, 0)
-  )
-  let offset = 0
-  for (const chunk of chunks) {
-    samples.set(chunk, offset)
-    offset += chunk.length
-  }
-  return samples
 }
 
 /** Continues the file at `path`. A missing file is created by the first append. */

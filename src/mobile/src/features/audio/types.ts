@@ -1,4 +1,5 @@
-export type CapturePurpose = 'dictation' | 'keyboardMode' | 'meeting'
+export type CapturePurpose =
+  'dictation' | 'keyboardMode' | 'meeting' | 'voicePreview'
 
 /** `stalled`: no samples arrived for 2 s. */
 export type CaptureLossReason = 'interrupted' | 'stalled'

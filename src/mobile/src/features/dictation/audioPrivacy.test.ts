@@ -23,7 +23,7 @@ function checkScenarios(check: (scenario: Scenario) => Promise<void>) {
   expect.hasAssertions()
   return fc.assert(fc.asyncProperty(scenarioArbitrary, check), {
     seed: 1,
-    numRuns: 60,
+    numRuns: 100,
   })
 }
 

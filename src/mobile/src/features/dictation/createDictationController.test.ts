@@ -243,6 +243,15 @@ describe('cancel', () => {
     expect(fixture.fileStore.listPaths()).toEqual([])
   })
 
+  it('of all dictations resolves after their audio is deleted', async () => {
+    const fixture = await createDictationFixture()
+    await recordTwoSeconds(fixture)
+
+    await fixture.controller.cancelAll()
+
+    expect(fixture.fileStore.listPaths()).toEqual([])
+  })
+
   it('does not wait for the engine', async () => {
     const fixture = await createDictationFixture()
     fixture.transcriber.transcript = () => new Promise(() => {})

@@ -46,6 +46,8 @@ export interface DictationController extends DictationStarter {
   ): SessionHandle
   /** Transcribes the audio of an unfinished or failed dictation, with no microphone. */
   finishDictation(dictationId: string): SessionHandle
+  /** Resolves once no dictation is left to write a row or a file. */
+  cancelAll(): Promise<void>
   /** Call it when a dictation from `origin` is likely. */
   preloadModel(origin: DictationOrigin): void
 }
@@ -65,7 +67,7 @@ export async function createDictationController(
     errorReporter.reportError(error)
   )
 
-  const sessions = new Set<Session>()
+  const outcomesBySession = new Map<Session, Promise<DictationOutcome>>()
   const progressById = new Map<string, SessionProgress>()
   const store = createStore<DictationState>(() => ({ progressById: new Map() }))
   const enqueueRecording = createSerialQueue()
@@ -94,17 +96,20 @@ export async function createDictationController(
 
   function hasConflict(session: Session): boolean {
     if (progressById.has(session.dictationId)) return true
-    return isRecording(session) && [...sessions].some(isRecording)
+    return (
+      isRecording(session) && [...outcomesBySession.keys()].some(isRecording)
+    )
   }
 
   async function trackSession(session: Session): Promise<DictationOutcome> {
     if (hasConflict(session))
       return { status: 'error', errorCode: 'microphoneBusy' }
-    sessions.add(session)
     progressById.set(session.dictationId, INITIAL_PROGRESS)
     publishProgress()
-    const outcome = await runSession(dependencies, session, enqueueRecording)
-    sessions.delete(session)
+    const outcome = runSession(dependencies, session, enqueueRecording)
+    outcomesBySession.set(session, outcome)
+    await outcome
+    outcomesBySession.delete(session)
     progressById.delete(session.dictationId)
     publishProgress()
     return outcome
@@ -141,6 +146,10 @@ export async function createDictationController(
         origin: 'app',
         startedAtMs: Date.now(),
       }),
+    async cancelAll() {
+      for (const { controls } of outcomesBySession.keys()) controls.cancel()
+      await Promise.all(outcomesBySession.values())
+    },
     preloadModel(origin) {
       const model = selectModel(modelSelector, origin)
       if (model) void speechPipeline.preloadModel(model)

@@ -23,7 +23,8 @@ export function useResultEditor(dictation: Dictation): ResultEditor {
   const requireEntitlement = useRequireEntitlement()
   // An edit applies to the stored text that it started from, so a change made in History shows here.
   const [edit, setEdit] = useState<{ storedText: string; text: string }>()
-  const text = edit?.storedText === dictation.text ? edit.text : dictation.text
+  if (edit && edit.storedText !== dictation.text) setEdit(undefined)
+  const text = edit?.text ?? dictation.text
   const isEdited = text !== dictation.text
   const isBlank = text.trim() === ''
 
