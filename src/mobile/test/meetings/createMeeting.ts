@@ -37,6 +37,7 @@ export function createMeeting(overrides: Partial<Meeting> = {}): Meeting {
     ],
     openQuestions: [],
     refined: false,
+    originalSummary: '',
     ...overrides,
   }
 }

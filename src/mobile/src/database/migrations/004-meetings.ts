@@ -19,6 +19,7 @@ export const CREATE_MEETINGS: Migration = [
     refined INTEGER NOT NULL,
     action_items TEXT NOT NULL,
     summary TEXT NOT NULL,
+    original_summary TEXT NOT NULL,
     key_points TEXT NOT NULL,
     decisions TEXT NOT NULL,
     open_questions TEXT NOT NULL,
@@ -31,7 +32,7 @@ export const CREATE_MEETINGS: Migration = [
   // reindexes the transcript nor touches the text that a ready meeting already has.
   `CREATE TABLE meeting_jobs (
     meeting_id TEXT PRIMARY KEY REFERENCES meetings (id) ON DELETE CASCADE,
-    model_id TEXT NOT NULL,
+    model_id TEXT,
     language TEXT NOT NULL,
     should_replace_notes INTEGER NOT NULL,
     decoded_sample_count INTEGER NOT NULL

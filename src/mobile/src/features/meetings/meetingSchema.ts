@@ -22,6 +22,8 @@ const notesSchema = z.object({
   openQuestions: z.array(noteItemSchema),
   /** Whether the system's language model wrote the summary. */
   refined: z.boolean(),
+  /** The summary that Undo restores. Empty unless `refined`. */
+  originalSummary: z.string(),
 })
 
 export const meetingSchema = z.extend(notesSchema, {
@@ -68,4 +70,5 @@ export const EMPTY_NOTES: MeetingNotes = {
   actionItems: [],
   openQuestions: [],
   refined: false,
+  originalSummary: '',
 }

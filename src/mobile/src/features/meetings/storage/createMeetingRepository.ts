@@ -28,13 +28,14 @@ export interface MeetingRepository {
   insertMeeting(meeting: Meeting): Promise<void>
   /** Sets the duration and the status `processing`. */
   markRecorded(id: string, durationSec: number): Promise<void>
-  setStatus(id: string, status: Meeting['status']): Promise<void>
+  /** No effect unless the status is `processing`. */
+  markFailed(id: string): Promise<void>
   setTitle(id: string, title: string): Promise<void>
   setPlace(id: string, placeId: string): Promise<void>
   /** Edits run in call order, each on the stored result of the one before. */
   editNotes(id: string, edit: NotesEdit): Promise<void>
   editTranscript(id: string, edit: TranscriptEdit): Promise<void>
-  /** Deletes the recording and an unfinished transcription of it. The text stays. */
+  /** Deletes the recording. The text stays. */
   deleteAudio(id: string): Promise<void>
   /** Deletes the row and its audio. */
   deleteMeeting(id: string): Promise<void>
@@ -92,7 +93,11 @@ export function createMeetingRepository({
       commitStatements(createMeetingInsertStatement(meeting)),
     markRecorded: (id, durationSec) =>
       updateMeeting(id, { status: 'processing', duration_sec: durationSec }),
-    setStatus: (id, status) => updateMeeting(id, { status }),
+    markFailed: (id) =>
+      commitStatements({
+        sql: `UPDATE meetings SET status = 'failed' WHERE id = ? AND status = 'processing'`,
+        parameters: [id],
+      }),
     setTitle: (id, title) => updateMeeting(id, { title }),
     setPlace: (id, placeId) => updateMeeting(id, { place_id: placeId }),
     editNotes: (id, edit) =>
@@ -103,13 +108,7 @@ export function createMeetingRepository({
       editMeeting(id, ({ segments }) => getTranscriptColumns(edit(segments))),
     async deleteAudio(id) {
       await fileStore.deleteFile(getMeetingAudioPath(id))
-      await commitStatements(
-        createMeetingUpdateStatement(id, { audio_path: null }),
-        {
-          sql: 'DELETE FROM meeting_jobs WHERE meeting_id = ?',
-          parameters: [id],
-        }
-      )
+      await updateMeeting(id, { audio_path: null })
     },
     async deleteMeeting(id) {
       // The audio goes first: on a full disk, that frees the space that the commit needs.

@@ -12,7 +12,8 @@ export const MEETING_OVERVIEW_COLUMNS = `${COMMON_COLUMNS},
 /** Selects a `MeetingRow`. */
 export const MEETING_COLUMNS = `${COMMON_COLUMNS}, updated_at AS updatedAt,
   consent_confirmed AS consentConfirmed, language, refined, summary, key_points AS keyPoints,
-  decisions, action_items AS actionItems, open_questions AS openQuestions, segments`
+  decisions, action_items AS actionItems, open_questions AS openQuestions, segments,
+  original_summary AS originalSummary`
 
 /** Lists are stored as JSON, and booleans as 0 or 1. */
 export type MeetingRow = {
@@ -52,6 +53,7 @@ export function getNotesColumns(notes: MeetingNotes): ColumnValues {
     action_items: JSON.stringify(actionItems),
     open_questions: JSON.stringify(openQuestions),
     refined: Number(notes.refined),
+    original_summary: notes.originalSummary,
     notes_text: joinTexts([
       { text: summary },
       ...keyPoints,

@@ -1,0 +1,97 @@
+import { formatTranscript } from '@/features/formatting/formatTranscript'
+import type {
+  FormattingOptions,
+  FormattingSettings,
+} from '@/features/formatting/formatTranscript'
+import { extractNotes } from '@/features/notes/extractNotes'
+import { ModelLoadError } from '@/features/speech/types'
+import type { Transcript, TranscriptSegment } from '@/features/speech/types'
+import { EMPTY_NOTES } from '../meetingSchema'
+import type { MeetingNotes } from '../meetingSchema'
+import type { Job, JobResult } from '../storage/createJobRepository'
+import { alignToSentences } from './alignToSentences'
+import { transcribeMeeting } from './transcribeMeeting'
+import { ProcessingError } from './types'
+import type { JobRun, ProcessorDependencies } from './types'
+
+/** In a conversation, "period" and "new line" are ordinary words. */
+const MEETING_FORMATTING: FormattingSettings = {
+  spokenPunctuation: false,
+  spokenLineBreaks: false,
+  fillerRemoval: true,
+}
+
+/** Formatting hours of text in one task would freeze the screen. */
+const SEGMENTS_PER_TASK = 20
+
+async function formatSegments(
+  segments: TranscriptSegment[],
+  options: FormattingOptions
+): Promise<TranscriptSegment[]> {
+  const formattedSegments: TranscriptSegment[] = []
+  for (const segment of segments) {
+    formattedSegments.push({
+      ...segment,
+      text: formatTranscript(segment.text, options),
+    })
+    if (formattedSegments.length % SEGMENTS_PER_TASK === 0) {
+      await new Promise<void>((resolve) => setTimeout(resolve))
+    }
+  }
+  return formattedSegments.filter(({ text }) => text !== '')
+}
+
+async function createNotes(
+  sentences: TranscriptSegment[],
+  language: string
+): Promise<MeetingNotes> {
+  const notes = await extractNotes({ sentences, language })
+  const actionItems = notes.actionItems.map((item) => ({
+    ...item,
+    done: false,
+  }))
+  return { ...EMPTY_NOTES, ...notes, actionItems }
+}
+
+/** Uses the active model when the job names none, or one that is no longer usable. */
+async function transcribeWithJobModel(
+  dependencies: ProcessorDependencies,
+  job: Job,
+  run: JobRun
+): Promise<Omit<Transcript, 'text'>> {
+  const { modelLibrary } = dependencies
+  const model =
+    modelLibrary
+      .listUsableModels()
+      .find(({ modelId }) => modelId === job.modelId) ??
+    modelLibrary.getActiveModel()
+  if (!model) throw new ProcessingError('noModel')
+  try {
+    return await transcribeMeeting(dependencies, job, model, run)
+  } catch (error) {
+    const isCorrupt =
+      error instanceof ModelLoadError &&
+      (await modelLibrary.removeIfCorrupt(model.modelId))
+    throw isCorrupt ? new ProcessingError('modelCorrupt') : error
+  }
+}
+
+/** Computes the job's result without changing the meeting. */
+export async function runJob(
+  dependencies: ProcessorDependencies,
+  job: Job,
+  run: JobRun
+): Promise<JobResult> {
+  const transcript = await transcribeWithJobModel(dependencies, job, run)
+  const { language } = transcript
+  run.reportProgress({ phase: 'summarizing', fraction: 1 })
+  const segments = await formatSegments(alignToSentences(transcript.segments), {
+    ...MEETING_FORMATTING,
+    language,
+    terms: await dependencies.getTerms(),
+  })
+  const notes = job.shouldReplaceNotes
+    ? await createNotes(segments, language)
+    : null
+  return { language, segments, notes }
+}

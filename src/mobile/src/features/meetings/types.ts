@@ -1,0 +1,24 @@
+import type { i18n as I18n } from 'i18next'
+import type { DictationDependencies } from '@/features/dictation/session/types'
+import type { ModelLibrary } from '@/features/models/createModelLibrary'
+import type { KeepAwake } from '@/services/KeepAwake'
+import type { RepositoryDependencies } from './storage/createMeetingRepository'
+
+export interface MeetingDependencies
+  extends
+    RepositoryDependencies,
+    Pick<
+      DictationDependencies,
+      | 'audioCapture'
+      | 'speechPipeline'
+      | 'errorReporter'
+      | 'getTerms'
+      | 'findCurrentPlace'
+    > {
+  modelLibrary: Pick<
+    ModelLibrary,
+    'getActiveModel' | 'listUsableModels' | 'removeIfCorrupt'
+  >
+  keepAwake: KeepAwake
+  i18n: I18n
+}
