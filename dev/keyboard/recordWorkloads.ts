@@ -11,6 +11,7 @@ import { createRecorder } from './createRecorder'
 import type { Recording } from './createRecorder'
 
 const COMPARISON_PRESS_COUNT = 3000
+const PACED_PRESS_COUNT = 300
 const GLIDE_COUNT = 300
 const LONG_FIELD_TEXT = 'This is a sentence. '.repeat(5000)
 const INVENTED_WORD_COUNT = 5000
@@ -30,6 +31,7 @@ export type Workloads = Record<
   | 'start'
   | 'typing'
   | 'fullStorage'
+  | 'paced'
   | 'shortField'
   | 'longField'
   | 'twoLanguages'
@@ -144,7 +146,10 @@ export function recordWorkloads(
   const documents = { settings: createSettingsContent() }
   return {
     typing: recordTyping(taps, pressCount, {}),
-    fullStorage: recordTyping(taps, COMPARISON_PRESS_COUNT, { storage }),
+    fullStorage: recordTyping(taps, COMPARISON_PRESS_COUNT, {
+      storage: { ...storage },
+    }),
+    paced: recordTyping(taps, PACED_PRESS_COUNT, { storage: { ...storage } }),
     start: createRecorder({ storage, documents }).recording,
     shortField: recordTyping(taps, COMPARISON_PRESS_COUNT, {}),
     longField: recordTyping(taps, COMPARISON_PRESS_COUNT, {}, LONG_FIELD_TEXT),

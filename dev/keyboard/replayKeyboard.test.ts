@@ -51,6 +51,10 @@ describe('replayKeyboard', () => {
     )
   })
 
+  it('finds an emoji in the panel', () => {
+    expect(replayKeyboard({ typedText: 'go 🚲 now' }).text).toBe('Go 🚲 now')
+  })
+
   it('names the invalid field', () => {
     expect(() => replayKeyboard({ languages: ['it'] })).toThrow('languages[0]')
   })

@@ -25,14 +25,20 @@ export interface Run {
   samples: Sample[]
 }
 
-export type ScriptRunner = (recording: Recording) => Run
+/** Waits `pauseMs` after each event. Default: 0. */
+export type ScriptRunner = (recording: Recording, pauseMs?: number) => Run
 
-function runRecording(executablePath: string, recording: Recording): Run {
+function runRecording(
+  executablePath: string,
+  recording: Recording,
+  pauseMs: number
+): Run {
   const output = execFileSync(
     executablePath,
     [
       join(KEYBOARD_DIRECTORY, 'dist/keyboard.js'),
       join(KEYBOARD_DIRECTORY, 'resources'),
+      String(pauseMs),
     ],
     {
       input: recording.events
@@ -80,7 +86,8 @@ function compileRunner(name: string, flags: string[]): ScriptRunner {
       stdio: 'inherit',
     }
   )
-  return (recording) => runRecording(executablePath, recording)
+  return (recording, pauseMs = 0) =>
+    runRecording(executablePath, recording, pauseMs)
 }
 
 /** Builds the script, and embeds each script engine through its C API as the phones do. */

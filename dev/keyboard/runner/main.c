@@ -1,5 +1,5 @@
 /*
- * Usage: runner SCRIPT RESOURCE_DIRECTORY < events.jsonl
+ * Usage: runner SCRIPT RESOURCE_DIRECTORY PAUSE_MS < events.jsonl
  *
  * Prints one line for loading the script and one for each event:
  * CPU microseconds, output bytes, anonymous resident kilobytes.
@@ -51,12 +51,13 @@ static void print_sample(long start_microseconds, size_t output_length) {
 int main(int argument_count, char **arguments) {
   char *text = NULL;
   size_t capacity = 0;
-  FILE *script = argument_count == 3 ? fopen(arguments[1], "r") : NULL;
+  FILE *script = argument_count == 4 ? fopen(arguments[1], "r") : NULL;
   if (!script || getdelim(&text, &capacity, '\0', script) < 0) {
-    fputs("usage: runner SCRIPT RESOURCE_DIRECTORY < events.jsonl\n", stderr);
+    fputs("usage: runner SCRIPT RESOURCE_DIRECTORY PAUSE_MS < events.jsonl\n", stderr);
     return 1;
   }
   resource_directory = open(arguments[2], O_RDONLY | O_DIRECTORY);
+  int pause_ms = atoi(arguments[3]);
 
   long start_microseconds = get_cpu_microseconds();
   load_script(text);
@@ -65,6 +66,7 @@ int main(int argument_count, char **arguments) {
   while (getline(&text, &capacity, stdin) > 0) {
     start_microseconds = get_cpu_microseconds();
     print_sample(start_microseconds, handle_event(text));
+    if (pause_ms > 0) usleep(pause_ms * 1000);
   }
   return 0;
 }

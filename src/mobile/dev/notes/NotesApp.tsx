@@ -46,7 +46,7 @@ export function NotesApp(): ReactElement {
         />
       ))}
       {needsKeyboard && !isKeyboardEnabled && (
-        <p>Enable the Orbquill keyboard in the app or in the panel.</p>
+        <p>Enable the keyboard in Orbquill to type here.</p>
       )}
       {needsKeyboard && isKeyboardEnabled && textArea && (
         <Suspense>
