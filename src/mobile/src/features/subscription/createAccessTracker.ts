@@ -21,15 +21,6 @@ export function createAccessTracker(store: SubscriptionStore): AccessTracker {
   const accessStore = createStore(() => ({ isEntitled: false }))
   let timer: ReturnType<typeof setTimeout> | undefined
 
-  // `expiresAt` is not a limit, because the store renews a subscription while the phone is offline.
-  function getUnlockedUntil(): number | null {
-    const { entitlement, lastCheckedAt } = store.getState()
-    const unlockedUntil = lastCheckedAt + CACHE_LIFETIME_MS
-    return entitlement?.active && Date.now() < unlockedUntil
-      ? unlockedUntil
-      : null
-  }
-
   /** A clock that is set back takes `lastCheckedAt` with it, so the cache keeps its age. */
   function observeClock(): void {
     const { entitlement, lastCheckedAt, lastObservedAt } = store.getState()
@@ -42,8 +33,17 @@ export function createAccessTracker(store: SubscriptionStore): AccessTracker {
     })
   }
 
-  function updateAccess(): void {
+  // `expiresAt` is not a limit, because the store renews a subscription while the phone is offline.
+  function getUnlockedUntil(): number | null {
     observeClock()
+    const { entitlement, lastCheckedAt } = store.getState()
+    const unlockedUntil = lastCheckedAt + CACHE_LIFETIME_MS
+    return entitlement?.active && Date.now() < unlockedUntil
+      ? unlockedUntil
+      : null
+  }
+
+  function updateAccess(): void {
     const unlockedUntil = getUnlockedUntil()
     const isEntitled = unlockedUntil !== null
     clearTimeout(timer)
