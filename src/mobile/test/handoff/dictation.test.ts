@@ -218,6 +218,15 @@ describe('a dictation whose keyboard left the field', () => {
     expect(keyboard.getMessage()).toBeUndefined()
   })
 
+  it('does not return with a heartbeat after it is erased', async () => {
+    const fixture = await dictateAndHide()
+
+    fixture.app.handoffServer.eraseResponse()
+    await fixture.advanceTime(2_000)
+
+    expect(fixture.container.getContent()).not.toContain('Hello')
+  })
+
   it('leaves the container, but not Home, when no keyboard takes it', async () => {
     const fixture = await dictateAndHide()
     await fixture.app.keyboardMode.turnOff()

@@ -136,3 +136,16 @@ it('completes a dictation whose notifications are lost after the start', async (
 
   expect(fixture.keyboard.getText()).toBe('Hello world.')
 })
+
+it('reloads the control once the session says that a lost microphone turned the mode off', async () => {
+  const { app, container, advanceTime } = await createHandoffFixture()
+  const shownStates: boolean[] = []
+  container.appService.reloadWidgets = () =>
+    shownStates.push(JSON.parse(container.documents.session).on)
+
+  app.microphone.isAvailable = false
+  app.microphone.emitInterruption()
+  await advanceTime(100)
+
+  expect(shownStates).toEqual([false])
+})

@@ -61,7 +61,7 @@ export async function launchApp(options: AppOptions) {
     return handle
   }
 
-  startHandoffServer({
+  const handoffServer = startHandoffServer({
     ...services,
     keyboardMode,
     translateSelection,
@@ -73,6 +73,7 @@ export async function launchApp(options: AppOptions) {
     ...dictation,
     keyboardMode,
     translateSelection,
+    handoffServer,
     isAlive: () => isAlive,
     async kill() {
       isAlive = false

@@ -3,7 +3,7 @@ import type { VoiceLabels } from './en'
 export const fr: VoiceLabels = {
   insert: 'Insérer',
   replace: 'Remplacer',
-  undo: 'Annuler l’insertion',
+  undo: 'Annuler',
   dismiss: 'Fermer',
   translate: 'Traduire',
   prompt: 'Parlez, puis touchez OK.',

@@ -22,8 +22,8 @@ export interface VoiceButton {
 const BUTTON_HEIGHT = 34
 const FONT_SIZE = 14
 const ICON_SIZE = 15
-const PADDING = 9
-const ICON_GAP = 4
+const PADDING = 8
+const ICON_GAP = 6
 
 export function measureButton({ label }: VoiceButton): number {
   return (

@@ -146,6 +146,13 @@ export function createPanelRenderer(
       widths[1],
     ])
     const statusCell = insetFrame(header, Math.max(...widths), 0)
+    if (!isListening(status)) {
+      // On a narrow phone a long status extends into the space that Done has left.
+      statusCell.width = Math.max(
+        statusCell.width,
+        estimateTextWidth(labels.statuses[status], STATUS_FONT_SIZE)
+      )
+    }
     const prompt = isListening(status) ? labels.prompt : ''
     const elements = [
       ...renderButton(cancelCell, cancelButton, theme),

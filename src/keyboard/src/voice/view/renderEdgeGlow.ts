@@ -7,6 +7,8 @@ const GLOW_DEPTH = 22
 const SILENT_OPACITY = 0.24
 const LOUD_OPACITY = 0.62
 
+type GradientAxis = Record<'startX' | 'startY' | 'endX' | 'endY', number>
+
 /** Four gradients that fade inward from the edges of `frame`. `level` is from 0 to 1. */
 export function renderEdgeGlow(
   frame: Frame,
@@ -16,36 +18,37 @@ export function renderEdgeGlow(
   const { width, height } = frame
   const { base, bright, accent } = createPalette(colorHex)
   const opacity = SILENT_OPACITY + (LOUD_OPACITY - SILENT_OPACITY) * level
-  const edges = [
-    { color: base, startX: 0, startY: 0, endX: 0, endY: GLOW_DEPTH },
-    { color: bright, startX: 0, startY: 0, endX: GLOW_DEPTH, endY: 0 },
-    {
-      color: accent,
-      startX: width,
-      startY: 0,
-      endX: width - GLOW_DEPTH,
-      endY: 0,
-    },
-    {
-      color: base,
-      startX: 0,
-      startY: height,
-      endX: 0,
-      endY: height - GLOW_DEPTH,
-    },
+  const shapes = [
+    drawEdge({ startX: 0, startY: 0, endX: 0, endY: GLOW_DEPTH }, base),
+    drawEdge({ startX: 0, startY: 0, endX: GLOW_DEPTH, endY: 0 }, bright),
+    drawEdge(
+      { startX: width, startY: 0, endX: width - GLOW_DEPTH, endY: 0 },
+      accent
+    ),
+    drawEdge(
+      { startX: 0, startY: height, endX: 0, endY: height - GLOW_DEPTH },
+      base
+    ),
   ]
-  const shapes = edges.map(({ color, ...axis }): Shape => ({
-    path: `M 0 0 L ${width} 0 L ${width} ${height} L 0 ${height} Z`,
-    fill: {
-      type: 'linear',
-      ...axis,
-      stops: [
-        { offset: 0, color: addAlpha(color, opacity) },
-        { offset: 0.4, color: addAlpha(color, opacity * 0.3) },
-        { offset: 1, color: addAlpha(color, 0) },
-      ],
-    },
-  }))
+
+  /** Fills only the strip that `axis` crosses, because iOS paints gradients on the CPU. */
+  function drawEdge(axis: GradientAxis, color: HexColor): Shape {
+    const { startX, startY, endX, endY } = axis
+    const [farX, farY] = startX === endX ? [width, endY] : [endX, height]
+    return {
+      path: `M ${startX} ${startY} L ${farX} ${startY} L ${farX} ${farY} L ${startX} ${farY} Z`,
+      fill: {
+        type: 'linear',
+        ...axis,
+        stops: [
+          { offset: 0, color: addAlpha(color, opacity) },
+          { offset: 0.4, color: addAlpha(color, opacity * 0.3) },
+          { offset: 1, color: addAlpha(color, 0) },
+        ],
+      },
+    }
+  }
+
   // A drawing is square, and the layer clips it to `frame`.
   const size = Math.max(width, height)
   return {

@@ -23,8 +23,15 @@ import type { HandoffDependencies } from './types'
 /** Far more requests than fit in the time for which one is accepted. */
 const MAX_KNOWN_ID_COUNT = 128
 
+export interface HandoffServer {
+  /** Cancels the current request and removes its text from the container. */
+  eraseResponse(): void
+}
+
 /** Answers the keyboard's requests, one at a time, for the life of the process. */
-export function startHandoffServer(dependencies: HandoffDependencies): void {
+export function startHandoffServer(
+  dependencies: HandoffDependencies
+): HandoffServer {
   const { sharedContainer, keyboardMode, lifecycle, errorReporter } =
     dependencies
   const session = createSessionPublisher(dependencies)
@@ -53,6 +60,12 @@ export function startHandoffServer(dependencies: HandoffDependencies): void {
 
   function handleResponse(response: HandoffResponse): void {
     if (response.requestId === currentRequestId) setResponse(response)
+  }
+
+  function eraseResponse(): void {
+    dictation?.cancel()
+    currentRequestId = null
+    setResponse(null)
   }
 
   function addKnownIds(requestIds: string[]): void {
@@ -99,9 +112,7 @@ export function startHandoffServer(dependencies: HandoffDependencies): void {
       currentRequestId !== null &&
       closedRequestIds.includes(currentRequestId)
     ) {
-      dictation?.cancel()
-      currentRequestId = null
-      setResponse(null)
+      eraseResponse()
     }
     if (request && canStart(request)) startRequest(request)
     if (
@@ -136,4 +147,6 @@ export function startHandoffServer(dependencies: HandoffDependencies): void {
   sharedContainer.subscribe('request', scheduleRead)
   lifecycle.subscribeToForeground(scheduleRead)
   scheduleRead()
+
+  return { eraseResponse }
 }

@@ -74,11 +74,7 @@ export function SetupSteps(): ReactElement {
       {steps.map(({ instruction, rows }, index) => (
         <View key={instruction} style={styles.step}>
           <View style={[styles.number, { backgroundColor: colors.primary }]}>
-            <AppText
-              variant="captionStrong"
-              color="onPrimary"
-              maxFontSizeMultiplier={1}
-            >
+            <AppText variant="captionStrong" color="onPrimary">
               {index + 1}
             </AppText>
           </View>
@@ -98,7 +94,8 @@ const styles = StyleSheet.create({
   number: {
     minWidth: 24,
     minHeight: 24,
-    borderRadius: 12,
+    paddingHorizontal: 7,
+    borderRadius: 24,
     alignItems: 'center',
     justifyContent: 'center',
   },

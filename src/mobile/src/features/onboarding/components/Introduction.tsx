@@ -1,18 +1,21 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
+import { GAP } from '@/components/metrics'
 
 interface IntroductionProps {
   illustration?: ReactNode
   title: string
   message: string
+  children?: ReactNode
 }
 
-/** A picture, a heading and a message, centered in the height that the screen has left. */
+/** A picture, a heading, a message and `children`, centered in the height that the screen has left. */
 export function Introduction({
   illustration,
   title,
   message,
+  children,
 }: IntroductionProps): ReactElement {
   return (
     <View style={styles.introduction}>
@@ -25,6 +28,7 @@ export function Introduction({
       <AppText color="textSecondary" align="center" style={styles.message}>
         {message}
       </AppText>
+      {children ? <View style={styles.content}>{children}</View> : null}
     </View>
   )
 }
@@ -37,5 +41,6 @@ const styles = StyleSheet.create({
     paddingBottom: 12,
   },
   illustration: { alignItems: 'center', marginBottom: 12 },
+  content: { gap: GAP, marginTop: 16 },
   message: { alignSelf: 'center', width: '100%', maxWidth: 330 },
 })

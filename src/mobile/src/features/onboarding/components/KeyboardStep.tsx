@@ -24,10 +24,11 @@ export function KeyboardStep({ header, onContinue }: StepProps): ReactElement {
         />
       }
     >
-      <Introduction title={t('title')} message={t(`${platform}.privacy`)} />
-      <Card>
-        <SetupSteps />
-      </Card>
+      <Introduction title={t('title')} message={t(`${platform}.privacy`)}>
+        <Card>
+          <SetupSteps />
+        </Card>
+      </Introduction>
     </Screen>
   )
 }

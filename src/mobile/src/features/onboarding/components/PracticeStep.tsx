@@ -6,7 +6,6 @@ import { TextField } from '@/components/TextField'
 import { KeyboardModeCard } from '@/features/keyboardMode/components/KeyboardModeCard'
 import { useServices } from '@/runtime/RuntimeContext'
 import type { StepProps } from '../types'
-import { IdleOrb } from './IdleOrb'
 import { Introduction } from './Introduction'
 
 export function PracticeStep({ header, onContinue }: StepProps): ReactElement {
@@ -17,19 +16,16 @@ export function PracticeStep({ header, onContinue }: StepProps): ReactElement {
       header={header}
       footer={<Button label={t('finish')} onPress={onContinue} />}
     >
-      <Introduction
-        illustration={<IdleOrb size={150} />}
-        title={t('title')}
-        message={t('message')}
-      />
-      <KeyboardModeCard />
-      <TextField
-        multiline
-        isLabelHidden
-        label={t('field')}
-        placeholder={t('placeholder')}
-        hint={t(`hint.${platform}`)}
-      />
+      <Introduction title={t('title')} message={t('message')}>
+        <KeyboardModeCard />
+        <TextField
+          multiline
+          isLabelHidden
+          label={t('field')}
+          placeholder={t('placeholder')}
+          hint={t(`hint.${platform}`)}
+        />
+      </Introduction>
     </Screen>
   )
 }

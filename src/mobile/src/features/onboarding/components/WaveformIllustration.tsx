@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg'
 import { AppText } from '@/components/AppText'
 import { useColors } from '@/components/colors'
+import { Icon } from '@/components/Icon'
 import { useOrbAppearance } from '@/features/appearance/useOrbAppearance'
 import { IdleOrb } from './IdleOrb'
 
@@ -13,6 +14,10 @@ const HEIGHT = 112
 const BAR_PITCH = 11
 const DISCARDED_BAR_HEIGHTS = [6, 16, 28, 14, 24, 10]
 const DICTATED_BAR_HEIGHTS = [16, 38, 62, 44, 76, 54, 30, 58, 40, 18]
+const LEGEND_ITEMS = [
+  { name: 'dictated', color: 'primary' },
+  { name: 'discarded', color: 'textSecondary' },
+] as const
 
 function createBarsPath(startX: number, heights: number[]): string {
   return heights
@@ -73,21 +78,15 @@ export function WaveformIllustration(): ReactElement {
           strokeLinecap="round"
         />
       </Svg>
-      <View style={styles.captions}>
-        {(['discarded', 'dictated', 'discarded'] as const).map(
-          (name, index) => (
-            <AppText
-              key={index}
-              variant="captionStrong"
-              color={name === 'dictated' ? 'primary' : 'textSecondary'}
-              align="center"
-              maxFontSizeMultiplier={1}
-              style={styles.caption}
-            >
+      <View style={styles.legend}>
+        {LEGEND_ITEMS.map(({ name, color }) => (
+          <View key={name} style={styles.legendItem}>
+            <Icon name="audio-lines" color={color} size={14} />
+            <AppText variant="captionStrong" color={color}>
               {t(name)}
             </AppText>
-          )
-        )}
+          </View>
+        ))}
       </View>
     </View>
   )
@@ -95,11 +94,12 @@ export function WaveformIllustration(): ReactElement {
 
 const styles = StyleSheet.create({
   illustration: { width: WIDTH, alignItems: 'center', marginBottom: 12 },
-  captions: {
-    alignSelf: 'stretch',
+  legend: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
-    marginTop: 8,
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 18,
+    marginTop: 10,
   },
-  caption: { minWidth: 62 },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: 5 },
 })

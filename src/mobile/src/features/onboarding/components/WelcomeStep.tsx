@@ -15,13 +15,16 @@ const PRIVACY_PROMISES = [
   { name: 'noAccount', icon: 'eye-off' },
 ] as const
 
-/** The orb takes the height that the text and the button leave, within these limits. */
-const ORB_SIZE = { min: 120, max: 280, reservedHeight: 600 }
+const MAX_ORB_SIZE = 280
+/** Leaves the promises in view on a phone of ordinary height. */
+const ORB_HEIGHT_FRACTION = 0.28
 
 export function WelcomeStep({ header, onContinue }: StepProps): ReactElement {
   const { t } = useTranslation('onboarding', { keyPrefix: 'welcome' })
-  const freeHeight = useWindowDimensions().height - ORB_SIZE.reservedHeight
-  const orbSize = Math.max(ORB_SIZE.min, Math.min(ORB_SIZE.max, freeHeight))
+  const orbSize = Math.min(
+    MAX_ORB_SIZE,
+    useWindowDimensions().height * ORB_HEIGHT_FRACTION
+  )
   return (
     <Screen
       header={header}

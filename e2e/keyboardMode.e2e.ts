@@ -1,0 +1,74 @@
+import { it } from 'vitest'
+import { installModel } from './support/installModel'
+import { openKeyboard } from './support/keyboard'
+import {
+  getKeyboardModeSwitch,
+  turnOnKeyboardMode,
+} from './support/keyboardMode'
+import { expect, openPhone } from './support/openPhone'
+
+it('Keyboard insert', async () => {
+  const phone = await openPhone()
+  await installModel(phone)
+  await turnOnKeyboardMode(phone)
+  const keyboard = await openKeyboard(phone)
+  await keyboard.typeText('hi.')
+
+  await keyboard.getElement('orb').click()
+  await expect(keyboard.getElement('voice-status')).toContainText('Listening')
+  await phone.playClip('message.wav')
+  await keyboard.getElement('voice-done').click()
+
+  await expect(keyboard.field).toHaveValue(
+    /^Hi\. I.* running a little late.* seat\.$/
+  )
+})
+
+it('Typing without full access', async () => {
+  const phone = await openPhone({ hasFullAccess: false })
+  const keyboard = await openKeyboard(phone)
+
+  await keyboard.typeText('see you tomorr')
+  await phone.notes
+    .getByRole('button', { name: 'tomorrow', exact: true })
+    .click()
+  await keyboard.getElement('orb').click()
+
+  await expect(keyboard.field).toHaveValue('See you tomorrow ')
+  await expect(keyboard.getElement('voice-message')).toContainText(
+    'Voice needs the app link'
+  )
+})
+
+it('launches the app from the orb, which turns on Keyboard Mode and shows the way back', async () => {
+  const phone = await openPhone()
+  await installModel(phone)
+  await phone.page.getByRole('button', { name: 'Force quit' }).click()
+  const keyboard = await openKeyboard(phone)
+
+  await keyboard.getElement('orb').click()
+
+  await expect(phone.getText('Swipe right along the bottom edge')).toBeVisible()
+})
+
+it('opens Models from the orb when no model is installed', async () => {
+  const phone = await openPhone()
+  const keyboard = await openKeyboard(phone)
+
+  await keyboard.getElement('orb').click()
+
+  await expect(
+    phone.app.getByRole('button', { name: 'Download Micro' })
+  ).toBeVisible()
+})
+
+it('shows Keyboard Mode as off, with the reason, after a call takes the microphone', async () => {
+  const phone = await openPhone()
+  await installModel(phone)
+  await turnOnKeyboardMode(phone)
+
+  await phone.page.getByLabel('Incoming call').check()
+
+  await expect(phone.getText('Turned off because a call')).toBeVisible()
+  await expect(getKeyboardModeSwitch(phone)).not.toBeChecked()
+})

@@ -1,0 +1,51 @@
+import { it } from 'vitest'
+import { installModel } from './support/installModel'
+import { readDocument, writeDocument } from './support/keyboardMode'
+import { expect, openPhone } from './support/openPhone'
+
+it('asks for a tap before a link from another app opens the microphone', async () => {
+  const phone = await openPhone()
+  await installModel(phone)
+
+  await phone.openLink('orbquill://keyboard-mode?token=guess')
+  await expect(phone.getText('Turn on Keyboard Mode?')).toBeVisible()
+  expect(await readDocument(phone, 'session')).toMatchObject({ on: false })
+
+  await phone.pressButton('Turn on')
+  await expect(phone.getText(/^Keyboard Mode is on/)).toBeVisible()
+})
+
+it('turns on Keyboard Mode from the control', async () => {
+  const phone = await openPhone()
+  await installModel(phone)
+
+  await writeDocument(phone, 'control', {
+    version: 1,
+    action: 'turnOn',
+    token: 'token',
+    createdAt: Date.now(),
+  })
+
+  await expect(phone.getText(/^Keyboard Mode is on/)).toBeVisible()
+})
+
+it('starts a dictation from a widget while the app is closed', async () => {
+  const phone = await openPhone({ subscription: 'active' })
+  await installModel(phone)
+  await phone.page.getByRole('button', { name: 'Force quit' }).click()
+  const { linkToken } = await readDocument(phone, 'widget')
+
+  await phone.openLink(`orbquill://widget/dictate?token=${linkToken}`)
+
+  await expect(
+    phone.app.getByRole('button', { name: 'Stop', exact: true })
+  ).toBeEnabled()
+})
+
+it('leads a free user from a widget to the Paywall', async () => {
+  const phone = await openPhone({ launchUrl: 'orbquill://widget/search' })
+
+  await expect(
+    phone.app.getByRole('button', { name: 'Restore purchases' })
+  ).toBeVisible()
+})
