@@ -19,7 +19,9 @@ function decodeWav(bytes: Uint8Array): Int16Array {
   if (wav.bitDepth !== '16') {
     throw new Error(`bit depth is ${wav.bitDepth}; expected 16-bit PCM`)
   }
-  return Int16Array.from(wav.getSamples(true))
+  const samples = new Int16Array(wav.getSamples(true))
+  if (samples.length === 0) throw new Error('data chunk is empty')
+  return samples
 }
 
 export async function readWavSamples(path: string): Promise<Int16Array> {
