@@ -1,37 +1,26 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Row } from '@/components/Row'
-import { RowGroup } from '@/components/RowGroup'
+import { AppText } from '@/components/AppText'
 import { Screen } from '@/components/Screen'
 import { TabHeader } from '@/components/TabHeader'
-import type { TabScreenProps } from '@/navigation/types'
+import { DeleteAllDataButton } from '@/features/settings/components/DeleteAllDataButton'
+import { SettingsLinks } from '@/features/settings/components/SettingsLinks'
+import { SubscriptionCard } from '@/features/subscription/components/SubscriptionCard'
+import { useServices } from '@/runtime/RuntimeContext'
 
-const LINKS = [
-  { route: 'Models', icon: 'cpu' },
-  { route: 'DictationSettings', icon: 'mic' },
-  { route: 'KeyboardSettings', icon: 'keyboard' },
-  { route: 'VoiceStudio', icon: 'palette' },
-  { route: 'Vocabulary', icon: 'book-a' },
-  { route: 'Places', icon: 'map-pin' },
-  { route: 'Backup', icon: 'archive' },
-] as const
-
-export function SettingsScreen({
-  navigation,
-}: TabScreenProps<'Settings'>): ReactElement {
+export function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common'])
+  const { appVersion } = useServices().device
   return (
     <Screen header={<TabHeader title={t('common:tabs.Settings')} />}>
-      <RowGroup>
-        {LINKS.map(({ route, icon }) => (
-          <Row
-            key={route}
-            icon={icon}
-            title={t(`links.${route}`)}
-            onPress={() => navigation.navigate(route)}
-          />
-        ))}
-      </RowGroup>
+      <SubscriptionCard />
+      <SettingsLinks section="voice" />
+      <SettingsLinks section="library" />
+      <SettingsLinks section="about" />
+      <DeleteAllDataButton />
+      <AppText variant="caption" color="textSecondary" align="center">
+        {t('version', { version: appVersion })}
+      </AppText>
     </Screen>
   )
 }

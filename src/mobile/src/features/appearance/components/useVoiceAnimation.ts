@@ -5,7 +5,8 @@ import {
   useState,
   useSyncExternalStore,
 } from 'react'
-import { AccessibilityInfo, AppState } from 'react-native'
+import { AppState } from 'react-native'
+import { useIsMotionReduced } from './useIsMotionReduced'
 
 /** Just under 1/30 s, which gives 30 frames a second on 60, 90 and 120 Hz displays. */
 const MIN_FRAME_INTERVAL_MS = 30
@@ -24,20 +25,6 @@ function subscribeToAppState(onChange: () => void): () => void {
 
 function isAppInBackground(): boolean {
   return AppState.currentState === 'background'
-}
-
-/** Unlike Reanimated's `useReducedMotion`, this follows changes made while the app runs. */
-function useIsMotionReduced(): boolean {
-  const [isMotionReduced, setIsMotionReduced] = useState(false)
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced)
-    const subscription = AccessibilityInfo.addEventListener(
-      'reduceMotionChanged',
-      setIsMotionReduced
-    )
-    return () => subscription.remove()
-  }, [])
-  return isMotionReduced
 }
 
 /**

@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
 import type { IconName } from '@/components/Icon'
-import { MAX_TEXT_SCALE } from '@/components/metrics'
 import type { PaidFeature } from '../types'
 
 const BENEFIT_ICONS = {
   meetings: 'users',
   translation: 'languages',
   history: 'history',
-  calendar: 'calendar-search',
+  calendar: 'calendar-days',
   premiumModels: 'cpu',
   vocabulary: 'book-a',
   designs: 'palette',
@@ -23,9 +22,6 @@ const BENEFIT_ICONS = {
 
 const BENEFITS = Object.keys(BENEFIT_ICONS) as (keyof typeof BENEFIT_ICONS)[]
 
-/** Fits the longest word of a label beside its icon. */
-const MIN_COLUMN_WIDTH = 116
-
 /** Emphasizes `feature`. */
 export function BenefitList({
   feature,
@@ -33,17 +29,11 @@ export function BenefitList({
   feature?: PaidFeature
 }): ReactElement {
   const { t } = useTranslation('subscription')
-  const minWidth =
-    MIN_COLUMN_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE)
-  const tappedBenefit = feature === 'search' ? 'calendar' : feature
+  const tappedBenefit = feature === 'search' ? 'history' : feature
   return (
     <Card role="list" aria-label={t('included')} style={styles.list}>
       {BENEFITS.map((benefit) => (
-        <View
-          key={benefit}
-          role="listitem"
-          style={[styles.benefit, { minWidth }]}
-        >
+        <View key={benefit} role="listitem" style={styles.benefit}>
           <Icon name={BENEFIT_ICONS[benefit]} size={17} />
           <AppText
             variant={benefit === tappedBenefit ? 'captionStrong' : 'caption'}
@@ -59,10 +49,18 @@ export function BenefitList({
 }
 
 const styles = StyleSheet.create({
-  list: { flexDirection: 'row', flexWrap: 'wrap', gap: 9 },
+  list: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: 9,
+    columnGap: 0,
+    paddingRight: 4,
+  },
+  // Two columns. A label that is wider than its column takes the whole row.
   benefit: {
-    flexGrow: 1,
-    flexBasis: '45%',
+    minWidth: '50%',
+    maxWidth: '100%',
+    paddingRight: 4,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

@@ -1,0 +1,57 @@
+import { mkdtemp, readFile, rm } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { expect, it, onTestFinished } from 'vitest'
+import { createInsertStatement } from '@/features/dictation/storage/dictationRows'
+import { createMeetingInsertStatement } from '@/features/meetings/storage/meetingRows'
+import { createTestDatabase } from '../../../test/createTestDatabase'
+import { createDictation } from '../../../test/dictation/createDictation'
+import { createMeeting } from '../../../test/meetings/createMeeting'
+import { deleteAllRows } from './deleteAllRows'
+
+it('leaves no text in the database file or its search index', async () => {
+  const directory = await mkdtemp(join(tmpdir(), 'orbquill-'))
+  onTestFinished(() => rm(directory, { recursive: true }))
+  const path = join(directory, 'records.db')
+  const database = await createTestDatabase(path)
+  await database.executeTransaction([
+    createInsertStatement(createDictation({ text: 'call zebulon' })),
+    createMeetingInsertStatement(createMeeting({ title: 'about zebulon' })),
+  ])
+
+  await deleteAllRows(database)
+
+  expect((await readFile(path)).includes('ebulon')).toBe(false)
+})
+
+it('empties tables that it has never seen, whatever their foreign keys', async () => {
+  const database = await createTestDatabase()
+  await database.executeTransaction([
+    { sql: 'CREATE TABLE owners (id PRIMARY KEY, item_id REFERENCES items)' },
+    { sql: 'CREATE TABLE items (id PRIMARY KEY, owner_id REFERENCES owners)' },
+    { sql: 'INSERT INTO owners VALUES (1, NULL)' },
+    { sql: 'INSERT INTO items VALUES (1, 1)' },
+    { sql: 'UPDATE owners SET item_id = 1' },
+  ])
+
+  await deleteAllRows(database)
+
+  expect(
+    await database.execute('SELECT id FROM owners UNION SELECT id FROM items')
+  ).toEqual([])
+})
+
+it('deletes nothing when one table cannot be emptied', async () => {
+  const database = await createTestDatabase()
+  await database.executeTransaction([
+    createInsertStatement(createDictation()),
+    createMeetingInsertStatement(createMeeting()),
+    {
+      sql: `CREATE TRIGGER fail BEFORE DELETE ON dictations BEGIN SELECT RAISE(ABORT, 'I/O error'); END`,
+    },
+  ])
+
+  await expect(deleteAllRows(database)).rejects.toThrow('I/O error')
+
+  expect(await database.execute('SELECT id FROM meetings')).toHaveLength(1)
+})
