@@ -19,6 +19,8 @@ export interface Meetings {
   subscribeToRecordings: Emitter<string>['subscribe']
   /** Stops its recording or processing, and deletes it with its audio. */
   deleteMeeting(meetingId: string): Promise<void>
+  /** Deletes the recording of a `ready` meeting. The text stays. */
+  deleteAudio(meetingId: string): Promise<void>
   /** Call before every meeting is deleted: discards the recording and the jobs in progress. */
   cancelAll(): Promise<void>
 }
@@ -56,6 +58,16 @@ export async function createMeetings(
   recorder.store.subscribe(updateKeepAwake)
   processor.store.subscribe(updateKeepAwake)
 
+  // The deletion precedes the cancellation's write, for which a full disk has no room.
+  async function deleteWithJob(
+    meetingId: string,
+    deleteData: (id: string) => Promise<void>
+  ): Promise<void> {
+    processor.pauseJob(meetingId)
+    await deleteData(meetingId)
+    await processor.cancelJob(meetingId)
+  }
+
   return {
     repository,
     recorder,
@@ -64,11 +76,10 @@ export async function createMeetings(
     async deleteMeeting(meetingId) {
       if (recorder.store.getState().meetingId === meetingId)
         return recorder.discard()
-      // The deletion precedes the cancellation's write, for which a full disk has no room.
-      processor.pauseJob(meetingId)
-      await repository.deleteMeeting(meetingId)
-      await processor.cancelJob(meetingId)
+      await deleteWithJob(meetingId, repository.deleteMeeting)
     },
+    deleteAudio: (meetingId) =>
+      deleteWithJob(meetingId, repository.deleteAudio),
     async cancelAll() {
       await recorder.discard()
       const meetingIds = [...processor.store.getState().progressById.keys()]

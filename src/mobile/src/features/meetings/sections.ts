@@ -1,5 +1,4 @@
-import type { Meeting, MeetingNotes, NoteItem } from './meetingSchema'
-import type { NotesEdit } from './storage/createMeetingRepository'
+import type { Meeting, NoteItem } from './meetingSchema'
 
 export const LIST_SECTIONS = [
   'keyPoints',
@@ -15,6 +14,8 @@ export type Section = (typeof SECTIONS)[number]
 export interface SectionItem extends NoteItem {
   /** Set only for an action. */
   done?: boolean
+  /** Set only for a transcript segment. */
+  endSec?: number
 }
 
 export function getSectionItems(
@@ -36,43 +37,5 @@ export function findSegmentIndex(
   return Math.max(
     0,
     segments.filter(({ startSec }) => startSec <= timeSec).length - 1
-  )
-}
-
-function editItems(
-  section: ListSection,
-  edit: (items: SectionItem[]) => SectionItem[]
-): NotesEdit {
-  return (notes: MeetingNotes) => ({ [section]: edit(notes[section]) })
-}
-
-export function insertItem(
-  section: ListSection,
-  index: number,
-  item: SectionItem
-): NotesEdit {
-  const storedItem = section === 'actionItems' ? { done: false, ...item } : item
-  return editItems(section, (items) => [
-    ...items.slice(0, index),
-    storedItem,
-    ...items.slice(index),
-  ])
-}
-
-export function removeItem(section: ListSection, index: number): NotesEdit {
-  return editItems(section, (items) =>
-    items.filter((_, itemIndex) => itemIndex !== index)
-  )
-}
-
-export function updateItem(
-  section: ListSection,
-  index: number,
-  changes: Partial<SectionItem>
-): NotesEdit {
-  return editItems(section, (items) =>
-    items.map((item, itemIndex) =>
-      itemIndex === index ? { ...item, ...changes } : item
-    )
   )
 }

@@ -38,6 +38,8 @@ export interface ModelLibraryState extends InstallState<SpeechModel> {
 export interface ModelLibrary extends ModelSelector {
   store: StoreApi<ModelLibraryState>
   progressStore: ProgressStore
+  /** The models that are installed and unlocked. */
+  listUsableModels(): SelectedModel[]
   /** Rejects with an axios error or `MalformedCatalogError`, and keeps the cached catalog. */
   refreshCatalog(): Promise<SpeechModel[]>
   /** Starts, retries or updates. No effect for a model that is locked or cannot fit in memory. */
@@ -71,7 +73,7 @@ export async function createModelLibrary({
     defaultState: { catalog: [], chosenModelId: null },
   })
 
-  function listUsableModels(): SpeechModel[] {
+  function listUnlockedModels(): SpeechModel[] {
     const { isEntitled } = accessStore.getState()
     return installer.store
       .getState()
@@ -81,7 +83,7 @@ export async function createModelLibrary({
   function deriveState(): ModelLibraryState {
     const { catalog, chosenModelId } = savedStore.getState()
     const { isEntitled } = accessStore.getState()
-    const models = listUsableModels()
+    const models = listUnlockedModels()
     const activeModel =
       models.find(({ id }) => id === chosenModelId) ?? findBestModel(models)
     const keyboardModel = activeModel?.isFastEnoughForKeyboard
@@ -132,6 +134,8 @@ export async function createModelLibrary({
     cancelDownload: installer.cancelDownload,
     deleteModel: installer.uninstallEntry,
     removeIfCorrupt: installer.removeIfCorrupt,
+    listUsableModels: () =>
+      listUnlockedModels().flatMap((model) => createSelectedModel(model) ?? []),
     getActiveModel: () => createSelectedModel(store.getState().activeModel),
     getKeyboardModel: () => createSelectedModel(store.getState().keyboardModel),
     async refreshCatalog() {
@@ -149,7 +153,7 @@ export async function createModelLibrary({
       }
     },
     setActiveModel(modelId) {
-      if (listUsableModels().some(({ id }) => id === modelId)) {
+      if (listUnlockedModels().some(({ id }) => id === modelId)) {
         savedStore.setState({ chosenModelId: modelId })
       }
     },

@@ -19,7 +19,7 @@ export interface MeetingProcessor {
   store: StoreApi<ProcessorState>
   /**
    * Continues where processing stopped or, with `options`, starts from the beginning.
-   * Resolves when it ends; a failure is reported through `store`. No effect while it runs.
+   * Resolves when it ends; a failure is reported through `store`.
    */
   processMeeting(meetingId: string, options?: JobOptions): Promise<void>
   /** Keeps the progress. */
@@ -117,7 +117,7 @@ export async function createMeetingProcessor(
   return {
     store,
     async processMeeting(meetingId, options) {
-      if (abortControllersById.has(meetingId)) return
+      abortRun(meetingId)
       const abortController = new AbortController()
       abortControllersById.set(meetingId, abortController)
       updateProgress(meetingId, { phase: 'queued' })

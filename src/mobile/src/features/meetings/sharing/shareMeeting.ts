@@ -1,3 +1,4 @@
+import { Buffer } from 'buffer'
 import type { AppServices } from '@/services/AppServices'
 import type { PageLayout } from '@/services/PdfRenderer'
 import { MEETING_AUDIO_DIRECTORY } from '../storage/meetingPaths'
@@ -49,12 +50,7 @@ export function shareMeetingText(
   const text = formatMeetingText(document)
   return text.length <= MAX_MESSAGE_LENGTH
     ? services.shareSheet.shareText(text)
-    : shareBytes(
-        services,
-        document.title,
-        'txt',
-        new TextEncoder().encode(text)
-      )
+    : shareBytes(services, document.title, 'txt', Buffer.from(text))
 }
 
 export async function shareMeetingPdf(

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next'
+import { useDateFormatter } from '@/i18n/useDateFormatter'
+import type { Meeting } from '../meetingSchema'
+import { useDurationFormatter } from './useDurationFormatter'
+
+/** `6 Jan 2027, 14:00 · 42 min · Studio`. The date is absolute, since exports carry it. */
+export function useMeetingSubtitle(meeting: Meeting): string {
+  const { i18n } = useTranslation()
+  const { formatTime } = useDateFormatter()
+  const formatDuration = useDurationFormatter()
+  const date = new Date(meeting.startedAt)
+  const day = date.toLocaleDateString(i18n.language, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+  })
+  return [`${day}, ${formatTime(date)}`, formatDuration(meeting.durationSec)]
+    .filter(Boolean)
+    .join(' · ')
+}
