@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 import { AppPressable } from './AppPressable'
 import { AppText } from './AppText'
 import type { Tone } from './colors'
@@ -31,9 +32,10 @@ export function Row({
   control,
   onPress,
 }: RowProps): ReactElement {
+  const isCompact = useIsCompactLayout()
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !isCompact && <IconTile icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <AppText

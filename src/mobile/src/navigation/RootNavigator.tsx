@@ -7,10 +7,13 @@ import { DictationScreen } from '@/screens/DictationScreen'
 import { DictationSettingsScreen } from '@/screens/DictationSettingsScreen'
 import { KeyboardModeReadyScreen } from '@/screens/KeyboardModeReadyScreen'
 import { KeyboardSettingsScreen } from '@/screens/KeyboardSettingsScreen'
+import { LicensesScreen } from '@/screens/LicensesScreen'
 import { MicrophoneDeniedScreen } from '@/screens/MicrophoneDeniedScreen'
 import { ModelsScreen } from '@/screens/ModelsScreen'
 import { OnboardingScreen } from '@/screens/OnboardingScreen'
 import { PaywallScreen } from '@/screens/PaywallScreen'
+import { PrivacyScreen } from '@/screens/PrivacyScreen'
+import { VoiceStudioScreen } from '@/screens/VoiceStudioScreen'
 import { TabNavigator } from './TabNavigator'
 import type { RootStackParamList } from './types'
 import { useNavigationTheme } from './useNavigationTheme'
@@ -59,6 +62,9 @@ export function RootNavigator(): ReactElement {
           component={PaywallScreen}
           options={{ animation: 'slide_from_bottom' }}
         />
+        <Stack.Screen name="VoiceStudio" component={VoiceStudioScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
       </Stack.Navigator>
       <LinkHandler />
     </NavigationContainer>

@@ -7,6 +7,7 @@ import type { AudioCapture } from '@/features/audio/types'
 import type { DictationController } from '@/features/dictation/createDictationController'
 import type { DictationSettings } from '@/features/dictation/dictationSettings'
 import type { DictationRepository } from '@/features/dictation/storage/createDictationRepository'
+import type { HandoffServer } from '@/features/handoff/startHandoffServer'
 import type { KeyboardMode } from '@/features/keyboardMode/createKeyboardMode'
 import type { KeyboardSettings } from '@/features/keyboardSettings/createKeyboardSettings'
 import type { ModelLibrary } from '@/features/models/createModelLibrary'
@@ -39,4 +40,5 @@ export interface AppRuntime {
   widgetPublisher: WidgetPublisher
   onboardingStore: OnboardingStore
   subscription: Subscription
+  handoffServer: HandoffServer
 }

@@ -73,7 +73,7 @@ export async function createAppRuntime(
     audioCapture,
     dictationController,
   })
-  startHandoffServer({
+  const handoffServer = startHandoffServer({
     ...services,
     keyboardMode,
     dictationController,
@@ -118,5 +118,6 @@ export async function createAppRuntime(
     widgetPublisher,
     onboardingStore,
     subscription,
+    handoffServer,
   }
 }
