@@ -77,9 +77,13 @@ export function createMeetingRecorder({
 
   /** Capture restarts by itself after a brief interruption, and nobody watches a locked phone. */
   function resumeAfterInterruption(): void {
-    if (store.getState().errorCode !== 'interrupted') return
-    store.setState({ errorCode: null })
-    enqueue(openWriter).catch(reportError)
+    const isInterrupted = (): boolean =>
+      store.getState().errorCode === 'interrupted'
+    if (!isInterrupted()) return
+    enqueue(async () => {
+      // A pause or a stop can precede this task in the queue.
+      if (isInterrupted()) await openWriter()
+    }).catch(reportError)
   }
 
   async function acquireMicrophone(): Promise<boolean> {
@@ -143,7 +147,8 @@ export function createMeetingRecorder({
   function pauseRecording(errorCode: RecorderErrorCode | null): Promise<void> {
     const pausedAtMs = Date.now()
     return enqueue(async () => {
-      if (writer) await closeWriter(pausedAtMs, errorCode)
+      if (store.getState().meetingId !== null)
+        await closeWriter(pausedAtMs, errorCode)
     })
   }
 
