@@ -47,16 +47,16 @@ export function collectContent(
   )
   for (const spelling of readWordList(`${language}.additions`)) {
     const key = normalizeWord(spelling)
+    const existing = wordsByKey.get(key)
     const probability = Math.max(
-      wordsByKey.get(key)?.probability ??
-        estimateProbability(spelling, frequencies),
+      existing?.probability ?? estimateProbability(spelling, frequencies),
       MINIMUM_ADDITION_PROBABILITY
     )
     wordsByKey.delete(foldWord(spelling))
     wordsByKey.set(key, {
       spelling,
       probability,
-      isAlsoLowerCase: false,
+      isAlsoLowerCase: existing?.spelling === key && existing.isVerified,
       isVerified: true,
     })
   }

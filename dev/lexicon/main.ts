@@ -10,9 +10,9 @@ const OUTPUT_DIRECTORY = new URL(
 
 /** Each word count is what fits the file size. English leaves two thirds of its file to n-grams. */
 const LIMITS = {
-  en: { byteCount: 8_000_000, wordCount: 140_000 },
-  fr: { byteCount: 3_000_000, wordCount: 150_000 },
-  de: { byteCount: 3_000_000, wordCount: 115_000 },
+  en: { byteCount: 8_000_000, wordCount: 145_000 },
+  fr: { byteCount: 3_000_000, wordCount: 155_000 },
+  de: { byteCount: 3_000_000, wordCount: 118_000 },
   es: { byteCount: 3_000_000, wordCount: 170_000 },
 }
 

@@ -49,7 +49,13 @@ export function rankNgrams(
       probabilities.get(sentenceEnd) ??
       backoffWeight * getLowerOrderProbability(sentenceEnd)
     for (const [word, probability] of probabilities) {
-      if (!isIncluded(word) || word === sentenceStart) continue
+      // The model's text includes transcribed speech, whose repeated words nobody types.
+      if (
+        !isIncluded(word) ||
+        word === sentenceStart ||
+        word === context.at(-1)
+      )
+        continue
       const fallback = backoffWeight * getLowerOrderProbability(word)
       ngrams.push({
         words: [...context, word],

@@ -2,7 +2,7 @@ import { isInAlphabet } from '@orbquill/keyboard/prediction/lexicon/alphabet'
 import { readScowl } from '../sources/scowl'
 import type { LexiconWord, TrigramModel } from '../types'
 import { MAXIMUM_VERIFIED_LEVEL, chooseEnglishCase } from './englishCase'
-import { isProbableTypo } from './typos'
+import { createTypoDetector } from './typos'
 
 /** The trigram model's text is largely conversation, and wordfreq's is largely writing. */
 const TRIGRAM_MODEL_SHARE = 0.35
@@ -10,8 +10,9 @@ const TRIGRAM_MODEL_SHARE = 0.35
 const UNSEEN_WORD_PROBABILITY = 5e-9
 /** SCOWL's words up to this level are included even when no text has them. */
 const MAXIMUM_UNSEEN_LEVEL = 50
-/** Below this, unlisted words are mostly noise, and possessives are left to the decoder's rule. */
-const MINIMUM_OPTIONAL_PROBABILITY = 1e-7
+/** Up to this level, SCOWL's words come from dictionaries. Above it, only its names are reliable. */
+const MAXIMUM_DICTIONARY_LEVEL = 80
+const LISTED_NAME = /^[A-Z][a-z]{3}/
 /** Web text has "dont" once for every 30 "don't". This also covers sloppier contractions. */
 const APOSTROPHE_OMISSION_RATE = 0.06
 /** The share of its probability that a real word keeps when omissions explain all of it. */
@@ -26,35 +27,39 @@ export function listEnglishWords(
   const scowl = readScowl()
   const frequencies = mixFrequencies(writtenFrequencies, model)
   discountOmittedApostrophes(frequencies)
+  const isProbableTypo = createTypoDetector(frequencies)
   const identifiers = new Map(model.words.map((word, index) => [word, index]))
+
+  const isMisspelled = (word: string, probability: number): boolean =>
+    isProbableTypo(word) ||
+    getSplitProbability(word, model, identifiers) >
+      MISSED_SPACE_RATIO * probability
 
   const words: LexiconWord[] = []
   for (const word of new Set([...frequencies.keys(), ...scowl.keys()])) {
     const probability = frequencies.get(word) ?? UNSEEN_WORD_PROBABILITY
-    const listed = scowl.get(word)?.[0]
-    const level = listed?.level ?? Infinity
-    const isVerified =
-      level <=
-      (frequencies.has(word) ? MAXIMUM_VERIFIED_LEVEL : MAXIMUM_UNSEEN_LEVEL)
-    const isOptional = !isVerified || word.endsWith("'s")
-    if (isOptional && probability < MINIMUM_OPTIONAL_PROBABILITY) continue
-
-    const isListedName =
-      listed !== undefined && /^[A-Z][a-z]{3}/.test(listed.spelling)
-    const isError =
-      !isVerified &&
-      !isListedName &&
-      (isProbableTypo(word, frequencies) ||
-        getSplitProbability(word, model, identifiers) >
-          MISSED_SPACE_RATIO * probability)
-    if (isError) continue
+    const { spelling, level } = scowl.get(word)?.[0] ?? {
+      spelling: word,
+      level: Infinity,
+    }
+    if (probability < getMinimumProbability(word, level)) continue
+    const isListed =
+      level <= MAXIMUM_DICTIONARY_LEVEL || LISTED_NAME.test(spelling)
+    if (!isListed && isMisspelled(word, probability)) continue
     words.push({
       ...chooseEnglishCase(word, probability, scowl),
       probability,
-      isVerified,
+      isVerified: level <= MAXIMUM_VERIFIED_LEVEL,
     })
   }
   return words
+}
+
+/** The less authority a word's list has, the more text must use it. Rare possessives follow a rule. */
+function getMinimumProbability(word: string, level: number): number {
+  if (level > MAXIMUM_DICTIONARY_LEVEL || word.endsWith("'s")) return 1e-7
+  if (level > MAXIMUM_VERIFIED_LEVEL) return 3e-8
+  return level > MAXIMUM_UNSEEN_LEVEL ? 1e-8 : 0
 }
 
 function mixFrequencies(

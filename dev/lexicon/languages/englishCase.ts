@@ -1,4 +1,4 @@
-import { capitalizeWord } from '@orbquill/keyboard/prediction/letterCase'
+import { capitalizeWord } from '@orbquill/keyboard/utils/letterCase'
 import type { ScowlSpelling } from '../sources/scowl'
 import type { LexiconWord } from '../types'
 

@@ -1,58 +1,69 @@
 import { filterCorrectSpellings } from '../sources/hunspell'
+import { readWordList } from '../sources/readWordList'
 import type { LexiconWord } from '../types'
 import { listCheckedWords } from './checkedWords'
 import { listUnlistedWords } from './unlistedWords'
 
-/** wordfreq counts "l'eau" as "l" and "eau". */
-const ELIDED_WORDS = ['l', 'd', 'c', 'qu', 'j', 'n', 's', 'm', 't']
-/** The spelling list also accepts these as nouns ("l'est", "d'a"), which their frequency is not. */
-const RARE_ELISION =
-  /^(?:[ld]'(?:est|ai|as|à|au|aux|ou|où)|d'(?:a|été)|l'(?:un|une|on|en)|[mt]'(?:est|y)|n'en)$/
-const RARE_ELISION_SHARE = 0.08
+/**
+ * wordfreq counts "l'eau" as "l" and "eau". These are estimates of how often a word follows
+ * each elided word, where the spelling list allows it to.
+ */
+const ELISION_SHARES = new Map([
+  ['l', 0.25],
+  ['d', 0.12],
+  ['s', 0.1],
+  ['j', 0.08],
+  ['n', 0.04],
+  ['m', 0.03],
+  ['t', 0.02],
+])
+
+/** The spelling list lets any word be a noun ("l'avec"), so above this a list names the elisions. */
+const FUNCTION_WORD_PROBABILITY = 2.5e-4
+/** That of "c'est". The list's other entries follow Zipf's law. */
+const FIRST_ELISION_PROBABILITY = 6e-3
 
 export function listFrenchWords(
   frequencies: Map<string, number>
 ): LexiconWord[] {
   const wordFrequencies = new Map(
-    [...frequencies].filter(([word]) => !ELIDED_WORDS.includes(word))
+    [...frequencies].filter(([word]) => !/^(?:[cdjlmnst]|qu)$/.test(word))
   )
   const words = listCheckedWords('fr', wordFrequencies)
-  const vowelWords = words.filter(({ spelling }) =>
-    /^[aeiouyhàâéèêîôœ]/i.test(spelling)
-  )
-  const elisions = ELIDED_WORDS.flatMap((word) =>
-    listElisions(word, frequencies.get(word) ?? 0, vowelWords)
-  )
-  const listedWords = [...words, ...elisions]
+  const listedWords = [
+    ...words,
+    ...deriveElisions(words),
+    ...readFrequentElisions(),
+  ]
   return [...listedWords, ...listUnlistedWords(wordFrequencies, listedWords)]
 }
 
-/** Shares an elided word's probability among the words that may follow it. */
-function listElisions(
-  elidedWord: string,
-  probability: number,
-  vowelWords: LexiconWord[]
-): LexiconWord[] {
-  const candidates = vowelWords.map((word) => {
-    const spelling = `${elidedWord}'${word.spelling}`
-    return {
-      ...word,
-      spelling,
-      probability:
-        word.probability *
-        (RARE_ELISION.test(spelling) ? RARE_ELISION_SHARE : 1),
-    }
-  })
+function deriveElisions(words: LexiconWord[]): LexiconWord[] {
+  const candidates = words
+    .filter(
+      ({ spelling, probability }) =>
+        probability < FUNCTION_WORD_PROBABILITY &&
+        /^[aeiouyhàâéèêîôœ]./i.test(spelling)
+    )
+    .flatMap((word) =>
+      Array.from(ELISION_SHARES, ([elidedWord, share]) => ({
+        ...word,
+        spelling: `${elidedWord}'${word.spelling}`,
+        probability: word.probability * share,
+      }))
+    )
   const correctSpellings = filterCorrectSpellings(
     'fr',
     candidates.map(({ spelling }) => spelling)
   )
-  const elisions = candidates.filter(({ spelling }) =>
-    correctSpellings.has(spelling)
-  )
-  const total = elisions.reduce((sum, word) => sum + word.probability, 0)
-  return elisions.map((word) => ({
-    ...word,
-    probability: (probability * word.probability) / total,
+  return candidates.filter(({ spelling }) => correctSpellings.has(spelling))
+}
+
+function readFrequentElisions(): LexiconWord[] {
+  return readWordList('fr.elisions').map((spelling, index) => ({
+    spelling,
+    probability: FIRST_ELISION_PROBABILITY / (index + 1),
+    isAlsoLowerCase: false,
+    isVerified: true,
   }))
 }

@@ -1,69 +1,102 @@
-import { capitalizeWord } from '@orbquill/keyboard/prediction/letterCase'
+import { MINIMUM_COMPOUND_PART_LENGTH } from '@orbquill/keyboard/prediction/languageRules'
+import {
+  capitalizeWord,
+  removeAccents,
+} from '@orbquill/keyboard/utils/letterCase'
 import { readGermanLemmas } from '../sources/germanDictionaries'
 import { foldWord } from '../sources/wordFrequencies'
 import type { LexiconWord } from '../types'
 import { listUnlistedWords } from './unlistedWords'
 
-/** "Haus" is also a form of "hausen", but far more frequent than all of that verb's other forms. */
-const NOUN_FREQUENCY_RATIO = 3
-/** Shorter parts match by chance. */
-const MINIMUM_COMPOUND_PART_LENGTH = 4
-const ADVERB_OR_ADJECTIVE =
-  /(?:weise|mals?|wärts|falls|maßen|seits|(?:lich|isch|ig|bar|end|iert)(?:e[mnrs]?)?|ieren)$/
+/** A noun this much more frequent than the verb with the same form always gets its capital. */
+const CERTAIN_NOUN_RATIO = 20
+const LOWER_CASE_ENDING =
+  /(?:weise|mals?|wärts|falls|seits|(?:lich|isch|ig|bar|end|iert)(?:e[mnrs]?)?|ieren)$/
+const COMPARISON_ENDING = /(?:er|e?st|(?<=ss)t)(?:e[mnrs]?)?$/
 
-/** By `foldWord`. */
-type Spellings = Map<string, string>
+/**
+ * "ß" follows a long vowel. wordfreq writes "ss" everywhere, and the dictionaries also hold the
+ * spellings from before the 1996 reform ("muß"), so the stems decide.
+ */
+const LONG_VOWEL_STEM =
+  'gr[oöuü]|str[aä]|f[uü]|sü|sp[aä]|mä|ma(?!(?:ß|ss)[eia])|st[oö]|bl[oö]|bu(?!(?:ß|ss)e)|bü|s[aäo]|fra|gefä|verga|kl[oö]'
+const OBSOLETE_SHARP_S = new RegExp(
+  `(?<!${LONG_VOWEL_STEM}|[aeä]u|ei|ie)ß`,
+  'gi'
+)
+const FOLDED_SHARP_S = new RegExp(
+  `(?<=${LONG_VOWEL_STEM}|[hw]ei|lie|preu|äu)ss(?![acop])`,
+  'g'
+)
+
+/** Spellings by `foldWord`. */
+type Dictionary = Record<'nouns' | 'verbs' | 'adjectives', Map<string, string>>
 
 export function listGermanWords(
   frequencies: Map<string, number>
 ): LexiconWord[] {
-  const nouns = indexSpellings(readGermanLemmas('words'))
-  const otherLemmas = [
-    ...readGermanLemmas('verbs'),
-    ...readGermanLemmas('adjectives'),
-  ]
-  const others = indexSpellings(otherLemmas)
-  const lowerCaseFrequencies = sumUnambiguousForms(
-    otherLemmas,
-    nouns,
+  const verbLemmas = readGermanLemmas('verbs')
+  const dictionary = {
+    nouns: indexSpellings(readGermanLemmas('words')),
+    verbs: indexSpellings(verbLemmas),
+    adjectives: indexSpellings(readGermanLemmas('adjectives')),
+  }
+  const verbFrequencies = sumUnambiguousForms(
+    verbLemmas,
+    dictionary,
     frequencies
   )
 
   const words: LexiconWord[] = []
   for (const [word, probability] of frequencies) {
+    // "Schule" is also a form of "schulen", but more frequent than that verb's other forms together.
+    const verbFrequency =
+      verbFrequencies.get(word) ?? verbFrequencies.get(`${word}e`) ?? 0
     const isNoun =
-      probability > NOUN_FREQUENCY_RATIO * (lowerCaseFrequencies.get(word) ?? 0)
+      !dictionary.adjectives.has(word) && probability > verbFrequency
+    const noun = isNoun ? dictionary.nouns.get(word) : undefined
     const spelling =
-      (isNoun ? nouns.get(word) : undefined) ??
-      others.get(word) ??
-      spellCompound(word, nouns, others)
+      noun ??
+      spellLowerCaseWord(word, dictionary) ??
+      spellDerivedNoun(word, dictionary)
+    const isCertainNoun =
+      noun !== undefined && probability > CERTAIN_NOUN_RATIO * verbFrequency
     if (spelling)
       words.push({
         spelling,
         probability,
-        isAlsoLowerCase: others.has(word),
+        isAlsoLowerCase: !isCertainNoun,
         isVerified: true,
       })
   }
-  const guessSpelling = (word: string): string =>
-    ADVERB_OR_ADJECTIVE.test(word) ? word : capitalizeWord(word)
   return [...words, ...listUnlistedWords(frequencies, words, guessSpelling)]
 }
 
-function indexSpellings(lemmas: string[][]): Spellings {
+function guessSpelling(word: string): string {
+  const spelling = word.replace(FOLDED_SHARP_S, 'ß')
+  return word.length <= 3 || LOWER_CASE_ENDING.test(word)
+    ? spelling
+    : capitalizeWord(spelling)
+}
+
+function indexSpellings(lemmas: string[][]): Map<string, string> {
+  const spellings = lemmas
+    .flat()
+    .map((spelling) => spelling.replace(OBSOLETE_SHARP_S, 'ss'))
+  // Sorted, a spelling with "ß" comes after its Swiss variant with "ss", and replaces it.
   return new Map(
-    lemmas.flat().map((spelling) => [foldWord(spelling), spelling])
+    spellings.sort().map((spelling) => [foldWord(spelling), spelling])
   )
 }
 
-/** For each form, the total frequency of those forms of its lemmas that cannot be nouns. */
+/** For each verb form, the total frequency of the forms of its verb that cannot be nouns. */
 function sumUnambiguousForms(
-  lemmas: string[][],
-  nouns: Spellings,
+  verbLemmas: string[][],
+  { nouns }: Dictionary,
   frequencies: Map<string, number>
 ): Map<string, number> {
   const sums = new Map<string, number>()
-  for (const forms of lemmas) {
+  for (const forms of verbLemmas) {
     const words = forms.map(foldWord)
     const sum = words
       .filter((word) => !nouns.has(word))
@@ -73,25 +106,55 @@ function sumUnambiguousForms(
   return sums
 }
 
-function spellCompound(
+/** The dictionaries lack comparisons ("größer") and shortened verb forms ("komm"). */
+function spellLowerCaseWord(
   word: string,
-  nouns: Spellings,
-  others: Spellings
+  { verbs, adjectives }: Dictionary
 ): string | undefined {
+  const stem = word.replace(COMPARISON_ENDING, '')
+  const isComparison =
+    adjectives.has(stem) || adjectives.has(removeAccents(stem))
+  return (
+    verbs.get(word) ??
+    adjectives.get(word) ??
+    (stem !== word && isComparison
+      ? word.replace(FOLDED_SHARP_S, 'ß')
+      : verbs.get(`${word}e`)?.slice(0, -1))
+  )
+}
+
+/** A genitive, or a compound that ends in a noun. */
+function spellDerivedNoun(
+  word: string,
+  dictionary: Dictionary
+): string | undefined {
+  if (LOWER_CASE_ENDING.test(word)) return undefined
   for (
     let index = MINIMUM_COMPOUND_PART_LENGTH;
     index <= word.length - MINIMUM_COMPOUND_PART_LENGTH;
     index++
   ) {
-    const head = word.slice(0, index)
-    const linkedHead = head.endsWith('s')
-      ? nouns.get(head.slice(0, -1))
-      : undefined
+    const [head, tail] = [word.slice(0, index), word.slice(index)]
+    const tailSpelling = dictionary.nouns.get(tail)
+    const isTailAmbiguous =
+      dictionary.adjectives.has(tail) ||
+      (dictionary.verbs.has(tail) && /(?:n|t)$/.test(tail))
+    if (!tailSpelling || (isTailAmbiguous && !spellNoun(head, dictionary)))
+      continue
     const headSpelling =
-      nouns.get(head) ?? others.get(head) ?? (linkedHead && `${linkedHead}s`)
-    const tailSpelling = nouns.get(word.slice(index))
-    if (headSpelling && tailSpelling)
+      spellNoun(head, dictionary) ?? spellLowerCaseWord(head, dictionary)
+    if (headSpelling)
       return capitalizeWord((headSpelling + tailSpelling).toLowerCase())
+  }
+  return spellNoun(word, dictionary)
+}
+
+function spellNoun(word: string, { nouns }: Dictionary): string | undefined {
+  for (const ending of ['', 's', 'es']) {
+    const noun =
+      word.endsWith(ending) &&
+      nouns.get(word.slice(0, word.length - ending.length))
+    if (noun) return noun + ending
   }
   return undefined
 }

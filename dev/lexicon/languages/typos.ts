@@ -8,19 +8,47 @@ const CONFUSABLE_GROUPS = ['aeiouy', 'csz', 'ck', 'mn', 'dt', 'bv']
  */
 const TYPO_FREQUENCY_RATIOS = [Infinity, Infinity, 3000, 2000, 300, 50, 10, 4]
 
-/** Whether `word`, which no spelling list has, is one edit from a far more frequent word. */
-export function isProbableTypo(
-  word: string,
+/** Shorter words share their consonants by chance. */
+const MINIMUM_SKELETON_WORD_LENGTH = 7
+const SKELETON_FREQUENCY_RATIO = 20
+
+/**
+ * Returns a test for words that no spelling list has: whether a far more frequent word is one
+ * edit away, or differs only in its vowels and doubled letters.
+ */
+export function createTypoDetector(
   frequencies: Map<string, number>
-): boolean {
-  const ratio =
-    TYPO_FREQUENCY_RATIOS[
-      Math.min(word.length, TYPO_FREQUENCY_RATIOS.length - 1)
-    ]
-  const threshold = ratio * (frequencies.get(word) ?? 0)
-  return listSingleEdits(word).some(
-    (neighbor) => (frequencies.get(neighbor) ?? 0) > threshold
-  )
+): (word: string) => boolean {
+  const skeletonFrequencies = new Map<string, number>()
+  for (const [word, probability] of frequencies) {
+    if (word.length < MINIMUM_SKELETON_WORD_LENGTH) continue
+    const skeleton = getSkeleton(word)
+    skeletonFrequencies.set(
+      skeleton,
+      Math.max(skeletonFrequencies.get(skeleton) ?? 0, probability)
+    )
+  }
+
+  return (word) => {
+    const probability = frequencies.get(word) ?? 0
+    const ratio =
+      TYPO_FREQUENCY_RATIOS[
+        Math.min(word.length, TYPO_FREQUENCY_RATIOS.length - 1)
+      ]
+    return (
+      listSingleEdits(word).some(
+        (neighbor) => (frequencies.get(neighbor) ?? 0) > ratio * probability
+      ) ||
+      (word.length >= MINIMUM_SKELETON_WORD_LENGTH &&
+        (skeletonFrequencies.get(getSkeleton(word)) ?? 0) >
+          SKELETON_FREQUENCY_RATIO * probability)
+    )
+  }
+}
+
+/** The word without its inner vowels and repeated letters. */
+function getSkeleton(word: string): string {
+  return word.replace(/(.)\1+/g, '$1').replace(/(?<=.)[aeiouy]+(?=.)/g, '')
 }
 
 function listSingleEdits(word: string): string[] {

@@ -1,7 +1,8 @@
 import { normalizeWord } from '@orbquill/keyboard/prediction/lexicon/alphabet'
 import { readScowl } from '../sources/scowl'
 import type { LexiconWord } from '../types'
-import { isProbableTypo } from './typos'
+import { chooseEnglishCase } from './englishCase'
+import { createTypoDetector } from './typos'
 
 /** Below this, most unlisted words are foreign or misspelled. */
 const MINIMUM_PROBABILITY = 3e-7
@@ -28,6 +29,7 @@ export function listUnlistedWords(
         [word, word.replace(/[äöü]/g, '$&e')].map(simplifyWord)
       )
   )
+  const isProbableTypo = createTypoDetector(frequencies)
   const scowl = readScowl()
   return [...frequencies]
     .filter(
@@ -35,11 +37,14 @@ export function listUnlistedWords(
         probability >= MINIMUM_PROBABILITY &&
         word.length > 1 &&
         !listedForms.has(simplifyWord(word)) &&
-        !isProbableTypo(word, frequencies)
+        !isProbableTypo(word)
     )
     .map(([word, probability]) => ({
       // Most names have the same capitals in every language.
-      spelling: scowl.get(word)?.[0].spelling ?? guessSpelling(word),
+      spelling:
+        word.length > 3 && scowl.has(word)
+          ? chooseEnglishCase(word, 1, scowl).spelling
+          : guessSpelling(word),
       probability,
       isAlsoLowerCase: true,
       isVerified: false,

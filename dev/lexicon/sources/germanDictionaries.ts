@@ -5,6 +5,8 @@ import { resolvePackageFile } from './resolvePackageFile'
 type Inflections =
   string | boolean | null | Inflections[] | { [key: string]: Inflections }
 
+const PAST_PARTICIPLES_KEY = 'PA2'
+
 /** The inflected forms of each lemma. */
 export function readGermanLemmas(
   dictionary: 'words' | 'verbs' | 'adjectives'
@@ -22,11 +24,12 @@ export function readGermanLemmas(
   )
 }
 
-function listForms(table: Inflections): string[] {
+function listForms(table: Inflections, key = ''): string[] {
   if (typeof table === 'string') return [table]
-  const forms = Object.values(table ?? {}).flatMap(listForms)
+  const forms = Object.entries(table ?? {}).flatMap(([childKey, child]) =>
+    listForms(child, childKey)
+  )
   // A separable verb is listed as ["kommt", "an"], and also written "ankommt".
-  return Array.isArray(table) && forms.length === 2
-    ? [...forms, forms[1] + forms[0]]
-    : forms
+  const isSeparable = Array.isArray(table) && key !== PAST_PARTICIPLES_KEY
+  return isSeparable ? [forms[0], forms[1] + forms[0]] : forms
 }

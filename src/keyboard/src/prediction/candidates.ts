@@ -23,10 +23,10 @@ export function rankCandidates(candidates: Candidate[]): Candidate[] {
   )
 }
 
-/** The best spellings of `ranking`, without those that repeat a better one in another case. */
-export function listSuggestions(ranking: Candidate[]): string[] {
+/** The best spellings of `candidates`, without those that repeat a better one in another case. */
+export function listSuggestions(candidates: Candidate[]): string[] {
   const spellings = new Map<string, string>()
-  for (const { spelling } of ranking) {
+  for (const { spelling } of rankCandidates(candidates)) {
     const key = spelling.toLowerCase()
     if (!spellings.has(key)) spellings.set(key, spelling)
     if (spellings.size === MAXIMUM_CANDIDATE_COUNT) break

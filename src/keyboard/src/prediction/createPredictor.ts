@@ -1,19 +1,19 @@
 import type { KeyboardLanguage } from '@orbquill/contracts/keyboardSettings'
-import { listSuggestions, rankCandidates } from './candidates'
+import { listSuggestions } from './candidates'
 import { decodeGlidePath } from './glide/decodeGlidePath'
 import { EMPTY_KEY_MAP, createKeyMap } from './keyMap'
 import { LANGUAGE_RULES } from './languageRules'
-import { hasCapital } from './letterCase'
+import { applyTypedCase, hasCapital } from './letterCase'
 import { MAXIMUM_WORD_LENGTH, normalizeWord } from './lexicon/alphabet'
 import type { LoadedLanguage } from './lexicon/createLexiconSources'
 import { findEntries } from './lexicon/findEntries'
 import { openLexicon } from './lexicon/lexiconFile'
 import { Learner } from './personal/Learner'
 import { PersonalDictionary } from './personal/PersonalDictionary'
-import { createPosition, type Position } from './position'
-import { buildPrediction } from './tap/buildPrediction'
+import { createPosition } from './position'
+import { findCorrection } from './tap/autocorrect'
 import { isSpaceLikelier } from './tap/spaceBarEdge'
-import { WordDecoder, joinCharacters } from './tap/WordDecoder'
+import { WordDecoder } from './tap/WordDecoder'
 import { CONTEXT_LENGTH } from './textContext'
 import type {
   CommittedWord,
@@ -23,7 +23,6 @@ import type {
   Predictor,
   PredictorOptions,
   ResourceReader,
-  TypedCharacter,
   WordInput,
 } from './types'
 
@@ -34,7 +33,6 @@ export function createPredictor(options: PredictorOptions): Predictor {
 /** The work that key presses within one word share. */
 interface WordCache {
   contextText: string
-  position: Position
   decoder: WordDecoder
 }
 
@@ -78,53 +76,38 @@ class LexiconPredictor implements Predictor {
   }
 
   predictWord({ textBefore, characters }: WordInput): Prediction {
-    // An opening quote, or the parts before a hyphen, stay as typed.
-    const partStart = findLastPartStart(characters)
-    const prefix = joinCharacters(characters.slice(0, partStart))
-    const part = characters.slice(partStart)
-    if (part.length > MAXIMUM_WORD_LENGTH)
+    if (characters.length > MAXIMUM_WORD_LENGTH)
       return { correction: null, candidates: [] }
-
-    const text = joinCharacters(part)
+    const text = characters.map(({ character }) => character).join('')
     const word = normalizeWord(text)
-    const wholeWord = normalizeWord(prefix + text)
-    const { position, decoder } = this.getWordCache(
-      textBefore.slice(-CONTEXT_LENGTH) + prefix
-    )
-    const isListedCompound =
-      prefix !== '' &&
-      (this.dictionary.getSpelling(wholeWord) !== undefined ||
-        findEntries(position.lexiconSources, wholeWord).length > 0)
-    const { correction, candidates } = buildPrediction(
-      {
-        text,
-        personalSpelling: this.dictionary.getSpelling(word),
-        isProtected: isListedCompound || this.learner.isReverted(wholeWord),
-      },
-      decoder.decodeWord(part),
-      position
-    )
+    const decoder = this.getDecoder(textBefore, word)
+    const decodedWord = decoder.decodeWord(characters)
+    const { wholeWords, completions } = decodedWord
     return {
-      correction: correction && prefix + correction,
-      candidates: candidates.map((candidate) => prefix + candidate),
+      correction: this.learner.isReverted(word)
+        ? null
+        : findCorrection(
+            decodedWord,
+            this.dictionary.getSpelling(word),
+            decoder.position
+          ),
+      candidates: listSuggestions([...wholeWords, ...completions]).map(
+        (spelling) => applyTypedCase(spelling, text)
+      ),
     }
   }
 
   isSpaceIntended({ textBefore, characters }: WordInput): boolean {
-    const { position, decoder } = this.getWordCache(textBefore)
     return isSpaceLikelier(
       characters.slice(-MAXIMUM_WORD_LENGTH),
-      decoder,
-      position,
+      this.getDecoder(textBefore),
       this.keyMap
     )
   }
 
   decodeGlide({ textBefore, points }: GlideInput): string[] {
-    const { sources } = this.getWordCache(textBefore).position
-    return listSuggestions(
-      rankCandidates(decodeGlidePath(points, sources, this.keyMap))
-    )
+    const { sources } = this.getDecoder(textBefore).position
+    return listSuggestions(decodeGlidePath(points, sources, this.keyMap))
   }
 
   isCommonWord(word: string): boolean {
@@ -177,9 +160,9 @@ class LexiconPredictor implements Predictor {
     return lexicon && { lexicon, rules: LANGUAGE_RULES[code] }
   }
 
-  private getWordCache(textBefore: string): WordCache {
+  private getDecoder(textBefore: string, typedPrefix = ''): WordDecoder {
     const contextText = textBefore.slice(-CONTEXT_LENGTH)
-    const hasIndexChanged = this.dictionary.index.indexNextBatch()
+    const hasIndexChanged = this.dictionary.index.indexNextBatch(typedPrefix)
     if (hasIndexChanged || this.wordCache?.contextText !== contextText) {
       const position = createPosition(
         contextText,
@@ -188,16 +171,9 @@ class LexiconPredictor implements Predictor {
       )
       this.wordCache = {
         contextText,
-        position,
-        decoder: new WordDecoder(position.sources, this.keyMap),
+        decoder: new WordDecoder(position, this.keyMap),
       }
     }
-    return this.wordCache
+    return this.wordCache.decoder
   }
-}
-
-function findLastPartStart(characters: TypedCharacter[]): number {
-  const letters = characters.map(({ character }) => normalizeWord(character))
-  const start = letters.lastIndexOf('-') + 1
-  return letters[start] === "'" ? start + 1 : start
 }

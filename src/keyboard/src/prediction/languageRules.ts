@@ -9,6 +9,9 @@ export interface LanguageRules {
   hasCompoundNouns: boolean
 }
 
+/** Shorter parts of a compound match by chance. */
+export const MINIMUM_COMPOUND_PART_LENGTH = 4
+
 export const LANGUAGE_RULES: Record<KeyboardLanguage, LanguageRules> = {
   en: {
     respellings: parseRespellings(

@@ -1,4 +1,10 @@
-import type { Trie } from './lexicon/trie'
+import { COST_STEP, type Trie } from './lexicon/trie'
+
+/**
+ * Turns `Trie.bestCosts` into a search's estimate of the cost of a prefix's word. It
+ * underestimates, because the previous words usually make the intended word likelier.
+ */
+export const LOOKAHEAD_WEIGHT = 0.8 * COST_STEP
 
 /** What a speller may type, and the letters that it stands for. */
 export type Respelling = readonly [typed: string, intended: string]

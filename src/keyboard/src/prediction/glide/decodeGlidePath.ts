@@ -1,19 +1,16 @@
 import { Beam } from '../Beam'
 import type { Candidate } from '../candidates'
 import type { KeyMap } from '../keyMap'
-import { COST_STEP, NO_WORD, ROOT } from '../lexicon/trie'
+import { NO_WORD, ROOT } from '../lexicon/trie'
 import type { GlideInput } from '../types'
-import type { WordSource } from '../wordSource'
-import { GLIDE, GlideModel, type KeyVisit } from './GlideModel'
+import { LOOKAHEAD_WEIGHT, type WordSource } from '../wordSource'
+import { GlideModel, type KeyVisit } from './GlideModel'
 import { samplePath } from './glidePath'
 
-export const GLIDE_SEARCH = {
-  width: 40,
-  margin: 14,
-  lookahead: 0.8 * COST_STEP,
-  count: 12,
-  unigram: 0,
-}
+/** A beam four times as wide decodes no more words correctly. */
+const BEAM_WIDTH = 32
+const BEAM_MARGIN = 14
+const CANDIDATE_COUNT = 8
 
 /** A reading of the path up to `visit` as the prefix at `node`. */
 interface Hypothesis {
@@ -37,33 +34,27 @@ export function decodeGlidePath(
 /** A beam search of one source's trie, with one beam for each sample of the path. */
 class GlideSearch {
   private readonly beams: Beam<Hypothesis>[]
-  private readonly words = new Beam<{ node: number; score: number }>(
-    GLIDE_SEARCH.margin
-  )
+  private readonly words = new Beam<{ node: number; score: number }>(Infinity)
 
   constructor(
     private readonly source: WordSource,
     private readonly model: GlideModel
   ) {
-    this.beams = model.samples.map(() => new Beam(GLIDE_SEARCH.margin))
+    this.beams = model.samples.map(() => new Beam(BEAM_MARGIN))
   }
 
   findWords(): Candidate[] {
-    const { source, beams } = this
+    const { source } = this
     this.addFirstLetters()
-    for (const beam of beams.slice(0, -1)) {
-      for (const hypothesis of beam.getBestEntries(
-        GLIDE_SEARCH.width * source.searchShare
+    for (const beam of this.beams) {
+      for (const { node, visit, cost } of beam.getBestEntries(
+        BEAM_WIDTH * source.searchShare
       )) {
-        this.addNextLetters(
-          hypothesis,
-          hypothesis.visit.sampleIndex + 1,
-          beams.length - 1
-        )
+        this.addNextLetters(node, visit, cost)
       }
     }
     return this.words
-      .getBestEntries(GLIDE_SEARCH.count)
+      .getBestEntries(CANDIDATE_COUNT)
       .map(({ node, score }) => ({
         spelling: source.getSpelling(node),
         cost: score,
@@ -71,59 +62,62 @@ class GlideSearch {
   }
 
   private addFirstLetters(): void {
-    const { symbols, descendantCounts } = this.source.trie
+    const { symbols, descendantCounts, bestCosts } = this.source.trie
     for (
       let node = ROOT + 1;
       node <= descendantCounts[ROOT];
       node += descendantCounts[node] + 1
     ) {
-      const visit = this.model.visits[symbols[node]]?.[0]
-      if (visit?.sampleIndex === 0) this.addHypothesis(node, visit, visit.cost)
+      const visit = this.model.getFirstVisit(symbols[node])
+      if (!visit) continue
+      const cost = visit.aimCost
+      this.addHypothesis({
+        node,
+        visit,
+        cost,
+        score: cost + bestCosts[node] * LOOKAHEAD_WEIGHT,
+      })
     }
   }
 
-  /** Extends the hypothesis by each letter that is visited within the given range of samples. */
   private addNextLetters(
-    { node, visit, cost }: Hypothesis,
-    firstSample: number,
-    lastSample: number
+    parent: number,
+    from: KeyVisit,
+    parentCost: number
   ): void {
-    const { symbols, descendantCounts } = this.source.trie
-    const last = node + descendantCounts[node]
+    const { symbols, descendantCounts, bestCosts } = this.source.trie
+    const { beams } = this
+    const last = parent + descendantCounts[parent]
     for (
-      let child = node + 1;
-      child <= last;
-      child += descendantCounts[child] + 1
+      let node = parent + 1;
+      node <= last;
+      node += descendantCounts[node] + 1
     ) {
-      const visits = this.model.visits[symbols[child]]
-      if (visits === undefined) {
-        if (firstSample === visit.sampleIndex)
-          this.addHypothesis(child, visit, cost + GLIDE.keyless)
-        continue
-      }
-      for (let index = 0; index < visits.length; index++) {
-        const next = visits[index]
-        if (next.sampleIndex < firstSample) continue
-        if (next.sampleIndex > lastSample) break
-        const moveCost =
-          next === visit
-            ? GLIDE.repeatedKey
-            : (visit.moveCosts[next.id] ??= this.model.getMoveCost(visit, next))
-        this.addHypothesis(child, next, cost + moveCost)
+      const symbol = symbols[node]
+      const moves = (from.moves[symbol] ??= this.model.findMoves(from, symbol))
+      for (let index = 0; index < moves.length; index++) {
+        const { visit, cost: moveCost } = moves[index]
+        const cost = parentCost + moveCost
+        const score = cost + bestCosts[node] * LOOKAHEAD_WEIGHT
+        if (score >= beams[visit.sampleIndex].scoreLimit) continue
+        this.addHypothesis({ node, visit, cost, score })
+        // The beam of this sample has been read already.
+        if (visit.sampleIndex === from.sampleIndex)
+          this.addNextLetters(node, visit, cost)
       }
     }
   }
 
-  private addHypothesis(node: number, visit: KeyVisit, cost: number): void {
+  private addHypothesis(hypothesis: Hypothesis): void {
     const { source, beams } = this
-    const { sampleIndex } = visit
-    const score = cost + source.trie.bestCosts[node] * GLIDE_SEARCH.lookahead
+    const {
+      node,
+      cost,
+      visit: { sampleIndex },
+    } = hypothesis
     const beam = beams[sampleIndex]
-    if (score >= beam.scoreLimit) return
-
-    const hypothesis = { node, visit, cost, score }
     beam.addEntry(node, hypothesis)
-    // A hypothesis that has explained less of the path must not cost more.
+    // A hypothesis that explains less of the path must not cost more than this one allows.
     for (
       let index = sampleIndex - 1;
       index >= 0 && beams[index].scoreLimit > beam.scoreLimit;
@@ -131,19 +125,10 @@ class GlideSearch {
     ) {
       beams[index].scoreLimit = beam.scoreLimit
     }
-    if (
+    const isWord =
       sampleIndex === beams.length - 1 &&
-      source.trie.wordCosts[node] !== NO_WORD &&
-      !source.isOffensive(node)
-    ) {
-      this.words.addEntry(node, {
-        node,
-        score:
-          cost +
-          source.getCost(node) +
-          GLIDE_SEARCH.unigram * source.trie.wordCosts[node] * COST_STEP,
-      })
-    }
-    this.addNextLetters(hypothesis, sampleIndex, sampleIndex)
+      source.trie.wordCosts[node] !== NO_WORD
+    if (isWord && !source.isOffensive(node))
+      this.words.addEntry(node, { node, score: cost + source.getCost(node) })
   }
 }

@@ -1,10 +1,10 @@
 import type { GlideInput, KeyPoint } from '../types'
+import { GLIDE_GEOMETRY } from './parameters'
 
-export const PATH = { spacing: 0.3, rowPitch: 1.4 }
+/** In key widths. */
+const SAMPLE_SPACING = 0.3
 /** A longer path is sampled more coarsely, which bounds the time that a scribble takes. */
 const MAXIMUM_SAMPLE_COUNT = 160
-/** How many samples to each side a turn is measured over. */
-const TURN_RADIUS = 2
 
 /** A point of the path, with y scaled to key widths. */
 export interface PathSample extends KeyPoint {
@@ -12,14 +12,12 @@ export interface PathSample extends KeyPoint {
   distance: number
   /** The logarithm of the time spent here, relative to the path's average. */
   slowness: number
-  /** 0 on a straight line and 2 at a reversal. */
-  turn: number
 }
 
 type TimedPoint = GlideInput['points'][number]
 
 export function scalePoint({ x, y }: KeyPoint): KeyPoint {
-  return { x, y: y * PATH.rowPitch }
+  return { x, y: y * GLIDE_GEOMETRY.rowPitch }
 }
 
 export function getDistance(first: KeyPoint, second: KeyPoint): number {
@@ -43,7 +41,7 @@ export function samplePath(touchPoints: TimedPoint[]): PathSample[] {
   if (length === 0) return []
 
   const lastIndex = Math.min(
-    Math.ceil(length / PATH.spacing),
+    Math.ceil(length / SAMPLE_SPACING),
     MAXIMUM_SAMPLE_COUNT - 1
   )
   const samples = interpolatePoints(points, distances, lastIndex)
@@ -62,11 +60,6 @@ export function samplePath(touchPoints: TimedPoint[]): PathSample[] {
     y: sample.y,
     distance: (length * index) / lastIndex,
     slowness: logDurations[index] - meanLogDuration,
-    turn: getTurn(
-      getSample(index - TURN_RADIUS),
-      sample,
-      getSample(index + TURN_RADIUS)
-    ),
   }))
 }
 
@@ -91,13 +84,4 @@ function interpolatePoints(
     })
   }
   return [...samples, points[points.length - 1]]
-}
-
-function getTurn(before: KeyPoint, point: KeyPoint, after: KeyPoint): number {
-  const lengthProduct = getDistance(before, point) * getDistance(point, after)
-  if (lengthProduct === 0) return 0
-  const dotProduct =
-    (point.x - before.x) * (after.x - point.x) +
-    (point.y - before.y) * (after.y - point.y)
-  return 1 - dotProduct / lengthProduct
 }

@@ -9,6 +9,7 @@ import {
   getNgramCost,
   type NgramContext,
 } from './ngrams'
+import { LANGUAGE_MODEL } from './parameters'
 import { COST_STEP } from './trie'
 import {
   OFFENSIVE,
@@ -16,12 +17,6 @@ import {
   getSpelling,
   hasAttribute,
 } from './wordAttributes'
-
-export const WORD_COSTS = {
-  unigram: 2.5,
-  unigramAtStart: 1,
-  unverified: 1.5,
-}
 
 export interface ActiveLanguage {
   lexicon: Lexicon
@@ -58,21 +53,18 @@ export class LexiconSource implements WordSource {
 
   getCost(node: number): number {
     const { trie } = this
-    const cost = -Math.log(
+    const unigramWeight =
+      this.lastNode === SENTENCE_START
+        ? LANGUAGE_MODEL.unigramWeightAtSentenceStart
+        : LANGUAGE_MODEL.unigramWeight
+    const probability =
       Math.exp(-getNgramCost(trie, this.context, node)) +
-        Math.exp(
-          -trie.wordCosts[node] * COST_STEP -
-            (this.lastNode === SENTENCE_START
-              ? WORD_COSTS.unigramAtStart
-              : WORD_COSTS.unigram)
-        ) +
-        this.followerModel.getProbability(node)
-    )
-    return (
-      this.languageCost +
-      cost +
-      (hasAttribute(trie, node, UNVERIFIED) ? WORD_COSTS.unverified : 0)
-    )
+      unigramWeight * Math.exp(-trie.wordCosts[node] * COST_STEP) +
+      this.followerModel.getProbability(node)
+    const cost = this.languageCost - Math.log(probability)
+    return hasAttribute(trie, node, UNVERIFIED)
+      ? cost + LANGUAGE_MODEL.unverifiedCost
+      : cost
   }
 
   getSpelling(node: number): string {

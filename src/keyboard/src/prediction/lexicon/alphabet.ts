@@ -22,11 +22,6 @@ export function getSymbol(lowerCaseCharacter: string): number {
 /** For each symbol, the symbol of the same letter without its accent. */
 export const BASE_SYMBOLS = Uint8Array.from(UNACCENTED_ALPHABET, getSymbol)
 
-/** For each symbol, whether it is a vowel. */
-export const IS_VOWEL = Array.from(UNACCENTED_ALPHABET, (character) =>
-  'aeiouy'.includes(character)
-)
-
 /** The form under which a word is looked up: lower case, with a straight apostrophe. */
 export function normalizeWord(word: string): string {
   return word.toLowerCase().replaceAll('’', "'")

@@ -23,9 +23,9 @@ export class LearningStore {
     return this.state.words.get(normalizedWord)
   }
 
-  /** The least recently used first. */
-  listSpellings(): string[] {
-    return [...this.state.words.values()]
+  /** Spellings by normalized word, the least recently used first. */
+  getWords(): ReadonlyMap<string, string> {
+    return this.state.words
   }
 
   /** The words that last followed `normalizedWord`, with repetitions. */

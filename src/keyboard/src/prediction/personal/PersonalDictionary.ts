@@ -52,9 +52,6 @@ export class PersonalDictionary {
   }
 
   private createIndex(): PersonalIndex {
-    return new PersonalIndex([
-      ...this.vocabulary.values(),
-      ...this.store.listSpellings(),
-    ])
+    return new PersonalIndex([...this.vocabulary, ...this.store.getWords()])
   }
 }

@@ -15,29 +15,41 @@ const WORD_PROBABILITY = 4e-5
 const BATCH_SIZE = 100
 const SEARCH_SHARE = 0.2
 
+type PendingEntry = [normalizedWord: string, spelling: string]
+
 /** Makes learned words and vocabulary phrases searchable like a lexicon's words. */
 export class PersonalIndex {
   private readonly trie = createTrie()
   /** By `getTrieKey`. */
   private readonly spellings = new Map<string, string>()
 
-  /** The last of `pendingSpellings` is indexed first. */
-  constructor(private readonly pendingSpellings: string[]) {}
+  constructor(private pendingEntries: PendingEntry[]) {}
 
   addSpelling(spelling: string): void {
-    this.pendingSpellings.push(spelling)
+    this.pendingEntries.push([normalizeWord(spelling), spelling])
   }
 
-  /** Returns whether the index changed, which invalidates its earlier sources. */
-  indexNextBatch(): boolean {
-    const batch = this.pendingSpellings.splice(-BATCH_SIZE)
-    for (const spelling of batch) {
-      const key = getTrieKey(spelling)
+  /**
+   * Indexes some of the pending words that start with `normalizedPrefix`, the last first.
+   * Returns whether there were any, which invalidates the index's earlier sources.
+   */
+  indexNextBatch(normalizedPrefix: string): boolean {
+    const batch = new Set(
+      this.pendingEntries
+        .filter((entry) => entry[0].startsWith(normalizedPrefix))
+        .slice(-BATCH_SIZE)
+    )
+    if (batch.size === 0) return false
+    this.pendingEntries = this.pendingEntries.filter(
+      (entry) => !batch.has(entry)
+    )
+    for (const [word, spelling] of batch) {
+      const key = getTrieKey(word)
       if (key === '') continue
       insertWord(this.trie, key, -Math.log(WORD_PROBABILITY))
       this.spellings.set(key, spelling)
     }
-    return batch.length > 0
+    return true
   }
 
   createSource(followers: string[]): WordSource {
@@ -61,9 +73,9 @@ export class PersonalIndex {
   }
 }
 
-/** The letters of `spelling` that a trie can hold: "dvorak" for "Dvořak", "newyork" for "New York". */
-function getTrieKey(spelling: string): string {
-  const word = normalizeWord(spelling).slice(0, MAXIMUM_WORD_LENGTH)
+/** The letters that a trie can hold: "dvorak" for "dvořak", "newyork" for "new york". */
+function getTrieKey(normalizedWord: string): string {
+  const word = normalizedWord.slice(0, MAXIMUM_WORD_LENGTH)
   if (isInAlphabet(word)) return word
   return Array.from(word, (character) =>
     isInAlphabet(character) ? character : character.normalize('NFD')[0]

@@ -4,19 +4,18 @@ import {
   NO_NODE,
   NO_WORD,
   ROOT,
-  findChild,
   findDescendant,
 } from '../lexicon/trie'
-import type { WordSource } from '../wordSource'
-import { EDIT_COSTS, getOmissionCosts } from './editCosts'
+import { LOOKAHEAD_WEIGHT, type WordSource } from '../wordSource'
+import { getOmissionCosts } from './editCosts'
+import { EDIT_COSTS } from './parameters'
 import type { Tap } from './touchModel'
 
-export const SEARCH = {
-  width: 64,
-  margin: 13,
-  splitCount: 2,
-  lookahead: 0.8 * COST_STEP,
-}
+/** A beam twice as wide corrects no more words. */
+const BEAM_WIDTH = 56
+export const BEAM_MARGIN = 13
+/** How many of the best hypotheses may end their word at a missed space. */
+const SPLIT_COUNT = 2
 
 /** The word that a hypothesis is in: the first, or a second one after a missed space. */
 export interface Segment {
@@ -40,7 +39,7 @@ export interface Hypothesis {
 export class TapSearch {
   /** `steps[i]` holds the hypotheses for the first i taps, best first. */
   private readonly steps: Hypothesis[][]
-  private beam = new Beam<Hypothesis>(SEARCH.margin)
+  private beam = new Beam<Hypothesis>(BEAM_MARGIN)
   private segmentCount = 1
 
   constructor(readonly source: WordSource) {
@@ -58,7 +57,7 @@ export class TapSearch {
     steps.length = unchangedCount + 1
     for (let index = unchangedCount; index < taps.length; index++) {
       const tap = taps[index]
-      this.beam = new Beam(SEARCH.margin)
+      this.beam = new Beam(BEAM_MARGIN)
       for (const { node, segment, cost } of steps[index]) {
         this.addHypothesis(node, segment, cost + tap.extraCost)
         this.matchChildren(node, segment, cost, tap.costs)
@@ -67,15 +66,13 @@ export class TapSearch {
         this.swapTaps(steps[index - 1], taps[index - 1], tap)
         this.startSecondWords(steps[index], tap)
       }
-      this.applyRespellings(typedWord.slice(0, index + 1))
-      steps.push(
-        this.beam.getBestEntries(SEARCH.width * this.source.searchShare)
-      )
+      this.applyRewrites(typedWord.slice(0, index + 1))
+      steps.push(this.beam.getBestEntries(BEAM_WIDTH * this.source.searchShare))
     }
   }
 
   private addHypothesis(node: number, segment: Segment, cost: number): void {
-    const score = cost + this.source.trie.bestCosts[node] * SEARCH.lookahead
+    const score = cost + this.source.trie.bestCosts[node] * LOOKAHEAD_WEIGHT
     if (score < this.beam.scoreLimit) {
       this.beam.addEntry(segment.stateOffset + node, {
         node,
@@ -103,7 +100,7 @@ export class TapSearch {
       child += descendantCounts[child] + 1
     ) {
       const remainingCost =
-        beam.scoreLimit - cost - bestCosts[child] * SEARCH.lookahead
+        beam.scoreLimit - cost - bestCosts[child] * LOOKAHEAD_WEIGHT
       if (remainingCost <= 0) break
       const symbol = symbols[child]
       if (tapCosts[symbol] < remainingCost)
@@ -120,40 +117,62 @@ export class TapSearch {
   }
 
   private swapTaps(hypotheses: Hypothesis[], first: Tap, second: Tap): void {
-    const { trie } = this.source
-    const swapCost =
-      EDIT_COSTS.swap + first.costs[first.symbol] + second.costs[second.symbol]
+    const { symbols, descendantCounts } = this.source.trie
     for (const { node, segment, cost, score } of hypotheses) {
-      if (score + swapCost >= this.beam.scoreLimit) break
-      const child = findChild(trie, node, second.symbol)
-      const grandchild =
-        child === NO_NODE ? NO_NODE : findChild(trie, child, first.symbol)
-      if (grandchild !== NO_NODE)
-        this.addHypothesis(grandchild, segment, cost + swapCost)
+      const remainingCost = this.beam.scoreLimit - score - EDIT_COSTS.swap
+      if (remainingCost <= 0) break
+      const last = node + descendantCounts[node]
+      for (
+        let child = node + 1;
+        child <= last;
+        child += descendantCounts[child] + 1
+      ) {
+        const tapCost = second.costs[symbols[child]]
+        if (tapCost < remainingCost)
+          this.matchChildren(
+            child,
+            segment,
+            cost + EDIT_COSTS.swap + tapCost,
+            first.costs
+          )
+      }
     }
   }
 
-  private applyRespellings(typedPrefix: string): void {
+  /** Applies the edits that span several letters and end at the last letter of `typedPrefix`. */
+  private applyRewrites(typedPrefix: string): void {
     for (const [typed, intended] of this.source.respellings) {
-      if (!typedPrefix.endsWith(typed)) continue
-      for (const { node, segment, cost, score } of this.steps[
-        typedPrefix.length - typed.length
-      ]) {
-        if (score + EDIT_COSTS.respelling >= this.beam.scoreLimit) break
-        const descendant = findDescendant(this.source.trie, node, intended)
-        if (descendant !== NO_NODE)
-          this.addHypothesis(descendant, segment, cost + EDIT_COSTS.respelling)
-      }
+      if (typedPrefix.endsWith(typed))
+        this.rewriteLastTaps(typed.length, intended, EDIT_COSTS.respelling)
+    }
+    if (typedPrefix.length < 3) return
+    const [first, middle, last] = typedPrefix.slice(-3)
+    this.rewriteLastTaps(3, last + middle + first, EDIT_COSTS.reordering)
+    this.rewriteLastTaps(3, middle + last + first, EDIT_COSTS.reordering)
+    this.rewriteLastTaps(3, last + first + middle, EDIT_COSTS.reordering)
+    if (typedPrefix.slice(-4, -2) === middle + last)
+      this.rewriteLastTaps(2, '', EDIT_COSTS.repeatedPair)
+  }
+
+  private rewriteLastTaps(
+    tapCount: number,
+    intended: string,
+    editCost: number
+  ): void {
+    for (const { node, segment, cost, score } of this.steps[
+      this.steps.length - tapCount
+    ]) {
+      if (score + editCost >= this.beam.scoreLimit) break
+      const descendant = findDescendant(this.source.trie, node, intended)
+      if (descendant !== NO_NODE)
+        this.addHypothesis(descendant, segment, cost + editCost)
     }
   }
 
   /** Reads the tap as a missed space bar, or as the first letter after an omitted space. */
   private startSecondWords(hypotheses: Hypothesis[], tap: Tap): void {
     const { wordCosts } = this.source.trie
-    for (const { node, segment, cost } of hypotheses.slice(
-      0,
-      SEARCH.splitCount
-    )) {
+    for (const { node, segment, cost } of hypotheses.slice(0, SPLIT_COUNT)) {
       if (segment.firstWordNode !== NO_NODE || wordCosts[node] === NO_WORD)
         continue
       const source = this.source.getSourceAfter(node)

@@ -1,19 +1,22 @@
-import type { Candidate } from '../candidates'
+import { rankCandidates, type Candidate } from '../candidates'
 import type { KeyMap } from '../keyMap'
 import { ALPHABET } from '../lexicon/alphabet'
+import type { Position } from '../position'
 import type { TypedCharacter } from '../types'
-import type { WordSource } from '../wordSource'
+import { getCaseCost, getCompletionCaseCost } from './caseCosts'
 import { collectCompletions, collectWholeWords } from './collectCandidates'
+import { getKeepCost } from './keepCost'
 import { TapSearch } from './TapSearch'
 import { interpretTap, type Tap } from './touchModel'
 
 export interface DecodedWord {
   /** As typed. */
   text: string
+  /** The cost of `text` being what the user meant, comparable with the candidates' costs. */
+  keepCost: number
+  /** Best first. */
   wholeWords: Candidate[]
   completions: Candidate[]
-  /** The cost of the touches if each was meant for the key that it hit. */
-  touchCost: number
 }
 
 /** Decodes the word at one position, keeping its work on the characters that have not changed. */
@@ -21,40 +24,71 @@ export class WordDecoder {
   private readonly searches: TapSearch[]
   private readonly taps: Tap[] = []
   private characters: TypedCharacter[] = []
+  private decodedWord: DecodedWord | null = null
 
   constructor(
-    sources: WordSource[],
+    readonly position: Position,
     private readonly keyMap: KeyMap
   ) {
-    this.searches = sources.map((source) => new TapSearch(source))
+    this.searches = position.sources.map((source) => new TapSearch(source))
   }
 
   decodeWord(characters: TypedCharacter[]): DecodedWord {
-    const { searches, taps } = this
     const unchangedCount = countCommonPrefix(characters, this.characters)
-    this.characters = [...characters]
-    taps.length = unchangedCount
-    for (const character of characters.slice(unchangedCount)) {
-      taps.push(interpretTap(character, taps[taps.length - 1], this.keyMap))
+    if (unchangedCount < Math.max(characters.length, this.characters.length)) {
+      this.replaceCharacters(characters, unchangedCount)
     }
+    return (this.decodedWord ??= this.collectResults())
+  }
 
+  private replaceCharacters(
+    characters: TypedCharacter[],
+    unchangedCount: number
+  ): void {
+    const { taps } = this
+    taps.length = unchangedCount
+    for (const character of characters.slice(unchangedCount))
+      taps.push(interpretTap(character, taps, this.keyMap))
     const typedWord = taps.map(({ symbol }) => ALPHABET[symbol]).join('')
-    for (const search of searches)
+    for (const search of this.searches)
       search.setTaps(taps, typedWord, unchangedCount)
+    this.characters = [...characters]
+    this.decodedWord = null
+  }
+
+  private collectResults(): DecodedWord {
+    const { position, searches, taps } = this
+    const text = this.characters.map(({ character }) => character).join('')
+    const rankWithCase = (
+      candidates: Candidate[],
+      getCost: typeof getCaseCost
+    ): Candidate[] =>
+      rankCandidates(
+        candidates.map(({ spelling, cost }) => ({
+          spelling,
+          cost:
+            cost + getCost(spelling, text, position.context.isSentenceStart),
+        }))
+      )
+    const wholeWords =
+      text === ''
+        ? []
+        : searches.flatMap((search) =>
+            collectWholeWords(search, taps[taps.length - 1])
+          )
     return {
-      text: joinCharacters(characters),
-      wholeWords: taps.length > 0 ? searches.flatMap(collectWholeWords) : [],
-      completions: searches.flatMap(collectCompletions),
-      touchCost: taps.reduce(
+      text,
+      keepCost: taps.reduce(
         (sum, { costs, symbol }) => sum + costs[symbol],
-        0
+        getKeepCost(text, position)
+      ),
+      wholeWords: rankWithCase(wholeWords, getCaseCost),
+      completions: rankWithCase(
+        searches.flatMap(collectCompletions),
+        getCompletionCaseCost
       ),
     }
   }
-}
-
-export function joinCharacters(characters: TypedCharacter[]): string {
-  return characters.map(({ character }) => character).join('')
 }
 
 function countCommonPrefix(

@@ -2,16 +2,17 @@ import { Beam } from '../Beam'
 import type { Candidate } from '../candidates'
 import { hasCapital } from '../letterCase'
 import { NO_NODE, NO_WORD, ROOT } from '../lexicon/trie'
-import { getOmissionCosts } from './editCosts'
-import { SEARCH, type Segment, type TapSearch } from './TapSearch'
+import { LOOKAHEAD_WEIGHT } from '../wordSource'
+import { getMismatchDegree, getOmissionCosts } from './editCosts'
+import { EDIT_COSTS } from './parameters'
+import { BEAM_MARGIN, type Segment, type TapSearch } from './TapSearch'
+import type { Tap } from './touchModel'
 
-export const COLLECT = {
-  margin: 10,
-  count: 8,
-  prefixCount: 5,
-  prefixMargin: 6,
-  completion: 1,
-}
+/** From each source. Case costs reorder them, so this is more than the bar shows. */
+const CANDIDATE_COUNT = 8
+/** Only the best few readings of a prefix have a completion that can reach the bar. */
+const PREFIX_COUNT = 4
+const PREFIX_MARGIN = 5
 
 interface ScoredWord {
   node: number
@@ -19,13 +20,23 @@ interface ScoredWord {
   score: number
 }
 
-/** The words that the taps may spell in full. */
-export function collectWholeWords(search: TapSearch): Candidate[] {
+/** The words that the taps may spell in full, perhaps with their last letters omitted. */
+export function collectWholeWords(
+  search: TapSearch,
+  lastTap: Tap
+): Candidate[] {
   const { symbols, descendantCounts, wordCosts, bestCosts } = search.source.trie
-  const beam = new Beam<ScoredWord>(COLLECT.margin)
+  const hypotheses = search.getHypotheses()
+  const scoreLimit = hypotheses[0].score + BEAM_MARGIN
+  const words = new Beam<ScoredWord>(Infinity)
 
   function visitNode(node: number, segment: Segment, cost: number): void {
-    if (wordCosts[node] !== NO_WORD) addWord(beam, node, segment, cost)
+    if (wordCosts[node] !== NO_WORD) {
+      const endCost =
+        EDIT_COSTS.wrongLastLetter *
+        getMismatchDegree(lastTap.costs[symbols[node]])
+      addWord(words, node, segment, cost + endCost)
+    }
     const omissionCosts = getOmissionCosts(symbols[node])
     const last = node + descendantCounts[node]
     for (
@@ -34,42 +45,39 @@ export function collectWholeWords(search: TapSearch): Candidate[] {
       child += descendantCounts[child] + 1
     ) {
       const childCost = cost + omissionCosts[symbols[child]]
-      const score = childCost + bestCosts[child] * SEARCH.lookahead
-      if (score < beam.scoreLimit && score < searchLimit)
+      if (childCost + bestCosts[child] * LOOKAHEAD_WEIGHT < scoreLimit)
         visitNode(child, segment, childCost)
     }
   }
 
-  const hypotheses = search.getHypotheses()
-  const searchLimit = hypotheses[0].score + SEARCH.margin
-  for (const { node, segment, cost, score } of hypotheses) {
-    if (score < beam.scoreLimit) visitNode(node, segment, cost)
-  }
-  return spellWords(search, beam)
+  for (const { node, segment, cost } of hypotheses)
+    visitNode(node, segment, cost)
+  return spellWords(search, words)
 }
 
 /** The words that the taps may be the start of. With no taps, the likeliest next words. */
 export function collectCompletions(search: TapSearch): Candidate[] {
-  const beam = new Beam<ScoredWord>(COLLECT.margin)
-  const prefixes = search.getHypotheses().slice(0, COLLECT.prefixCount)
+  const words = new Beam<ScoredWord>(Infinity)
+  const prefixes = search.getHypotheses().slice(0, PREFIX_COUNT)
   for (const { node, segment, cost, score } of prefixes) {
-    if (score > prefixes[0].score + COLLECT.prefixMargin) break
-    if (node === ROOT ? cost > 0 : segment.firstWordNode !== NO_NODE) continue
+    if (score > prefixes[0].score + PREFIX_MARGIN) break
+    const ignoresEveryTap = node === ROOT && cost > 0
+    if (ignoresEveryTap || segment.firstWordNode !== NO_NODE) continue
     for (const completion of new Set(segment.source.findCompletions(node))) {
-      addWord(beam, completion, segment, cost + COLLECT.completion)
+      addWord(words, completion, segment, cost)
     }
   }
-  return spellWords(search, beam)
+  return spellWords(search, words)
 }
 
 function addWord(
-  beam: Beam<ScoredWord>,
+  words: Beam<ScoredWord>,
   node: number,
   segment: Segment,
   cost: number
 ): void {
   if (segment.source.isOffensive(node)) return
-  beam.addEntry(segment.stateOffset + node, {
+  words.addEntry(segment.stateOffset + node, {
     node,
     segment,
     score: cost + segment.source.getCost(node),
@@ -78,21 +86,19 @@ function addWord(
 
 function spellWords(
   { source }: TapSearch,
-  beam: Beam<ScoredWord>
+  words: Beam<ScoredWord>
 ): Candidate[] {
-  return beam
-    .getBestEntries(COLLECT.count)
+  return words
+    .getBestEntries(CANDIDATE_COUNT)
     .map(({ node, segment: { firstWordNode }, score }) => {
       const spelling = source.getSpelling(node)
+      if (firstWordNode === NO_NODE) return { spelling, cost: score }
       return {
-        spelling:
-          firstWordNode === NO_NODE
-            ? spelling
-            : joinWords(
-                source.getSpelling(firstWordNode),
-                spelling,
-                source.hasCompoundNouns
-              ),
+        spelling: joinWords(
+          source.getSpelling(firstWordNode),
+          spelling,
+          source.hasCompoundNouns
+        ),
         cost: score,
       }
     })

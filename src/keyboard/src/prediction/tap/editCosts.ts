@@ -4,37 +4,14 @@ import {
   BASE_SYMBOLS,
   BOUNDARY,
   HYPHEN,
-  IS_VOWEL,
 } from '../lexicon/alphabet'
+import { EDIT_COSTS } from './parameters'
 
-export const EDIT_COSTS = {
-  omittedAccent: 1.5,
-  wrongAccent: 4.5,
-  wrongVowel: 6.5,
-  wrongSimilarConsonant: 6.5,
-  wrongLetter: 10,
-  omittedApostrophe: 1.5,
-  omittedHyphen: 4,
-  omittedDouble: 3,
-  omittedVowelAfterVowel: 4.5,
-  omittedVowel: 5,
-  omittedConsonantAfterConsonant: 5.5,
-  omittedConsonant: 5.5,
-  omittedFirstLetter: 7.5,
-  extraDouble: 4.5,
-  extraNeighbor: 7,
-  extraVowel: 6.5,
-  extraLetter: 8,
-  extraFirstLetter: 9,
-  extraApostrophe: 7,
-  swap: 5.5,
-  respelling: 6,
-  omittedSpace: 5.5,
-  letterForSpace: 3,
-}
-
-const SIMILAR_CONSONANTS = [
+const SIMILAR_VOWELS = ['aei', 'ao', 'iy']
+const SIMILAR_LETTERS = [
+  'aeiouy',
   'csz',
+  'cst',
   'ckq',
   'sx',
   'mn',
@@ -42,51 +19,57 @@ const SIMILAR_CONSONANTS = [
   'bpv',
   'fv',
   'gj',
-  'cst',
 ]
+const WEAK_LETTERS = 'aeiouychnr'
+/** The cost of a touch at the center of the key beside the intended one. */
+const FULL_MISMATCH_COST = 6
 
-/** The cost of aiming at `typed` in a word that has `intended` there. */
-export function getSubstitutionCost(typed: number, intended: number): number {
+function getBaseLetter(symbol: number): string {
+  return ALPHABET[BASE_SYMBOLS[symbol]]
+}
+
+function getSubstitutionCost(typed: number, intended: number): number {
   if (typed === intended) return 0
   if (BASE_SYMBOLS[intended] === typed) return EDIT_COSTS.omittedAccent
   if (BASE_SYMBOLS[intended] === BASE_SYMBOLS[typed])
     return EDIT_COSTS.wrongAccent
-  if (IS_VOWEL[typed] && IS_VOWEL[intended]) return EDIT_COSTS.wrongVowel
-  const typedLetter = ALPHABET[BASE_SYMBOLS[typed]]
-  const intendedLetter = ALPHABET[BASE_SYMBOLS[intended]]
-  return SIMILAR_CONSONANTS.some(
-    (group) => group.includes(typedLetter) && group.includes(intendedLetter)
-  )
-    ? EDIT_COSTS.wrongSimilarConsonant
+  const hasBoth = (group: string): boolean =>
+    group.includes(getBaseLetter(typed)) &&
+    group.includes(getBaseLetter(intended))
+  if (SIMILAR_VOWELS.some(hasBoth)) return EDIT_COSTS.similarVowel
+  return SIMILAR_LETTERS.some(hasBoth)
+    ? EDIT_COSTS.similarLetter
     : EDIT_COSTS.wrongLetter
 }
 
-/** The cost of leaving out `omitted`, which follows `previous` in the word. */
-export function getOmissionCost(previous: number, omitted: number): number {
+function getOmissionCost(previous: number, omitted: number): number {
   if (omitted === APOSTROPHE) return EDIT_COSTS.omittedApostrophe
   if (omitted === HYPHEN) return EDIT_COSTS.omittedHyphen
   if (previous === BOUNDARY) return EDIT_COSTS.omittedFirstLetter
   if (omitted === previous) return EDIT_COSTS.omittedDouble
-  if (IS_VOWEL[omitted]) {
-    return IS_VOWEL[previous]
-      ? EDIT_COSTS.omittedVowelAfterVowel
-      : EDIT_COSTS.omittedVowel
-  }
-  return IS_VOWEL[previous]
-    ? EDIT_COSTS.omittedConsonant
-    : EDIT_COSTS.omittedConsonantAfterConsonant
+  return WEAK_LETTERS.includes(getBaseLetter(omitted))
+    ? EDIT_COSTS.omittedWeakLetter
+    : EDIT_COSTS.omittedLetter
 }
 
 /** Turns a function of two symbols into a table whose rows are computed on first use. */
 function memoizeRows(
   getValue: (row: number, column: number) => number
-): (row: number) => number[] {
+): (row: number) => readonly number[] {
   const rows: number[][] = []
   return (row) =>
     (rows[row] ??= Array.from(ALPHABET, (_, column) => getValue(row, column)))
 }
 
+/** By symbol: the cost of leaving it out after the given symbol. */
 export const getOmissionCosts = memoizeRows(getOmissionCost)
+
+/** By symbol: the probability that a speller writes the given symbol in its place. */
 export const getSubstitutionProbabilities = memoizeRows((typed, intended) =>
   Math.exp(-getSubstitutionCost(typed, intended))
 )
+
+/** From 0 for a near miss to 1 for a touch that is clearly on another key. */
+export function getMismatchDegree(tapCost: number): number {
+  return Math.min(tapCost / FULL_MISMATCH_COST, 1) ** 2
+}

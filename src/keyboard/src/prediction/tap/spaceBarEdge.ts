@@ -1,46 +1,44 @@
 import type { Candidate } from '../candidates'
 import { mergeCosts } from '../costs'
 import type { KeyMap } from '../keyMap'
-import type { Position } from '../position'
 import type { TypedCharacter } from '../types'
-import { getKeepCost } from './autocorrect'
+import { SPACE_BAR_EDGE } from './parameters'
 import type { WordDecoder } from './WordDecoder'
-
-export const EDGE = { costPerRow: 22, offset: 0.37, empty: 8, maximum: 9 }
 
 /** Whether the last of `characters` is likelier to be a touch of the space bar than a letter. */
 export function isSpaceLikelier(
   characters: TypedCharacter[],
   decoder: WordDecoder,
-  position: Position,
   { spaceBar }: KeyMap
 ): boolean {
   const touch = characters[characters.length - 1]?.touch
   if (!touch) return false
 
-  function getWordCost(
-    wordCharacters: TypedCharacter[],
-    mayContinue: boolean
-  ): number {
-    if (wordCharacters.length === 0) return EDGE.empty
-    const { text, wholeWords, completions, touchCost } =
-      decoder.decodeWord(wordCharacters)
-    const candidates: Candidate[] = mayContinue
-      ? [...wholeWords, ...completions]
-      : wholeWords
-    return candidates.reduce(
-      (total, { cost }) => mergeCosts(total, cost),
-      touchCost + getKeepCost(text, position)
-    )
-  }
-
-  // With no lexicon both costs are infinite, and the touch alone decides.
-  const textEvidence =
-    getWordCost(characters.slice(0, -1), false) -
-      getWordCost(characters, true) || 0
-  const touchEvidence = (touch.y - spaceBar.y + EDGE.offset) * EDGE.costPerRow
+  const { neutralDistance, costPerRow, maximumTextEvidence } = SPACE_BAR_EDGE
+  const spaceCost = getWordEndCost(characters.slice(0, -1), decoder)
+  const { keepCost, wholeWords, completions } = decoder.decodeWord(characters)
+  const letterCost = sumCandidates([...wholeWords, ...completions], keepCost)
+  // Without a lexicon the touch alone decides.
+  const textEvidence = keepCost === Infinity ? 0 : spaceCost - letterCost
+  const touchEvidence = (touch.y - spaceBar.y + neutralDistance) * costPerRow
   return (
     touchEvidence >
-    Math.min(Math.max(textEvidence, -EDGE.maximum), EDGE.maximum)
+    Math.min(Math.max(textEvidence, -maximumTextEvidence), maximumTextEvidence)
+  )
+}
+
+function getWordEndCost(
+  characters: TypedCharacter[],
+  decoder: WordDecoder
+): number {
+  if (characters.length === 0) return SPACE_BAR_EDGE.emptyWordCost
+  const { keepCost, wholeWords } = decoder.decodeWord(characters)
+  return sumCandidates(wholeWords, keepCost)
+}
+
+function sumCandidates(candidates: Candidate[], keepCost: number): number {
+  return candidates.reduce(
+    (total, { cost }) => mergeCosts(total, cost),
+    keepCost
   )
 }

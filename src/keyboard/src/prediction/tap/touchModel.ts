@@ -2,30 +2,24 @@ import type { KeyMap } from '../keyMap'
 import {
   APOSTROPHE,
   BASE_SYMBOLS,
-  BASE_SYMBOL_COUNT,
-  IS_VOWEL,
   SYMBOL_COUNT,
   getSymbol,
   normalizeWord,
 } from '../lexicon/alphabet'
 import type { KeyPoint, TypedCharacter } from '../types'
-import { EDIT_COSTS, getSubstitutionProbabilities } from './editCosts'
+import { getMismatchDegree, getSubstitutionProbabilities } from './editCosts'
+import { EDIT_COSTS, TOUCH_MODEL } from './parameters'
 
-export const TOUCH_MODEL = {
-  deviationX: 0.29,
-  deviationY: 0.19,
-  offsetY: 0.06,
-  slipCost: 5,
-  slipScale: 2.5,
-  neighborDistance: 1.3,
-  spaceDeviation: 0.5,
-}
+const LIKELY_EXTRA_SYMBOLS = [getSymbol('e'), APOSTROPHE]
+/** How many taps back a letter may be echoed from. */
+const ECHO_DISTANCE = 3
 
 /** One typed character, as evidence for each thing that the user may have meant by it. */
 export interface Tap {
   symbol: number
-  point: KeyPoint | undefined
-  /** By intended symbol. */
+  /** From the center of the key that was hit. */
+  offsetX: number
+  /** By intended symbol. The likeliest costs 0. */
   costs: number[]
   /** The cost of the tap being no part of the word. */
   extraCost: number
@@ -35,74 +29,105 @@ export interface Tap {
 
 export function interpretTap(
   { character, touch }: TypedCharacter,
-  previous: Tap | undefined,
+  previousTaps: Tap[],
   keyMap: KeyMap
 ): Tap {
   const symbol = getSymbol(normalizeWord(character))
-  // A character from another page has a touch, but not among the letter keys.
-  const point = keyMap.centers[symbol] && (touch ?? keyMap.centers[symbol])
+  const extraCost = getExtraCost(symbol, previousTaps)
+  const isFirst = previousTaps.length === 0
+  const center = keyMap.centers[symbol]
+  if (!center) {
+    const costs = convertToCosts(getSubstitutionProbabilities(symbol), isFirst)
+    return { symbol, offsetX: 0, costs, extraCost, spaceCost: Infinity }
+  }
+
+  const { x, y } = touch ?? center
+  const drift = isFirst
+    ? 0
+    : TOUCH_MODEL.driftShare * previousTaps[previousTaps.length - 1].offsetX
+  const probabilities = getSymbolProbabilities(
+    symbol,
+    center,
+    { x: x - drift, y },
+    keyMap
+  )
   return {
     symbol,
-    point,
-    costs: getSymbolCosts(symbol, point, keyMap),
-    extraCost: getExtraCost(symbol, point, previous),
-    spaceCost: point ? getSpaceCost(point, keyMap) : Infinity,
+    offsetX: x - center.x,
+    costs: convertToCosts(probabilities, isFirst),
+    extraCost,
+    spaceCost: getSpaceCost({ x, y }, keyMap),
   }
 }
 
 /** A narrow Gaussian for aimed touches plus a wide one for slips. Not normalized. */
-function getTouchDensity(point: KeyPoint, center: KeyPoint): number {
-  const { deviationX, deviationY, offsetY, slipCost, slipScale } = TOUCH_MODEL
-  const x = (point.x - center.x) / deviationX
+function getTouchDensity(
+  point: KeyPoint,
+  center: KeyPoint,
+  middleX: number
+): number {
+  const { deviationX, deviationY, offsetY, inwardPull, slipCost, slipScale } =
+    TOUCH_MODEL
+  const x =
+    (point.x - center.x + inwardPull * (center.x - middleX)) / deviationX
   const y = (point.y - center.y - offsetY) / deviationY
   const cost = (x * x + y * y) / 2
-  return Math.exp(-cost) + Math.exp(-slipCost - cost / (slipScale * slipScale))
+  return (
+    Math.exp(-cost) +
+    Math.exp(-slipCost - cost / (slipScale * slipScale)) +
+    Number.EPSILON
+  )
 }
 
 /** The user either aimed at the intended key, or aimed at the typed key by a spelling error. */
-function getSymbolCosts(
+function getSymbolProbabilities(
   typed: number,
-  point: KeyPoint | undefined,
-  { centers }: KeyMap
+  typedCenter: KeyPoint,
+  point: KeyPoint,
+  { centers, middleX }: KeyMap
 ): number[] {
   const probabilities = getSubstitutionProbabilities(typed).slice()
-  const typedCenter = centers[typed]
-  if (point && typedCenter) {
-    const typedDensity = getTouchDensity(point, typedCenter)
-    const accentProbability = Math.exp(-EDIT_COSTS.omittedAccent)
-    for (let symbol = 0; symbol < SYMBOL_COUNT; symbol++) {
-      const center = centers[symbol]
-      if (!center || center === typedCenter) continue
-      if (
-        symbol >= BASE_SYMBOL_COUNT &&
-        center === centers[BASE_SYMBOLS[symbol]]
-      ) {
-        probabilities[symbol] =
-          probabilities[BASE_SYMBOLS[symbol]] * accentProbability
-      } else {
-        probabilities[symbol] += getTouchDensity(point, center) / typedDensity
-      }
+  const typedDensity = getTouchDensity(point, typedCenter, middleX)
+  const accentProbability = Math.exp(-EDIT_COSTS.omittedAccent)
+  for (let symbol = 0; symbol < SYMBOL_COUNT; symbol++) {
+    const center = centers[symbol]
+    if (!center || center === typedCenter) continue
+    const baseSymbol = BASE_SYMBOLS[symbol]
+    if (baseSymbol !== symbol && center === centers[baseSymbol]) {
+      probabilities[symbol] =
+        Math.max(probabilities[symbol], probabilities[baseSymbol]) *
+        accentProbability
+    } else {
+      probabilities[symbol] +=
+        getTouchDensity(point, center, middleX) / typedDensity
     }
   }
-  const maximum = Math.max(...probabilities)
-  return probabilities.map((probability) => Math.log(maximum / probability))
+  return probabilities
 }
 
-function getExtraCost(
-  symbol: number,
-  point: KeyPoint | undefined,
-  previous: Tap | undefined
-): number {
-  if (!previous) return EDIT_COSTS.extraFirstLetter
-  if (symbol === previous.symbol) return EDIT_COSTS.extraDouble
-  if (symbol === APOSTROPHE) return EDIT_COSTS.extraApostrophe
-  if (IS_VOWEL[symbol]) return EDIT_COSTS.extraVowel
-  const isNeighbor =
-    point &&
-    previous.point &&
-    Math.hypot(point.x - previous.point.x, point.y - previous.point.y) <
-      TOUCH_MODEL.neighborDistance
-  return isNeighbor ? EDIT_COSTS.extraNeighbor : EDIT_COSTS.extraLetter
+function convertToCosts(
+  probabilities: readonly number[],
+  isFirstLetter: boolean
+): number[] {
+  const maximum = Math.max(...probabilities)
+  const costs = probabilities.map((probability) =>
+    Math.log(maximum / probability)
+  )
+  return isFirstLetter
+    ? costs.map(
+        (cost) => cost + EDIT_COSTS.wrongFirstLetter * getMismatchDegree(cost)
+      )
+    : costs
+}
+
+function getExtraCost(symbol: number, previousTaps: Tap[]): number {
+  if (previousTaps.length === 0) return EDIT_COSTS.extraFirstLetter
+  if (symbol === previousTaps[previousTaps.length - 1].symbol)
+    return EDIT_COSTS.extraDouble
+  const isLikely =
+    LIKELY_EXTRA_SYMBOLS.includes(symbol) ||
+    previousTaps.slice(-ECHO_DISTANCE).some((tap) => tap.symbol === symbol)
+  return isLikely ? EDIT_COSTS.extraLikelyLetter : EDIT_COSTS.extraLetter
 }
 
 function getSpaceCost({ x, y }: KeyPoint, { spaceBar }: KeyMap): number {

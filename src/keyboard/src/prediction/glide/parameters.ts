@@ -1,0 +1,46 @@
+/*
+ * Costs are negative natural logarithms of probabilities, and distances are in key widths.
+ * The values were fitted together (docs/typing-accuracy.md), so change one only with
+ * `npm run bench:typing` at hand.
+ */
+
+/** How the cost of a letter grows with the path's distance from its key. */
+export interface AimModel {
+  weight: number
+  /** The squared distance beyond which the cost grows only logarithmically. */
+  scale: number
+}
+
+/** A finger lands more precisely than it turns or lifts. */
+export const FIRST_LETTER_AIM: AimModel = { weight: 5.9, scale: 0.46 }
+export const INNER_LETTER_AIM: AimModel = { weight: 3.7, scale: 0.76 }
+export const LAST_LETTER_AIM: AimModel = { weight: 4.4, scale: 0.7 }
+
+export const GLIDE_GEOMETRY = {
+  /** One row, in key widths. */
+  rowPitch: 1.64,
+  /** The pad of a finger lies below its tip, in rows. */
+  offsetY: 0.04,
+  /** Paths fall short of the outer keys, by this share of their distance from the middle. */
+  inwardPull: 0.02,
+}
+
+/** For the part of the path between two letters, which is ideally straight and fast. */
+export const STROKE_COSTS = {
+  /** Per key width by which the stroke is longer than a straight one. */
+  detour: 1.9,
+  /** Per key width between the stroke's middle and the line through the two keys. */
+  bulge: 0.75,
+  /** For a stroke at a right angle to that line. */
+  direction: 1,
+  /** Per key width by which the stroke is shorter than the distance between the keys. */
+  shortfall: 0.3,
+  /** Per unit of `PathSample.slowness` above `cruisingSlowness`: a pause suggests a letter. */
+  pause: 0.85,
+  cruisingSlowness: -0.7,
+  /** Per key width between two letters that share one point of the path. */
+  sharedPoint: 1,
+  doubledLetter: 0.7,
+  /** An apostrophe or a hyphen, which a glide does not visit. */
+  keylessCharacter: 1,
+}
