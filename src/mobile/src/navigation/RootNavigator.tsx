@@ -8,12 +8,15 @@ import { DictationSettingsScreen } from '@/screens/DictationSettingsScreen'
 import { KeyboardModeReadyScreen } from '@/screens/KeyboardModeReadyScreen'
 import { KeyboardSettingsScreen } from '@/screens/KeyboardSettingsScreen'
 import { LicensesScreen } from '@/screens/LicensesScreen'
+import { MeetingDetailScreen } from '@/screens/MeetingDetailScreen'
+import { MeetingRecorderScreen } from '@/screens/MeetingRecorderScreen'
 import { MicrophoneDeniedScreen } from '@/screens/MicrophoneDeniedScreen'
 import { ModelsScreen } from '@/screens/ModelsScreen'
 import { OnboardingScreen } from '@/screens/OnboardingScreen'
 import { PaywallScreen } from '@/screens/PaywallScreen'
 import { PrivacyScreen } from '@/screens/PrivacyScreen'
 import { VoiceStudioScreen } from '@/screens/VoiceStudioScreen'
+import { createPaidLayout } from './createPaidLayout'
 import { TabNavigator } from './TabNavigator'
 import type { RootStackParamList } from './types'
 import { useNavigationTheme } from './useNavigationTheme'
@@ -65,6 +68,16 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="VoiceStudio" component={VoiceStudioScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
+        <Stack.Screen
+          name="MeetingDetail"
+          component={MeetingDetailScreen}
+          layout={createPaidLayout('meetings')}
+        />
+        {/* Start checks the subscription. A recording must stay stoppable after a lapse. */}
+        <Stack.Screen
+          name="MeetingRecorder"
+          component={MeetingRecorderScreen}
+        />
       </Stack.Navigator>
       <LinkHandler />
     </NavigationContainer>

@@ -7,7 +7,9 @@ import { useColors } from '@/components/colors'
 import { Icon } from '@/components/Icon'
 import type { IconName } from '@/components/Icon'
 import { HomeScreen } from '@/screens/HomeScreen'
+import { MeetingsScreen } from '@/screens/MeetingsScreen'
 import { SettingsScreen } from '@/screens/SettingsScreen'
+import { createPaidLayout } from './createPaidLayout'
 import type { TabParamList } from './types'
 
 const Tab = createBottomTabNavigator<TabParamList>()
@@ -47,6 +49,11 @@ export function TabNavigator(): ReactElement {
       })}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen
+        name="Meetings"
+        component={MeetingsScreen}
+        layout={createPaidLayout('meetings')}
+      />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   )

@@ -10,6 +10,7 @@ import type { DictationRepository } from '@/features/dictation/storage/createDic
 import type { HandoffServer } from '@/features/handoff/startHandoffServer'
 import type { KeyboardMode } from '@/features/keyboardMode/createKeyboardMode'
 import type { KeyboardSettings } from '@/features/keyboardSettings/createKeyboardSettings'
+import type { Meetings } from '@/features/meetings/createMeetings'
 import type { ModelLibrary } from '@/features/models/createModelLibrary'
 import type { OnboardingStore } from '@/features/onboarding/createOnboardingStore'
 import type { SpeechPipeline } from '@/features/speech/types'
@@ -41,4 +42,5 @@ export interface AppRuntime {
   onboardingStore: OnboardingStore
   subscription: Subscription
   handoffServer: HandoffServer
+  meetings: Meetings
 }

@@ -13,6 +13,7 @@ import { createDictationRepository } from '@/features/dictation/storage/createDi
 import { startHandoffServer } from '@/features/handoff/startHandoffServer'
 import { createKeyboardMode } from '@/features/keyboardMode/createKeyboardMode'
 import { createKeyboardSettings } from '@/features/keyboardSettings/createKeyboardSettings'
+import { createMeetings } from '@/features/meetings/createMeetings'
 import { createModelLibrary } from '@/features/models/createModelLibrary'
 import { createOnboardingStore } from '@/features/onboarding/createOnboardingStore'
 import { createSpeechPipeline } from '@/features/speech/createSpeechPipeline'
@@ -98,6 +99,16 @@ export async function createAppRuntime(
     getUnlockedUntil: subscription.getUnlockedUntil,
   })
   const onboardingStore = await createOnboardingStore(services.keyValueStorage)
+  const meetings = await createMeetings({
+    ...services,
+    i18n,
+    recordChanges,
+    audioCapture,
+    speechPipeline,
+    modelLibrary,
+    getTerms: async () => [],
+    findCurrentPlace: async () => null,
+  })
 
   return {
     services,
@@ -119,5 +130,6 @@ export async function createAppRuntime(
     onboardingStore,
     subscription,
     handoffServer,
+    meetings,
   }
 }

@@ -16,6 +16,7 @@ import { ModelPill } from '@/features/dictation/components/ModelPill'
 import { WordsToday } from '@/features/dictation/components/WordsToday'
 import { useModelPreload } from '@/features/dictation/hooks/useModelPreload'
 import { KeyboardModeCard } from '@/features/keyboardMode/components/KeyboardModeCard'
+import { ActiveMeetingCard } from '@/features/meetings/components/ActiveMeetingCard'
 import type { TabScreenProps } from '@/navigation/types'
 import { useRuntime } from '@/runtime/RuntimeContext'
 
@@ -78,6 +79,7 @@ export function HomeScreen({
         />
         <LanguageButton />
       </View>
+      <ActiveMeetingCard />
       <LatestResult />
       <IncompleteDictations />
       <KeyboardModeCard />
