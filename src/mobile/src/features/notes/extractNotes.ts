@@ -1,30 +1,99 @@
+import { formatItems, joinSentences } from './formatNotes'
+import { mapInBatches } from './mapInBatches'
+import { findActionCandidate } from './sections/actionItems'
+import { findDecisionCandidate } from './sections/decisions'
+import { findKeyPointCandidate } from './sections/keyPoints'
+import { findQuestionCandidate } from './sections/openQuestions'
+import { computeProbability } from './sections/scoring'
+import { omitCandidates, selectItems } from './sections/selectItems'
+import { selectKeyPoints } from './sections/selectKeyPoints'
+import { splitHighlights } from './sections/splitHighlights'
+import type {
+  CandidateFinder,
+  ScoredCandidate,
+  SectionWeights,
+  Weights,
+} from './sections/types'
+import FITTED_WEIGHTS from './sections/weights.json'
+import { analyzeTranscript } from './transcript/analyzeTranscript'
+import type { Transcript } from './transcript/types'
 import type { Notes, NotesInput } from './types'
 
-const SUMMARY_SENTENCE_COUNT = 2
-const MAX_KEY_POINT_COUNT = 5
+/** Each is near the best cross-validated F1 of `dev/notes/fitWeights.ts`. */
+const MIN_ACTION_SCORE = 0.15
+const MIN_DECISION_SCORE = 0.08
 
-export async function extractNotes({ sentences }: NotesInput): Promise<Notes> {
-  const items = sentences.flatMap(({ text, startSec }) =>
-    text
-      .split(/(?<=[.!?])\s+/)
-      .filter((sentence) => sentence.trim() !== '')
-      .map((sentence) => ({ text: sentence.trim(), startSec }))
+async function scoreCandidates(
+  transcript: Transcript,
+  findCandidate: CandidateFinder,
+  weights: Weights = { bias: 0 }
+): Promise<ScoredCandidate[]> {
+  const candidates = await mapInBatches(
+    transcript.sentences,
+    (_sentence, index) => {
+      const candidate = findCandidate(transcript, index)
+      return (
+        candidate && {
+          ...candidate,
+          score: computeProbability(candidate.features, weights),
+        }
+      )
+    }
   )
-  const statements = items.filter(({ text }) => text.split(' ').length > 9)
+  return candidates.filter((candidate) => candidate !== null)
+}
+
+/**
+ * Makes meeting notes out of a transcript's own sentences.
+ * Yields to the event loop as it works.
+ */
+export async function extractNotes(
+  input: NotesInput,
+  weights: SectionWeights = FITTED_WEIGHTS
+): Promise<Notes> {
+  const transcript = await analyzeTranscript(input)
+  const decisionCandidates = await scoreCandidates(
+    transcript,
+    findDecisionCandidate,
+    weights.decisions
+  )
+  const actionCandidates = await scoreCandidates(
+    transcript,
+    findActionCandidate,
+    weights.actionItems
+  )
+
+  // "We decided that Tom will call" is a decision; "we will call Tom" is a task first.
+  const explicitDecisions = decisionCandidates.filter(
+    ({ isExplicit }) => isExplicit
+  )
+  const actionItems = selectItems(
+    transcript,
+    omitCandidates(actionCandidates, explicitDecisions),
+    MIN_ACTION_SCORE
+  )
+  const decisions = selectItems(
+    transcript,
+    omitCandidates(decisionCandidates, actionItems),
+    MIN_DECISION_SCORE
+  )
+  const openQuestions = selectItems(
+    transcript,
+    await scoreCandidates(transcript, findQuestionCandidate),
+    0
+  )
+
+  const highlights = selectKeyPoints(
+    transcript,
+    await scoreCandidates(transcript, findKeyPointCandidate, weights.keyPoints),
+    [...decisions, ...actionItems, ...openQuestions]
+  )
+  const { summary, keyPoints } = splitHighlights(transcript, highlights)
   return {
-    summary: statements
-      .slice(0, SUMMARY_SENTENCE_COUNT)
-      .map(({ text }) => text)
-      .join(' '),
-    keyPoints: statements
-      .slice(SUMMARY_SENTENCE_COUNT)
-      .slice(0, MAX_KEY_POINT_COUNT),
-    decisions: items.filter(({ text }) =>
-      /\bwe (decided|agreed)\b/i.test(text)
-    ),
-    actionItems: items.filter(({ text }) =>
-      /^[A-Z]\w* will (?!not)/.test(text)
-    ),
-    openQuestions: items.slice(-1).filter(({ text }) => text.endsWith('?')),
+    summary: joinSentences(formatItems(transcript, summary)),
+    keyPoints: formatItems(transcript, keyPoints),
+    decisions: formatItems(transcript, decisions),
+    actionItems: formatItems(transcript, actionItems),
+    openQuestions: formatItems(transcript, openQuestions),
   }
 }

@@ -1,0 +1,71 @@
+import { monitorEventLoopDelay } from 'node:perf_hooks'
+import { setTimeout } from 'node:timers/promises'
+import { extractNotes } from '@/features/notes/extractNotes'
+import type { NotesInput, TimedText } from '@/features/notes/types'
+import { readMeetings, type LabelledMeeting } from './readMeetings'
+
+const DURATIONS_MINUTES = [10, 60, 180]
+const RUN_COUNT = 5
+const MONITOR_MARGIN_MS = 5
+
+/** Plays `meetings` one after another, in a loop, for `durationSec`. */
+function concatenateMeetings(
+  meetings: LabelledMeeting[],
+  durationSec: number
+): NotesInput {
+  const sentences: TimedText[] = []
+  for (let index = 0, offsetSec = 0; offsetSec < durationSec; index++) {
+    for (const { text, startSec, endSec } of meetings[index % meetings.length]
+      .sentences) {
+      sentences.push({
+        text,
+        startSec: offsetSec + startSec,
+        endSec: offsetSec + endSec,
+      })
+    }
+    offsetSec = sentences[sentences.length - 1].endSec
+  }
+  return {
+    sentences: sentences.filter(({ startSec }) => startSec < durationSec),
+    language: meetings[0].language,
+  }
+}
+
+async function measureRun(
+  input: NotesInput
+): Promise<{ cpuMs: number; longestBlockMs: number }> {
+  const eventLoopDelay = monitorEventLoopDelay({ resolution: 1 })
+  eventLoopDelay.enable()
+  // The monitor records the time between two of its own timers.
+  await setTimeout(MONITOR_MARGIN_MS)
+  const startUsage = process.cpuUsage()
+  await extractNotes(input)
+  const { user, system } = process.cpuUsage(startUsage)
+  await setTimeout(MONITOR_MARGIN_MS)
+  eventLoopDelay.disable()
+  return {
+    cpuMs: (user + system) / 1000,
+    longestBlockMs: eventLoopDelay.max / 1e6,
+  }
+}
+
+function getMedian(values: number[]): number {
+  return Math.round(
+    values.sort((first, second) => first - second)[(values.length - 1) / 2]
+  )
+}
+
+const meetings = readMeetings(process.argv[2])
+const rows = []
+for (const durationMinutes of DURATIONS_MINUTES) {
+  const input = concatenateMeetings(meetings, 60 * durationMinutes)
+  const runs = []
+  for (let run = 0; run < RUN_COUNT; run++) runs.push(await measureRun(input))
+  rows.push({
+    durationMinutes,
+    sentenceCount: input.sentences.length,
+    cpuMs: getMedian(runs.map(({ cpuMs }) => cpuMs)),
+    longestBlockMs: getMedian(runs.map(({ longestBlockMs }) => longestBlockMs)),
+  })
+}
+console.table(rows)

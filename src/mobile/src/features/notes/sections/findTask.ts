@@ -1,0 +1,148 @@
+import type { CueMatch } from '../cueMatching'
+import type { Language } from '../languages/loadLanguage'
+import type { Cue } from '../languages/types'
+import {
+  hasCue,
+  isInsideCue,
+  isSameClause,
+  listMatches,
+} from '../transcript/sentenceQueries'
+import type { Sentence } from '../transcript/types'
+import { isNegated } from './dialogue'
+
+/** In the order of how clearly each names an owner. */
+const OWNER_CUES: Cue[] = [
+  'assignment',
+  'commitment',
+  'request',
+  'instruction',
+  'plan',
+  'directive',
+]
+/** Leaves room for two clitics: "je vous l'envoie". */
+const MAX_SUBJECT_DISTANCE = 3
+
+/** The words from a task's owner to its verb. `cue` says who the owner is. */
+export interface Task extends CueMatch {
+  /** Whether the verb is a known task verb, not just a content word. */
+  hasTaskVerb: boolean
+}
+
+/** The first match of `verbCue` that `auxiliary` can govern. */
+export function findGovernedVerb(
+  sentence: Sentence,
+  auxiliary: CueMatch,
+  verbCue: Cue,
+  language: Language
+): CueMatch | undefined {
+  return listMatches(sentence, verbCue).find(
+    ({ startIndex }) =>
+      startIndex >= auxiliary.endIndex &&
+      startIndex <= auxiliary.endIndex + language.maxVerbDistance &&
+      isSameClause(sentence, auxiliary.endIndex, startIndex) &&
+      !isInsideCue(sentence, startIndex - 1, 'determiner')
+  )
+}
+
+/** "Sarah will compress", "can you send". */
+function findAuxiliaryTask(
+  sentence: Sentence,
+  owner: CueMatch,
+  language: Language
+): Task | null {
+  const verb = findGovernedVerb(sentence, owner, 'taskVerb', language)
+  const nonTaskVerb =
+    findGovernedVerb(sentence, owner, 'stativeVerb', language) ??
+    findGovernedVerb(sentence, owner, 'procedure', language)
+  if (verb && !isInsideCue(sentence, verb.startIndex, 'procedure')) {
+    return { ...owner, endIndex: verb.endIndex, hasTaskVerb: true }
+  }
+  const verbIndex = sentence.words.findIndex(
+    ({ term }, index) => term && index >= owner.endIndex
+  )
+  if (verbIndex < 0 || (nonTaskVerb && nonTaskVerb.startIndex <= verbIndex))
+    return null
+  return { ...owner, endIndex: verbIndex + 1, hasTaskVerb: false }
+}
+
+function getFiniteVerbOwner(
+  sentence: Sentence,
+  { startIndex, endIndex }: CueMatch
+): Cue | null {
+  const { words, bodyIndex } = sentence
+  const precedingWords = words.slice(
+    Math.max(0, startIndex - MAX_SUBJECT_DISTANCE),
+    startIndex
+  )
+  const followsName = precedingWords.some(({ symbol }) => symbol === '@name')
+  const opensSentence = startIndex === bodyIndex
+
+  // An English imperative has the form of the infinitive, and often of a noun: "test results".
+  if (
+    isInsideCue(sentence, startIndex, 'taskVerb', 'choiceVerb') &&
+    endIndex === startIndex + 1
+  ) {
+    if (
+      !isInsideCue(
+        sentence,
+        endIndex,
+        'determiner',
+        'personalPronoun',
+        'number'
+      )
+    )
+      return null
+    if (followsName && words[startIndex].startsClause) return 'assignment'
+    return opensSentence ? 'instruction' : null
+  }
+  const hasSubject = listMatches(sentence, 'taskSubject').some(
+    (subject) =>
+      subject.startIndex >= startIndex - MAX_SUBJECT_DISTANCE &&
+      subject.startIndex <= endIndex
+  )
+  if (hasSubject) return 'commitment'
+  if (isInsideCue(sentence, startIndex - 1, 'determiner')) return null
+  if (followsName) return 'assignment'
+  return opensSentence || isInsideCue(sentence, startIndex - 1, 'deadline')
+    ? 'instruction'
+    : null
+}
+
+/** "Anna schickt", "je vous envoie", "enviaré", "take two tablets a day". */
+function findFiniteTask(
+  sentence: Sentence,
+  verb: CueMatch,
+  language: Language
+): Task | null {
+  const cue = sentence.isQuestion ? null : getFiniteVerbOwner(sentence, verb)
+  // German negates after the verb and its objects.
+  const endIndex = verb.endIndex + language.maxVerbDistance
+  return (
+    cue && { cue, startIndex: verb.startIndex, endIndex, hasTaskVerb: true }
+  )
+}
+
+/** The clearest task that `sentence` states and does not negate. */
+export function findTask(
+  sentence: Sentence,
+  language: Language
+): Task | undefined {
+  if (hasCue(sentence, 'nonFuture') && !hasCue(sentence, 'deadline'))
+    return undefined
+  const tasks = [
+    ...listMatches(sentence, ...OWNER_CUES).map((owner) =>
+      findAuxiliaryTask(sentence, owner, language)
+    ),
+    ...listMatches(sentence, 'finiteTaskVerb').map((verb) =>
+      findFiniteTask(sentence, verb, language)
+    ),
+  ]
+  return tasks
+    .filter((task) => task !== null)
+    .filter((task) => !isNegated(sentence, task))
+    .sort(
+      (first, second) =>
+        Number(second.hasTaskVerb) - Number(first.hasTaskVerb) ||
+        OWNER_CUES.indexOf(first.cue) - OWNER_CUES.indexOf(second.cue)
+    )[0]
+}

@@ -1,0 +1,70 @@
+import type { Cue } from '../languages/types'
+import { hasCue, listTermPairs } from '../transcript/sentenceQueries'
+import type { Transcript } from '../transcript/types'
+import type { Features, Weights } from './types'
+
+/** About three minutes of speech, in which a meeting hands out its tasks. */
+const CLOSING_WORD_COUNT = 500
+
+export function computeProbability(
+  features: Features,
+  weights: Weights
+): number {
+  let logit = weights.bias
+  for (const name in features) logit += weights[name] * Number(features[name])
+  return 1 / (1 + Math.exp(-logit))
+}
+
+/** From 0 for a term of one sentence to 1 for a term of every sentence. */
+function getSalience(
+  { termIndex, sentences }: Transcript,
+  term: string
+): number {
+  return (
+    Math.log(termIndex.get(term)?.length ?? 1) / Math.log(sentences.length + 1)
+  )
+}
+
+export function sumTermSalience(transcript: Transcript, index: number): number {
+  return [...transcript.sentences[index].terms].reduce(
+    (sum, term) => sum + getSalience(transcript, term),
+    0
+  )
+}
+
+export function sumPairSalience(transcript: Transcript, index: number): number {
+  return listTermPairs(transcript.sentences[index]).reduce(
+    (sum, pair) => sum + getSalience(transcript, pair),
+    0
+  )
+}
+
+/** From 0 at the start of the meeting to 1 at its end. */
+export function getRelativePosition(
+  { wordOffsets, wordCount }: Transcript,
+  index: number
+): number {
+  return wordOffsets[index] / wordCount
+}
+
+/** Rises to 1 over the last minutes, so all of a short call is near its close. */
+export function getClosingProximity(
+  { wordOffsets, wordCount }: Transcript,
+  index: number
+): number {
+  return Math.exp((wordOffsets[index] - wordCount) / CLOSING_WORD_COUNT)
+}
+
+/** The number of other sentences within `radius` of `index` that hold one of `cues`. */
+export function countNearbyCues(
+  { sentences }: Transcript,
+  index: number,
+  radius: number,
+  cues: Cue[]
+): number {
+  return sentences
+    .slice(Math.max(0, index - radius), index + radius + 1)
+    .filter(
+      (sentence) => sentence !== sentences[index] && hasCue(sentence, ...cues)
+    ).length
+}

@@ -1,0 +1,45 @@
+import { countTermsOutside, hasCue } from '../transcript/sentenceQueries'
+import type { Transcript } from '../transcript/types'
+import type { Candidate } from './types'
+
+const MAX_SUMMARY_SENTENCE_COUNT = 3
+/** A short call repeats too few terms to rank by, and states its subject first. */
+const MAX_SHORT_CALL_WORD_COUNT = 500
+/** A transcript without any highlight is very short or unpunctuated, so its start will do. */
+const FALLBACK_SENTENCE_COUNT = 20
+const MIN_FALLBACK_TERM_COUNT = 2
+
+/** The sentence that says most, even if another section lists it. */
+function findFallbackSummary({ sentences }: Transcript): Candidate[] {
+  const termCounts = sentences
+    .slice(0, FALLBACK_SENTENCE_COUNT)
+    .map((sentence) => countTermsOutside(sentence, 'smallTalk'))
+  const index = termCounts.indexOf(
+    Math.max(MIN_FALLBACK_TERM_COUNT, ...termCounts)
+  )
+  return index < 0 ? [] : [{ index, isExplicit: false, features: {} }]
+}
+
+/** The summary takes the best of `highlights`, and first those that announce the subject. */
+export function splitHighlights(
+  transcript: Transcript,
+  highlights: Candidate[]
+): { summary: Candidate[]; keyPoints: Candidate[] } {
+  if (highlights.length === 0)
+    return { summary: findFallbackSummary(transcript), keyPoints: [] }
+
+  const getPriority = ({ index }: Candidate): number =>
+    Number(hasCue(transcript.sentences[index], 'overview'))
+  const ordered = [...highlights]
+  if (transcript.wordCount <= MAX_SHORT_CALL_WORD_COUNT)
+    ordered.sort((first, second) => first.index - second.index)
+  ordered.sort((first, second) => getPriority(second) - getPriority(first))
+  const summaryCount = Math.min(
+    MAX_SUMMARY_SENTENCE_COUNT,
+    Math.ceil(highlights.length / 3)
+  )
+  return {
+    summary: ordered.slice(0, summaryCount),
+    keyPoints: ordered.slice(summaryCount),
+  }
+}
