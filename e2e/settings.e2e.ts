@@ -58,7 +58,7 @@ it('keeps the Voice Studio choices after a restart', async () => {
 
 it('moves the keyboard’s orb with the voice', async () => {
   const phone = await openPhone()
-  const preview = phone.app.getByRole('img', { name: 'on the keyboard' })
+  const preview = phone.app.getByRole('button', { name: 'on the keyboard' })
   const readPaths = () =>
     preview
       .locator('path')
@@ -66,7 +66,7 @@ it('moves the keyboard’s orb with the voice', async () => {
   await openSetting(phone, 'Voice Studio')
   await phone.pressButton('Keyboard')
   await phone.pressButton('Try your voice')
-  await expect(preview).toContainText('Listening')
+  await expect(preview).toContainText('Done')
   const silentPaths = await readPaths()
 
   await phone.page.getByRole('button', { name: 'Play stand-up.wav' }).click()

@@ -4,6 +4,7 @@ import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { AppPressable } from '@/components/AppPressable'
 import { Button } from '@/components/Button'
 import { OrbView } from '../components/OrbView'
 import { KeyboardPreview } from './KeyboardPreview'
@@ -30,7 +31,12 @@ export function StudioPreview({
   })
   return (
     <View>
-      <View accessible role="img" aria-label={label} style={styles.preview}>
+      {/* The keyboard's orb, Done and Cancel keys invite a tap, so the whole preview takes one. */}
+      <AppPressable
+        aria-label={label}
+        onPress={voice.toggleListening}
+        style={styles.preview}
+      >
         {showsKeyboard ? (
           <KeyboardPreview appearance={appearance} getLevel={getLevel} />
         ) : (
@@ -42,7 +48,7 @@ export function StudioPreview({
             isAnimated={isFocused}
           />
         )}
-      </View>
+      </AppPressable>
       <View style={styles.actions}>
         <Button
           size="small"
@@ -73,7 +79,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: 8,
+    gap: 8,
     marginTop: 6,
   },
 })

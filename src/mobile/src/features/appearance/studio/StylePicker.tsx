@@ -8,6 +8,7 @@ import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
 import { useIsEntitled } from '@/features/subscription/hooks/useIsEntitled'
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 import { OrbView } from '../components/OrbView'
 import { isFreeStyle } from '../getAvailableAppearance'
 
@@ -22,6 +23,7 @@ export function StylePicker({
 }: StylePickerProps): ReactElement {
   const { t } = useTranslation('studio')
   const isEntitled = useIsEntitled()
+  const flexBasis = useIsCompactLayout() ? '40%' : '20%'
   return (
     <View role="radiogroup" aria-label={t('style')} style={styles.picker}>
       {ORB_STYLES.map((style) => {
@@ -35,7 +37,7 @@ export function StylePicker({
             aria-checked={isSelected}
             aria-label={isLocked ? t('lockedStyle', { name }) : name}
             onPress={() => onSelect(style)}
-            style={styles.option}
+            style={[styles.option, { flexBasis }]}
           >
             <Card isSelected={isSelected} style={styles.card}>
               <OrbView
@@ -65,7 +67,7 @@ export function StylePicker({
 
 const styles = StyleSheet.create({
   picker: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  option: { flexGrow: 1, minWidth: '22%' },
+  option: { flexGrow: 1 },
   card: {
     alignItems: 'center',
     gap: 2,

@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
 import type { IconName } from '@/components/Icon'
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 import type { PaidFeature } from '../types'
 
 const BENEFIT_ICONS = {
@@ -29,11 +30,12 @@ export function BenefitList({
   feature?: PaidFeature
 }): ReactElement {
   const { t } = useTranslation('subscription')
+  const width = useIsCompactLayout() ? '100%' : '50%'
   const tappedBenefit = feature === 'search' ? 'history' : feature
   return (
     <Card role="list" aria-label={t('included')} style={styles.list}>
       {BENEFITS.map((benefit) => (
-        <View key={benefit} role="listitem" style={styles.benefit}>
+        <View key={benefit} role="listitem" style={[styles.benefit, { width }]}>
           <Icon name={BENEFIT_ICONS[benefit]} size={17} />
           <AppText
             variant={benefit === tappedBenefit ? 'captionStrong' : 'caption'}
@@ -56,10 +58,7 @@ const styles = StyleSheet.create({
     columnGap: 0,
     paddingRight: 4,
   },
-  // Two columns. A label that is wider than its column takes the whole row.
   benefit: {
-    minWidth: '50%',
-    maxWidth: '100%',
     paddingRight: 4,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/AppText'
@@ -7,6 +8,7 @@ import type { Product } from '@/services/Billing'
 import type { Checkout } from '../hooks/useCheckout'
 import { useStoreLinks } from '../hooks/useStoreLinks'
 import { useSubscriptionStatus } from '../hooks/useSubscriptionStatus'
+import { PlansFallback } from './PlansFallback'
 import { RecheckButton } from './RecheckButton'
 
 const NOTICE_STYLES = {
@@ -20,12 +22,14 @@ const NOTICE_STYLES = {
 
 interface CheckoutFooterProps {
   product: Product | undefined
+  productsQuery: UseQueryResult
   checkout: Checkout
 }
 
 /** The Paywall's main action. An account that already has a subscription is not offered another. */
 export function CheckoutFooter({
   product,
+  productsQuery,
   checkout,
 }: CheckoutFooterProps): ReactElement {
   const { t } = useTranslation('subscription')
@@ -54,15 +58,24 @@ export function CheckoutFooter({
       {outcome && outcome !== 'entitled' && outcome !== 'canceled' && (
         <Banner {...NOTICE_STYLES[outcome]} message={t(`notices.${outcome}`)} />
       )}
-      {product && <PurchaseButton product={product} checkout={checkout} />}
+      {product ? (
+        <PurchaseButton product={product} checkout={checkout} />
+      ) : (
+        <PlansFallback productsQuery={productsQuery} />
+      )}
     </>
   )
+}
+
+interface PurchaseButtonProps {
+  product: Product
+  checkout: Checkout
 }
 
 function PurchaseButton({
   product,
   checkout,
-}: CheckoutFooterProps & { product: Product }): ReactElement {
+}: PurchaseButtonProps): ReactElement {
   const { t } = useTranslation('subscription')
   const { plan, displayPrice, trialDayCount } = product
   const hasTrial = trialDayCount > 0

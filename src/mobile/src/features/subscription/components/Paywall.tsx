@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/IconButton'
 import { Screen } from '@/components/Screen'
 import { StackHeader } from '@/components/StackHeader'
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useCheckout } from '../hooks/useCheckout'
 import { useProducts } from '../hooks/useProducts'
@@ -15,12 +16,13 @@ import { CheckoutFooter } from './CheckoutFooter'
 import { PaywallHeadline } from './PaywallHeadline'
 import { PaywallTerms } from './PaywallTerms'
 import { PlanPicker } from './PlanPicker'
-import { PlansFallback } from './PlansFallback'
 
 export function Paywall({ feature }: { feature?: PaidFeature }): ReactElement {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined
+  // With large text, a pinned footer would leave no room for the content.
+  const isFooterPinned = !useIsCompactLayout()
   const productsQuery = useProducts()
   const checkout = useCheckout()
   const [selectedPlan, setSelectedPlan] = useState<Plan>('yearly')
@@ -31,22 +33,28 @@ export function Paywall({ feature }: { feature?: PaidFeature }): ReactElement {
   const closeButton = (
     <IconButton icon="x" label={t('close')} onPress={navigation.goBack} />
   )
+  const footer = (
+    <CheckoutFooter
+      product={product}
+      productsQuery={productsQuery}
+      checkout={checkout}
+    />
+  )
   return (
     <Screen
       header={!isInTab && <StackHeader leading={closeButton} />}
-      footer={<CheckoutFooter product={product} checkout={checkout} />}
+      footer={isFooterPinned && footer}
     >
       <PaywallHeadline feature={feature} />
       <BenefitList feature={feature} />
-      {products && product ? (
+      {products && product && (
         <PlanPicker
           products={products}
           selectedPlan={product.plan}
           onSelect={setSelectedPlan}
         />
-      ) : (
-        <PlansFallback productsQuery={productsQuery} />
       )}
+      {!isFooterPinned && footer}
       <PaywallTerms checkout={checkout} />
     </Screen>
   )

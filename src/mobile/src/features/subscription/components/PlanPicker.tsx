@@ -65,7 +65,7 @@ function PlanCard({
           size={22}
         />
         <View style={styles.content}>
-          <View style={styles.name}>
+          <View style={styles.line}>
             <AppText variant="header">{t(`plans.${plan}.name`)}</AppText>
             {savingPercent !== null && (
               <Badge
@@ -74,8 +74,8 @@ function PlanCard({
               />
             )}
           </View>
-          <View>
-            <AppText variant="bodyStrong">
+          <View style={styles.line}>
+            <AppText>
               {t(`plans.${plan}.price`, { price: displayPrice })}
             </AppText>
             {plan === 'yearly' && (
@@ -97,24 +97,15 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 62,
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  content: {
-    flex: 1,
+  content: { flex: 1, gap: 2 },
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: 8,
-    rowGap: 2,
-  },
-  name: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
     columnGap: 8,
   },
 })

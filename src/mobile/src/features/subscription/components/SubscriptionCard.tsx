@@ -8,6 +8,8 @@ import { Card } from '@/components/Card'
 import { Row } from '@/components/Row'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useRuntime } from '@/runtime/RuntimeContext'
+import type { SubscriptionStatus } from '../getSubscriptionStatus'
+import { useIsEntitled } from '../hooks/useIsEntitled'
 import { useSubscriptionStatus } from '../hooks/useSubscriptionStatus'
 import { useStoreLinks } from '../hooks/useStoreLinks'
 import { RecheckButton } from './RecheckButton'
@@ -38,41 +40,48 @@ export function SubscriptionCard(): ReactElement {
         badge={plan && <Badge label={t(`plans.${plan}.name`)} tone="premium" />}
       />
       <View style={styles.action}>
-        <SubscriptionAction />
+        <SubscriptionActions status={status} />
       </View>
     </Card>
   )
 }
 
-function SubscriptionAction(): ReactElement {
+function SubscriptionActions({
+  status,
+}: {
+  status: SubscriptionStatus
+}): ReactElement {
   const { t } = useTranslation('subscription')
   const navigation = useAppNavigation()
-  const { openSubscriptions } = useStoreLinks()
-  switch (useSubscriptionStatus()) {
-    case 'free':
-    case 'expired':
-    case 'refunded':
-      return (
+  const isEntitled = useIsEntitled()
+  const manageAction = {
+    label: t('manage'),
+    onPress: useStoreLinks().openSubscriptions,
+  }
+  if (isEntitled) return <Button variant="secondary" {...manageAction} />
+  if (status === 'suspended') return <Button {...manageAction} />
+  return (
+    <>
+      {status === 'unverified' || status === 'stale' ? (
+        <RecheckButton />
+      ) : (
         <Button
           label={t('seePlans')}
           onPress={() => navigation.navigate('Paywall')}
         />
-      )
-    case 'unverified':
-    case 'stale':
-      return <RecheckButton />
-    default:
-      return (
-        <Button
-          variant="secondary"
-          label={t('manage')}
-          onPress={openSubscriptions}
-        />
-      )
-  }
+      )}
+      <Button
+        variant="plain"
+        size="small"
+        style={styles.link}
+        {...manageAction}
+      />
+    </>
+  )
 }
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
   action: { paddingHorizontal: 14, paddingBottom: 14 },
+  link: { marginBottom: -12 },
 })
