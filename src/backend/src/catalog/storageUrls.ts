@@ -1,4 +1,6 @@
 import type { RemoteFile, SpeechModel } from '@orbquill/contracts/catalog'
+import { mapFiles } from '@orbquill/contracts/languagePacks'
+import type { LanguagePack } from '@orbquill/contracts/languagePacks'
 
 /**
  * Points `file` at `storageUrl/SHA256`, or leaves the publisher's URL when there is
@@ -19,4 +21,15 @@ export function relocateModel(
     ...relocateFile(model, storageUrl),
     voiceDetector: relocateFile(model.voiceDetector, storageUrl),
   }
+}
+
+export function relocatePack(
+  pack: LanguagePack,
+  storageUrl: string | undefined
+): LanguagePack {
+  const models = pack.models.map((model) => ({
+    ...model,
+    files: mapFiles(model, (file) => relocateFile(file, storageUrl)),
+  }))
+  return { ...pack, models }
 }

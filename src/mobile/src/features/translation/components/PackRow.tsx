@@ -1,0 +1,77 @@
+import { listPackFiles } from '@orbquill/contracts/languagePacks'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/AppText'
+import { Banner } from '@/components/Banner'
+import { IconTile } from '@/components/IconTile'
+import { GAP } from '@/components/metrics'
+import { DownloadStatus } from '@/features/downloads/components/DownloadStatus'
+import { getTotalBytes } from '@/features/downloads/createDownloader'
+import { useByteFormatter } from '@/features/downloads/hooks/useByteFormatter'
+import { useLanguageNames } from '@/i18n/useLanguageNames'
+import { useRuntime } from '@/runtime/RuntimeContext'
+import type { PackItem } from '../listPackItems'
+import { PackAction } from './PackAction'
+
+export function PackRow({ item }: { item: PackItem }): ReactElement {
+  const { t } = useTranslation(['translation', 'downloads'])
+  const { packLibrary } = useRuntime().translation
+  const { pack, download, isInstalled } = item
+  const name = useLanguageNames()(pack.code)
+  const totalBytes = getTotalBytes(listPackFiles(download?.entry ?? pack))
+  const size = useByteFormatter()(totalBytes)
+  const downloadPack = (): void => void packLibrary.installEntry(pack)
+
+  return (
+    <View role="group" aria-label={name} style={styles.row}>
+      <View style={styles.summary}>
+        <IconTile
+          icon={isInstalled ? 'check' : 'languages'}
+          tone={isInstalled ? 'success' : 'primary'}
+        />
+        <View style={styles.texts}>
+          <AppText variant="bodyStrong">{name}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {size}
+          </AppText>
+        </View>
+        <PackAction
+          item={item}
+          name={name}
+          size={size}
+          onDownload={downloadPack}
+        />
+      </View>
+      {download && (
+        <DownloadStatus
+          name={name}
+          download={download}
+          totalBytes={totalBytes}
+          progressStore={packLibrary.progressStore}
+          onRetry={downloadPack}
+        />
+      )}
+      {item.hasUpdate && !download && (
+        <Banner
+          icon="refresh-cw"
+          tone="primary"
+          message={t('packs.updateAvailable')}
+          action={{ label: t('downloads:update'), onPress: downloadPack }}
+        />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 8, padding: GAP },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 10,
+  },
+  texts: { flexGrow: 1, gap: 2 },
+})

@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Banner } from '@/components/Banner'
+import { Button } from '@/components/Button'
+import { EmptyState } from '@/components/EmptyState'
+import { Screen } from '@/components/Screen'
+import type { TranslationForm } from '../hooks/useTranslationForm'
+import { DownloadPrompt } from './DownloadPrompt'
+import { LanguageBar } from './LanguageBar'
+import { ResultCard } from './ResultCard'
+import { SourceField } from './SourceField'
+
+interface TranslationViewProps {
+  form: TranslationForm
+  header: ReactNode
+  onDictate?(): void
+  /** Adds Replace, for a selection in another app's editable field. */
+  onReplace?(translation: string): void
+}
+
+export function TranslationView({
+  form,
+  header,
+  onDictate,
+  onReplace,
+}: TranslationViewProps): ReactElement {
+  const { t } = useTranslation(['translation', 'common'])
+  const { run } = form
+
+  function renderMainAction(): ReactNode {
+    if (run.status === 'running') {
+      return (
+        <Button
+          variant="secondary"
+          label={t('common:cancel')}
+          onPress={form.cancelRun}
+        />
+      )
+    }
+    if (run.status === 'done') {
+      return (
+        onReplace && (
+          <Button
+            icon="replace"
+            label={t('replace')}
+            onPress={() => onReplace(run.text)}
+          />
+        )
+      )
+    }
+    return (
+      <Button
+        icon="languages"
+        label={t('translate')}
+        isDisabled={!form.canSubmit}
+        onPress={form.submitText}
+      />
+    )
+  }
+
+  return (
+    <Screen header={header} footer={renderMainAction()}>
+      <LanguageBar form={form} />
+      <SourceField form={form} onDictate={onDictate} />
+      {!form.hasPacks && <DownloadPrompt form={form} />}
+      {form.hasPacks && form.text === '' && (
+        <EmptyState
+          icon="shield-check"
+          title={t('empty.title')}
+          message={t('empty.message')}
+        />
+      )}
+      {run.status === 'failed' && (
+        <Banner
+          icon="triangle-alert"
+          tone="danger"
+          message={t('result.failed')}
+        />
+      )}
+      {(run.status === 'running' || run.status === 'done') && (
+        <ResultCard language={form.pair.targetLanguage} run={run} />
+      )}
+    </Screen>
+  )
+}

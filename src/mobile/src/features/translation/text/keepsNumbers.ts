@@ -1,0 +1,27 @@
+const THOUSANDS_SEPARATOR = /(\d)[.,\s](?=\d{3}(?!\d))/g
+const HOURS_PER_HALF_DAY = 12
+
+function listDigitRuns(text: string): string[] {
+  return text.replace(THOUSANDS_SEPARATOR, '$1').match(/\d+/g) ?? []
+}
+
+/** "5 pm" rightly becomes "17 h". */
+function isSameHour(left: string, right: string): boolean {
+  const hours = [Number(left), Number(right)]
+  return (
+    hours.every((hour) => hour <= 2 * HOURS_PER_HALF_DAY) &&
+    (hours[0] - hours[1]) % HOURS_PER_HALF_DAY === 0
+  )
+}
+
+/** Whether every number of `source` is in `translation`, in either language's notation. */
+export function keepsNumbers(source: string, translation: string): boolean {
+  const hasTwelveHourTime = /\d\s?[ap]\.?m\b/i.test(`${source} ${translation}`)
+  const translatedRuns = listDigitRuns(translation)
+  return listDigitRuns(source).every((sourceRun) =>
+    translatedRuns.some(
+      (run) =>
+        run === sourceRun || (hasTwelveHourTime && isSameHour(run, sourceRun))
+    )
+  )
+}

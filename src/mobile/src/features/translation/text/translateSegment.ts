@@ -1,0 +1,122 @@
+import { endsWithAbbreviation } from '@orbquill/keyboard/insertion/cursorContext'
+import type { SentenceTranslator } from '@/services/Translator'
+import { keepsNumbers } from './keepsNumbers'
+import {
+  createCharacterPattern,
+  hasWords,
+  isProtectedIndex,
+  maskSpans,
+  NUMBER_PATTERN,
+  restoreSpans,
+  splitDecoration,
+  splitProtectedSpans,
+} from './protectedSpans'
+import type { SentenceParts } from './protectedSpans'
+import {
+  MAX_SEGMENT_LENGTH,
+  splitBetweenClauses,
+  splitBetweenWords,
+} from './splitSegments'
+
+/** A translation under half as long as a full sentence has lost a clause. */
+const MIN_LENGTH_RATIO = 0.5
+/** Shorter phrases can rightly shrink more: "Je vous remercie beaucoup" is "Thanks". */
+const FULL_SENTENCE_LENGTH = 50
+
+/** The models were trained on straight quotes. */
+function straightenQuotes(text: string): string {
+  return text.replace(/[‘’]/g, "'").replace(/[“”„]/g, '"')
+}
+
+/** The models close a fragment with a period, in place of its comma if it has one. */
+function matchEnding(source: string, translation: string): string {
+  const ending = /([,;:])$|[\p{L}\d]$/u.exec(source)
+  if (!ending || endsWithAbbreviation(translation)) return translation
+  const openTranslation = translation.replace(/\.$/, '')
+  return /[,;:]$/.test(openTranslation)
+    ? openTranslation
+    : openTranslation + (ending[1] ?? '')
+}
+
+/** Null when the model does not finish, or loses a clause, a span or a number. */
+async function attemptTranslation(
+  translator: SentenceTranslator,
+  parts: SentenceParts
+): Promise<string | null> {
+  if (!hasWords(parts)) return parts.join('')
+  const source = straightenQuotes(maskSpans(parts))
+  const translation = await translator.translateSentence(source)
+  if (!translation || !keepsNumbers(source, translation)) return null
+  const isTruncated =
+    source.length >= FULL_SENTENCE_LENGTH &&
+    translation.length < MIN_LENGTH_RATIO * source.length
+  return isTruncated
+    ? null
+    : restoreSpans(matchEnding(source, translation), parts)
+}
+
+async function translateEach(
+  translator: SentenceTranslator,
+  pieces: string[],
+  isCopied: (index: number) => boolean = () => false
+): Promise<string> {
+  let translation = ''
+  for (const [index, piece] of pieces.entries()) {
+    translation += isCopied(index)
+      ? piece
+      : await translateSegment(translator, piece)
+  }
+  return translation
+}
+
+/** Cuts where the grammar suffers least. A single word that the model fails on is kept. */
+async function translateInPieces(
+  translator: SentenceTranslator,
+  parts: SentenceParts
+): Promise<string> {
+  const sentence = parts.join('')
+  const clauses = splitBetweenClauses(sentence)
+  if (clauses) return translateEach(translator, clauses)
+  if (parts.length > 1)
+    return translateEach(translator, parts, isProtectedIndex)
+  const halves = splitBetweenWords(sentence)
+  return halves ? translateEach(translator, halves) : sentence
+}
+
+async function translateSentence(
+  translator: SentenceTranslator,
+  sentence: string
+): Promise<string> {
+  const unknownCharacters = await translator.findUnknownCharacters(
+    straightenQuotes(sentence)
+  )
+  const patterns = unknownCharacters.map(createCharacterPattern)
+  // Numbers stay visible at first, because plurals and dates depend on them.
+  const parts = splitProtectedSpans(sentence, patterns)
+  const translation = await attemptTranslation(translator, parts)
+  if (translation !== null) return translation
+
+  const strictParts = splitProtectedSpans(sentence, [
+    ...patterns,
+    NUMBER_PATTERN,
+  ])
+  const hasNumbers = maskSpans(strictParts) !== maskSpans(parts)
+  const strictTranslation = hasNumbers
+    ? await attemptTranslation(translator, strictParts)
+    : null
+  return strictTranslation ?? translateInPieces(translator, strictParts)
+}
+
+/** Translates one segment, keeping its spacing, emoji, links, numbers and unknown characters. */
+export async function translateSegment(
+  translator: SentenceTranslator,
+  segment: string
+): Promise<string> {
+  const [prefix, sentence, suffix] = splitDecoration(segment)
+  if (sentence === '' || sentence.length > MAX_SEGMENT_LENGTH) return segment
+  const translation = await translateSentence(
+    translator,
+    sentence.normalize('NFC')
+  )
+  return prefix + translation + suffix
+}
