@@ -79,7 +79,7 @@ export default [
     },
   },
   {
-    files: ['src/mobile/src/**', 'src/mobile/App.tsx'],
+    files: ['src/mobile/src/**', 'src/mobile/*.tsx'],
     ignores: [...TEST_FILES, 'src/mobile/src/services/native/**'],
     rules: {
       'no-restricted-imports': [
