@@ -7,6 +7,7 @@ import { startDevBackend } from '../../src/backend/dev/startDevBackend'
 import { createViteConfig } from '../../src/mobile/dev/createViteConfig'
 import { attachHost } from '../../src/mobile/dev/host/attachHost'
 import { createNodeTranscriber } from '../speech/createNodeTranscriber'
+import { nodeTranslator } from '../translation/nodeTranslator'
 
 const HOST = '127.0.0.1'
 const VITE_CONFIG = createViteConfig(
@@ -50,6 +51,7 @@ export async function startPreview(options: PreviewOptions): Promise<Preview> {
     allowedOrigin: url,
     backendUrl: backend.url,
     phonesDirectory: join(options.outputDirectory, 'phones'),
+    translator: nodeTranslator,
     getTranscriber: () => createNodeTranscriber(),
   })
   return {

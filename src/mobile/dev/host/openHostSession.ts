@@ -3,12 +3,14 @@ import { totalmem } from 'node:os'
 import { join } from 'node:path'
 import type { PdfRenderer } from '@/services/PdfRenderer'
 import type { Transcriber } from '@/services/Transcriber'
+import type { LocalTranslationModel, Translator } from '@/services/Translator'
 import { createNodeFileStore } from '../node/createNodeFileStore'
 import { openNodeDatabase } from '../node/openNodeDatabase'
 import { renderChromiumPdf } from '../node/renderChromiumPdf'
 
 export interface HostOptions {
   backendUrl: string
+  translator: Translator
   getTranscriber(): Promise<Transcriber>
 }
 
@@ -31,6 +33,7 @@ export interface HostFunctions {
     ...parameters: Parameters<Transcriber['loadRecognizer']>
   ): Promise<ObjectHandle>
   loadVoiceDetector(path: string): Promise<ObjectHandle>
+  loadTranslationModel(model: LocalTranslationModel): Promise<ObjectHandle>
   renderPdf: PdfRenderer['renderPdf']
   callMethod(
     objectId: number,
@@ -47,7 +50,7 @@ type HostObject = Record<
 /** The host's resources for one launch of the app. */
 export function openHostSession(
   dataDirectory: string,
-  { backendUrl, getTranscriber }: HostOptions
+  { backendUrl, getTranscriber, translator }: HostOptions
 ): { functions: HostFunctions; close(): Promise<void> } {
   mkdirSync(dataDirectory, { recursive: true })
   const database = openNodeDatabase(join(dataDirectory, 'orbquill.sqlite'))
@@ -82,6 +85,8 @@ export function openHostSession(
         ),
       loadVoiceDetector: async (path) =>
         exposeObject(await (await getTranscriber()).loadVoiceDetector(path)),
+      loadTranslationModel: async (model) =>
+        exposeObject(await translator.loadModel(model)),
       renderPdf: renderChromiumPdf,
       callMethod(objectId, methodName, parameters) {
         const method = objects.get(objectId)?.[methodName]

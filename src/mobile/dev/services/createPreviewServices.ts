@@ -10,6 +10,7 @@ import { createPreviewHttpClient } from './createPreviewHttpClient'
 import { createPreviewMicrophone } from './createPreviewMicrophone'
 import { createPreviewShareSheet } from './createPreviewShareSheet'
 import { createPreviewTranscriber } from './createPreviewTranscriber'
+import { createPreviewTranslator } from './createPreviewTranslator'
 import { previewBilling } from './previewBilling'
 import { previewLifecycle } from './previewLifecycle'
 import { previewLinks } from './previewLinks'
@@ -84,6 +85,7 @@ export async function createPreviewServices(): Promise<AppServices> {
     keepAwake: { setEnabled() {} },
     pdfRenderer: { renderPdf: host.renderPdf },
     refiner: previewRefiner,
+    translator: createPreviewTranslator(host),
     transcriber: createPreviewTranscriber(host),
   }
 }

@@ -7,6 +7,7 @@ import { DictationScreen } from '@/screens/DictationScreen'
 import { DictationSettingsScreen } from '@/screens/DictationSettingsScreen'
 import { KeyboardModeReadyScreen } from '@/screens/KeyboardModeReadyScreen'
 import { KeyboardSettingsScreen } from '@/screens/KeyboardSettingsScreen'
+import { LanguagePacksScreen } from '@/screens/LanguagePacksScreen'
 import { LicensesScreen } from '@/screens/LicensesScreen'
 import { MeetingDetailScreen } from '@/screens/MeetingDetailScreen'
 import { MeetingRecorderScreen } from '@/screens/MeetingRecorderScreen'
@@ -77,6 +78,11 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen
           name="MeetingRecorder"
           component={MeetingRecorderScreen}
+        />
+        <Stack.Screen
+          name="LanguagePacks"
+          component={LanguagePacksScreen}
+          layout={createPaidLayout('translation')}
         />
       </Stack.Navigator>
       <LinkHandler />

@@ -9,6 +9,7 @@ import type { IconName } from '@/components/Icon'
 import { HomeScreen } from '@/screens/HomeScreen'
 import { MeetingsScreen } from '@/screens/MeetingsScreen'
 import { SettingsScreen } from '@/screens/SettingsScreen'
+import { TranslateScreen } from '@/screens/TranslateScreen'
 import { createPaidLayout } from './createPaidLayout'
 import type { TabParamList } from './types'
 
@@ -53,6 +54,11 @@ export function TabNavigator(): ReactElement {
         name="Meetings"
         component={MeetingsScreen}
         layout={createPaidLayout('meetings')}
+      />
+      <Tab.Screen
+        name="Translate"
+        component={TranslateScreen}
+        layout={createPaidLayout('translation')}
       />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

@@ -16,6 +16,7 @@ import type { OnboardingStore } from '@/features/onboarding/createOnboardingStor
 import type { SpeechPipeline } from '@/features/speech/types'
 import type { Subscription } from '@/features/subscription/createSubscription'
 import type { AccessStore } from '@/features/subscription/types'
+import type { Translation } from '@/features/translation/createTranslation'
 import type { WidgetPublisher } from '@/features/widgets/createWidgetPublisher'
 import type { AppServices } from '@/services/AppServices'
 import type { Emitter } from '@/utils/createEmitter'
@@ -43,4 +44,5 @@ export interface AppRuntime {
   subscription: Subscription
   handoffServer: HandoffServer
   meetings: Meetings
+  translation: Translation
 }

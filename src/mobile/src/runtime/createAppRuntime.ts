@@ -18,6 +18,7 @@ import { createModelLibrary } from '@/features/models/createModelLibrary'
 import { createOnboardingStore } from '@/features/onboarding/createOnboardingStore'
 import { createSpeechPipeline } from '@/features/speech/createSpeechPipeline'
 import { createSubscription } from '@/features/subscription/createSubscription'
+import { createTranslation } from '@/features/translation/createTranslation'
 import { createWidgetPublisher } from '@/features/widgets/createWidgetPublisher'
 import type { AppServices } from '@/services/AppServices'
 import { createEmitter } from '@/utils/createEmitter'
@@ -69,6 +70,7 @@ export async function createAppRuntime(
     getTerms: async () => [],
     findCurrentPlace: async () => null,
   })
+  const translation = await createTranslation({ services, accessStore })
   const keyboardMode = createKeyboardMode({
     ...services,
     audioCapture,
@@ -79,10 +81,7 @@ export async function createAppRuntime(
     keyboardMode,
     dictationController,
     dictationSettingsStore,
-    translateSelection: async () => ({
-      status: 'error',
-      errorCode: 'missingPacks',
-    }),
+    translateSelection: translation.translateSelection,
   })
   const keyboardSettings = await createKeyboardSettings({
     ...services,
@@ -131,5 +130,6 @@ export async function createAppRuntime(
     subscription,
     handoffServer,
     meetings,
+    translation,
   }
 }

@@ -21,6 +21,7 @@ import type { SharedContainer } from './SharedContainer'
 import type { ShareSheet } from './ShareSheet'
 import type { SystemKeyboard } from './SystemKeyboard'
 import type { Transcriber } from './Transcriber'
+import type { Translator } from './Translator'
 
 /** Everything that the app needs from outside JavaScript. The entry point supplies it. */
 export interface AppServices {
@@ -47,5 +48,6 @@ export interface AppServices {
   keepAwake: KeepAwake
   pdfRenderer: PdfRenderer
   refiner: Refiner
+  translator: Translator
   transcriber: Transcriber
 }

@@ -13,6 +13,7 @@ import { createNativeMicrophoneService } from './createNativeMicrophoneService'
 import { createNativeNetwork } from './createNativeNetwork'
 import { createNativeShareSheet } from './createNativeShareSheet'
 import { createNativeTranscriber } from './createNativeTranscriber'
+import { createNativeTranslator } from './createNativeTranslator'
 import { nativeDialogs } from './nativeDialogs'
 import { nativeHaptics } from './nativeHaptics'
 import { nativeKeepAwake } from './nativeKeepAwake'
@@ -70,6 +71,7 @@ export function createNativeServices({
     keepAwake: nativeKeepAwake,
     pdfRenderer: nativePdfRenderer,
     refiner: nativeRefiner,
+    translator: createNativeTranslator(device.processorCount),
     transcriber: createNativeTranscriber(device.processorCount),
   }
 }
