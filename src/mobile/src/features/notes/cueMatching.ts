@@ -36,6 +36,10 @@ export function buildCueTrie(table: CueTable): CueTrie {
   return root
 }
 
+export function isCueWord(symbol: string, cue: Cue, trie: CueTrie): boolean {
+  return trie.children.get(symbol)?.cues.includes(cue) ?? false
+}
+
 /** Every phrase in `symbols`, overlapping ones too, in the order of their first words. */
 export function matchCues(symbols: string[], trie: CueTrie): CueMatch[] {
   const matches: CueMatch[] = []

@@ -19,7 +19,7 @@ import { analyzeTranscript } from './transcript/analyzeTranscript'
 import type { Transcript } from './transcript/types'
 import type { Notes, NotesInput } from './types'
 
-/** Each is near the best cross-validated F1 of `dev/notes/fitWeights.ts`. */
+/** Chosen by cross-validation: lower scores lengthen the lists and add under one point of F1. */
 const MIN_ACTION_SCORE = 0.15
 const MIN_DECISION_SCORE = 0.08
 
@@ -63,7 +63,7 @@ export async function extractNotes(
     weights.actionItems
   )
 
-  // "We decided that Tom will call" is a decision; "we will call Tom" is a task first.
+  // A sentence that fits both sections is an action item unless it is an explicit decision.
   const explicitDecisions = decisionCandidates.filter(
     ({ isExplicit }) => isExplicit
   )

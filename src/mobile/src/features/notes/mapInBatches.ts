@@ -1,15 +1,16 @@
 /** Analyzing this many sentences takes about one frame without a JIT. */
-const BATCH_SIZE = 100
+const SENTENCE_BATCH_SIZE = 50
 
 /** Maps `items`, and lets the event loop handle touches and rendering between batches. */
 export async function mapInBatches<Item, Result>(
   items: Iterable<Item>,
-  mapItem: (item: Item, index: number) => Result
+  mapItem: (item: Item, index: number) => Result,
+  batchSize = SENTENCE_BATCH_SIZE
 ): Promise<Result[]> {
   const results: Result[] = []
   for (const item of items) {
     results.push(mapItem(item, results.length))
-    if (results.length % BATCH_SIZE === 0) {
+    if (results.length % batchSize === 0) {
       // React Native runs setImmediate as a microtask, which would not yield.
       await new Promise<void>((resolve) => setTimeout(resolve, 0))
     }

@@ -23,7 +23,7 @@ const CONTRACTIONS = new Map(
 const CONTRACTION = new RegExp(`(${[...CONTRACTIONS.keys()].join('|')})$`)
 
 const OWNERS =
-  '@name|he|she|team|department|office|manager|designer|engineer|developer|expert|assistant|colleague|lawyer|accountant|nurse|receptionist|technician|marketing|sales|legal|finance'
+  '@name|team|department|office|manager|designer|engineer|developer|expert|assistant|colleague|lawyer|accountant|nurse|receptionist|technician|marketing|sales|legal|finance'
 const WEEKDAYS = 'monday|tuesday|wednesday|thursday|friday|saturday|sunday'
 const MONTHS =
   'january|february|march|april|may|june|july|august|september|october|november|december'
@@ -36,24 +36,27 @@ const TASK_VERBS = `send, email, mail, call, phone, ring, text, contact, book, s
   invite, remind, notify, inform, sign, pay, cancel, renew, collect, handle, prescribe, refer, print,
   work on|out|together, be working|doing|looking|sending|thinking, look into, take a look, find out, figure out,
   follow up, set up, pick up, fill in|out, sort out, reach out, get back to, come back|by|over|round,
-  come up with, take care, talk|speak to|with, drop off, think about, do it|that, have it|that|them ready|done`
+  come up with, take care, talk|speak to|with, drop off, think about, do it|that, ready, done, create, build, remove, rewrite, redo,
+  revise, edit, translate, document, migrate, configure, measure, calculate, analyze, analyse, evaluate, estimate,
+  circulate, chase, ping, message, let you|them|him|her|everyone|@name know, put together, get a|the quote|estimate`
 
 const CUES: CueTable = {
   commitment: `i will|shall|must, i am going to, i need|have|plan|promise to, i have got to, i can, let me`,
   assignment: `${OWNERS} will|must|should, ${OWNERS} is|are going to, ${OWNERS} going to,
     ${OWNERS} needs|has|agreed|promised|offered|volunteered to, ${OWNERS} you will,
     ${OWNERS} you are going to, ${OWNERS} you need|have to`,
-  instruction: `you will|must|should, you are going to, you need|have to, you two|guys|both will,
+  instruction: `he|she will, you will|must|should, you are going to, you need|have to, you two|guys|both will,
     you two|guys are going to, someone|somebody should|must, someone|somebody needs|has to, if|maybe you can|could, you|guys|two get to, you have got to`,
   request: `can|could|would|will you, can|could someone|somebody, please, i want|need you to,
     i would like you to, i would like you guys|all|two to, make sure to|you, remember to, do not forget to, action item`,
   plan: `we will|must, we are going to, we need|have|want to, we have got to, we are just going to`,
   taskVerb: TASK_VERBS,
-  finiteTaskVerb: `${TASK_VERBS}, take one|${NUMBERS}|@number, stop taking|using, turn|shut off the`,
+  finiteTaskVerb: `${TASK_VERBS}, take one|${NUMBERS}|@number, stop taking|using, turn|shut off the,
+    is responsible for, is in charge of, is taking care of, i am taking care of`,
   taskSubject: 'please',
   stativeVerb: `be, have, know, see, think, say, guess, bet, admit, imagine, understand, hear, feel,
     like, love, hate, want, need, agree, believe, remember, notice, mind, miss, lose, cost, rise,
-    fall, grow, increase, decrease, go up|down, happen, depend, seem, become, last, end, arrive, get a|an`,
+    fall, grow, increase, decrease, go up|down, happen, depend, seem, become, last, end, arrive`,
   deadline: `today, tonight, tomorrow, ${WEEKDAYS}, asap, as soon as, right away, by noon|then|${NUMBERS},
     this morning|afternoon|evening|week|weekend|month|sprint|quarter, by|before|until|in|on ${MONTHS},
     next week|month|sprint|quarter|meeting|time, by|before the end, by end, after|before lunch,
@@ -69,20 +72,22 @@ const CUES: CueTable = {
   choice: `we go|went|stick|stay for|with, we are going|sticking|staying for|with, we are definitely|just going for|with,
     we are using|keeping|dropping|postponing|cancelling|canceling|switching, just go|stick for|with|to, i will go for|with`,
   choiceVerb: `go|going with|for|ahead, stick|stay with|to, use, keep, drop, skip, choose, pick, switch, move,
-    postpone, delay, cancel, launch, ship, hire, adopt, include, incorporate, leave out, get rid, focus on, aim, target`,
+    postpone, delay, cancel, launch, ship, hire, adopt, include, incorporate, leave out, get rid, focus on, aim, target,
+    wait until|for, hold off, renew, buy, meet at|on`,
   directive: 'let us',
   proposal: `we should|could|can, should|shall|could|can we, why do not we, how|what about, what if we,
     i suggest|propose|recommend, i would suggest|recommend|say|go, we might, my suggestion|proposal`,
-  requirement: `has|have|needs|need|got to be|have, must, should be|have|only|also, will be|have, is|are going to be|have, we|they want|need, wants`,
-  conclusion: 'so, then, therefore, in that case, okay, alright',
+  requirement: `has|have|needs|need|got to be|have, must, we have to, we have got to, should be|have|only|also, we need`,
+  preference:
+    'we|they want, wants, we would like, think we should, we are going to, we are just going to, is better|best',
   acknowledgement:
     'yes, yeah, yep, okay, ok, sure, right, alright, all right, fine, great, good, exactly, of course',
   agreement: `agreed, i|we agree, deal, good|great idea|plan|call, sounds good|great|fine|fair, that works,
-    works for me|us, fine by|with me, let us do it|that, go with that, that is settled|decided, go ahead, go for it, makes sense, perfect,
+    works for me|us, fine by|with me, let us do|try it|that, that is the plan, go with that, it|that is settled|decided, go ahead, go for it, makes sense, perfect,
     absolutely, definitely, that is fine, no problem|objection|objections|worries, why not, will do, yes please`,
   refusal:
     'no, nope, nah, not really|now|yet|this, i can not, we can not, i am afraid, unfortunately not|i|we',
-  objection: `i disagree, i do not think|agree|like, bad idea, not a good idea, too expensive|risky|late|early|costly|soon,
+  objection: `i disagree, i do not think|agree|like, bad idea, too expensive|risky|late|early|costly|soon,
     will|would|does not work, let us not, rather not, scratch|forget that|it, never mind, no way, no need,
     can not afford|do, not possible, not an option, out of the question, rejected, ruled out, on second thought|thoughts,
     we are not doing, we will|should not, do not bother, said no, turned down, absolutely|definitely not, against it|that`,
@@ -100,7 +105,8 @@ const CUES: CueTable = {
   rhetorical: `who cares|knew, who knows, who would have thought, who does|would not, why not|bother, what is the point, guess what,
     you know what, what i mean, can you believe|imagine, are you kidding|serious, is not it|that, what could go wrong,
     what could possibly, how hard can, make|makes sense, any questions|thoughts|comments, any other|more, anything|what else`,
-  interrogative: `who, what, when, where, why, how, which, whose, is, are, was, were, do, does, did, has, have,
+  questionWord: 'who, what, when, where, why, how, which, whose',
+  polarQuestion: `is, are, was, were, do, does, did, has, have,
     can, could, should, shall, will, would, any`,
   quantityQuestion: 'when, how much|many|long|soon, what time|date',
   number: `${NUMBERS}, @number`,
@@ -110,7 +116,7 @@ const CUES: CueTable = {
   procedure: `slide, slides, next item|topic|point, move|moving on, get started, let us start|begin|see|talk|discuss|look|say|hear|continue|finish|stop|end|take|have|think,
     wrap up, wrap it|this|that up, go through|over|around|back, start with|by|off, hand over, my screen, show you, tell you|me|us,
     talk about, walk you|me|us, explain, repeat, write that|it|this down, write down, anyway, ask you`,
-  overview: `agenda, purpose, goal, goals, objective, aim, we are here, this meeting, today we, calling about|because,
+  overview: `agenda, purpose, goal, goals, objective, aim, we are here, this meeting, today we, calling about|because, want|wanted to talk about,
     discuss, discussed, present, presentation, presentations, to sum up, in summary, recap, overall, problem|issue is`,
   continuation: `which, by which, because, cause, although, whereas, so that, or, as well as, like, is, are, with, of, instead`,
   determiner: 'the, a, an, our, your, their, my',

@@ -6,7 +6,7 @@ const NUMBERS =
   'zwei|drei|vier|fünf|sechs|sieben|acht|neun|zehn|elf|zwölf|vierzehn|zwanzig|dreißig|vierzig|fünfzig|hundert|tausend|@number'
 const TASK_STEMS = `schick ruf kontaktier buch reservier organisier schreib prüf überprüf bestätig aktualisier
   reparier ersetz tausch installier bestell bring erstell erledig frag informier unterschreib bezahl
-  klär besorg übernehm überweis verschreib korrigier beheb mach sprech komm hol bau`
+  klär besorg übernehm überweis verschreib korrigier beheb mach sprech komm hol bau räum zahl kauf plan`
 const DENTAL_TASK_STEMS = 'send bereit test meld überarbeit bearbeit'
 const CHOICE_VERBS =
   'nehmen|verschieben|bleiben|behalten|streichen|wählen|verzichten|wechseln'
@@ -22,7 +22,8 @@ const CUES: CueTable = {
     kümmern, liefern, erinnern, ändern`,
   finiteTaskVerb: `${inflectStems(`${TASK_STEMS} kümmer liefer änder`, 'e t st')}, ${inflectStems(DENTAL_TASK_STEMS, 'e et est')},
     übernimmt|übernimmst|spricht|lade|lädt|schick|ruf|schreib|prüf,
-    ${inflectStems(`${TASK_STEMS} ${DENTAL_TASK_STEMS} nehm dreh vermeid trink`, 'en')} sie`,
+    ${inflectStems(`${TASK_STEMS} ${DENTAL_TASK_STEMS} nehm dreh vermeid trink`, 'en')} sie,
+    wir ${inflectStems(`${TASK_STEMS} ${DENTAL_TASK_STEMS}`, 'en')}`,
   taskSubject: 'ich, du, bitte',
   stativeVerb:
     'sein, haben, wissen, sehen, sagen, verstehen, zugeben, vorstellen, kosten, steigen, sinken, dauern',
@@ -30,7 +31,7 @@ const CUES: CueTable = {
     diese|nächste|nächster|kommende woche, nächsten monat|termin|treffen, bis ende|mittag|zum|spätestens|monatsende, täglich,
     in einer|einem|${NUMBERS} stunde|stunden|tagen|woche|wochen|monat|monaten`,
   nonFuture:
-    'gestern, normalerweise, immer, manchmal, oft, seit, wegen, gerade, sorgen, sinn, spaß',
+    'gestern, normalerweise, immer, manchmal, oft, seit, wegen, gerade, sorgen, sinn, spaß, frage mich',
   immediacy: 'hier, mal kurz, einen moment',
   decision: `beschlossen, entschieden, geeinigt, vereinbart, festgelegt, genehmigt, entscheidung ist|steht|lautet, sind uns einig`,
   choice: `es bleibt bei, wir ${CHOICE_VERBS}, dann|also ${CHOICE_VERBS} wir`,
@@ -41,12 +42,12 @@ const CUES: CueTable = {
   proposal: `wir sollten|könnten|können, sollten|sollen|könnten|wollen wir, ich schlage|empfehle, ich würde vorschlagen|empfehlen,
     wie wäre es, mein vorschlag`,
   requirement: 'muss, soll, wir brauchen',
-  conclusion: 'also, dann, deshalb, gut',
+  preference: 'wir wollen|möchten, am besten',
   acknowledgement: 'ja, okay, ok, gut, genau, klar, richtig, natürlich',
   agreement: `einverstanden, gute idee, guter plan|vorschlag, klingt gut, passt, machen wir, abgemacht, in ordnung,
     perfekt, sehr gut, gerne, gern, kein problem, bin dafür, alles klar`,
   refusal: 'nein, nee, leider nicht, lieber nicht, ich kann nicht',
-  objection: `nicht einverstanden|möglich|nötig, keine gute idee, schlechte idee, zu teuer|riskant|spät|früh, auf keinen fall, geht nicht,
+  objection: `nicht gut|möglich|nötig, schlechte idee, zu teuer|riskant|spät|früh, auf keinen fall, geht nicht,
     geht leider nicht, bin dagegen, nicht in frage, nicht infrage, abgelehnt, verworfen, vergiss es|das, schaffe ich nicht`,
   negation: 'nicht, nie, kein|keine|keinen',
   hedge:
@@ -56,7 +57,8 @@ const CUES: CueTable = {
     nicht sicher, unklar, noch offen|klären|prüfen, nachfragen, nachsehen, schwer zu sagen, mal sehen, weiß niemand, nicht entschieden`,
   openIssue: `offene frage, offen ist|bleibt, noch offen|unklar, unklar ist, noch nicht entschieden|geklärt|klar, wissen noch nicht`,
   rhetorical: `nicht wahr, wer weiß, warum nicht, wer hätte das gedacht, was soll's, weißt du was, noch|weitere fragen, sonst noch`,
-  interrogative: `wer, wen, wem, was, wann, wo, woher, warum, wieso, wie, welche|welcher|welches|welchen, ist, sind, hat, haben,
+  questionWord: `wer, wen, wem, was, wann, wo, woher, warum, wieso, wie, welche|welcher|welches|welchen`,
+  polarQuestion: `ist, sind, hat, haben,
     gibt, kann, können, soll, sollen, muss, müssen, wird, werden, brauchen, reicht, zahlt, übernimmt`,
   quantityQuestion: 'wann, wie viel|viele|lange|teuer',
   number: NUMBERS,
@@ -65,7 +67,7 @@ const CUES: CueTable = {
   procedure: `folie, nächsten|nächster punkt, nächsten|nächstes thema, anfangen, beginnen, fangen wir, weitermachen, meinen bildschirm,
     zeigen, erklären, wiederholen, mir sagen`,
   overview:
-    'tagesordnung, ziel, thema, geht es um, es geht um, heute geht es, zusammengefasst, insgesamt, das problem',
+    'tagesordnung, ziel, thema, geht es um, es geht um, heute geht es, rufe wegen, zusammengefasst, insgesamt, das problem',
   continuation: 'weil, oder, obwohl, dass, sondern',
   determiner:
     'der, die, das, den, dem, des, ein, eine, einen, einem, einer, unser, unsere, ihre, im, am, zum, zur',

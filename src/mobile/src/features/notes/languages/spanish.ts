@@ -5,9 +5,10 @@ import type { CueTable, NoteRules } from './types'
 const NUMBERS =
   'dos|tres|cuatro|cinco|seis|siete|ocho|nueve|diez|doce|quince|veinte|treinta|cuarenta|cincuenta|cien|doscientos|mil|@number'
 const TASK_STEMS = `mand llam contact reserv program organiz prepar redact revis verific confirm actualiz arregl
-  repar cambi instal entreg termin public pregunt invit avis firm pag cancel compr encarg ocup habl
-  pas recet investig mir`
-const TASK_INFINITIVES = `${inflectStems(TASK_STEMS, 'ar').replaceAll('|', ' ')} enviar comprobar probar escribir pedir traer corregir compartir subir volver tomar`
+  repar instal entreg public pregunt invit avis firm pag cancel compr encarg ocup recet investig`
+/** The third person of these mostly describes an event, not a task: "el dolor cambia". */
+const EVENT_STEMS = 'cambi termin habl pas mir'
+const TASK_INFINITIVES = `${inflectStems(`${TASK_STEMS} ${EVENT_STEMS}`, 'ar').replaceAll('|', ' ')} enviar comprobar probar escribir pedir traer corregir compartir subir volver tomar`
 const CHOICE_STEMS = 'aplaz retras descart adopt opt'
 const ENCLITIC_PRONOUN = /(?<=..[aei]r)(me|te|se|nos|os|l[aeo]s?)$/
 
@@ -20,7 +21,8 @@ const CUES: CueTable = {
     'puedes, podrías, podría usted, puede usted, me puede, podéis, por favor, no olvides|olvide, acuérdate de, recuerda, recuerde',
   plan: 'vamos a, tenemos que, debemos',
   taskVerb: `${inflectStems(TASK_INFINITIVES, '')}, hacer`,
-  finiteTaskVerb: `${inflectStems(TASK_STEMS, 'o a e')}, ${inflectStems(`${TASK_INFINITIVES} har pondr vendr`, 'é á emos')},
+  finiteTaskVerb: `${inflectStems(TASK_STEMS, 'o a e')}, ${inflectStems(EVENT_STEMS, 'o')},
+    ${inflectStems(`${TASK_INFINITIVES} har pondr vendr`, 'é á emos')},
     envío|envía|envíe|envíame|envíeme|mándame|llámame|llámeme|avísame|escribo|escribe|pido|pide|pida|traigo|trae,
     compruebo|corrijo|comparto|subo|hago|vuelvo|vuelva|tome|evite|cierre|encargas`,
   taskSubject: 'yo, te, le, les, os, lo, me',
@@ -41,14 +43,13 @@ const CUES: CueTable = {
     'hagamos, usemos, dejemos, mantengamos, aplacemos, cambiemos, movamos, vamos con',
   proposal:
     'podríamos, deberíamos, podemos, propongo, sugiero, recomiendo, y si, qué tal si, por qué no, habría que',
-  requirement:
-    'tiene|tienen que ser|tener, debe|deben ser|tener, será, serán, queremos, necesitamos',
-  conclusion: 'entonces, así que, por tanto, pues, bueno',
+  requirement: 'tiene|tienen que ser|tener, debe|deben ser|tener, necesitamos',
+  preference: 'queremos, es mejor',
   acknowledgement: 'sí, ok, bien, claro, exacto, bueno, por supuesto',
   agreement: `de acuerdo, buena idea, me|nos parece bien, vale, perfecto, trato hecho, adelante, hagámoslo, muy bien, genial, dale,
     sin problema, no hay problema`,
   refusal: 'no, no puedo|podemos, ahora no, mejor no',
-  objection: `no estoy de acuerdo, mala idea, no es buena idea, demasiado|muy caro|cara|arriesgado, ni hablar, imposible, no es posible,
+  objection: `mala idea, demasiado|muy caro|cara|arriesgado, ni hablar, imposible, no es posible,
     no creo, no funcionará, no me parece, olvídalo, rechazado|rechazada|rechazó, no hace falta`,
   negation: 'no, nunca, tampoco',
   hedge:
@@ -60,7 +61,9 @@ const CUES: CueTable = {
     no hemos decidido, no está claro`,
   rhetorical:
     'quién sabe, quién lo diría, qué más da, a quién le importa, me explico, alguna pregunta|duda, alguna otra, algo más',
-  interrogative:
+  polarQuestion:
+    'hay, es, está, están, tenemos, necesitamos, sabemos, se puede',
+  questionWord:
     'quién, quiénes, qué, cuándo, dónde, por qué, cómo, cuál, cuánto|cuánta|cuántos|cuántas',
   quantityQuestion: 'cuándo, cuánto|cuánta|cuántos|cuántas, qué hora|día',
   number: NUMBERS,

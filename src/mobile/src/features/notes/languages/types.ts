@@ -40,7 +40,8 @@ export interface CueTable {
   /** A proposal that needs agreement: "we could". */
   proposal: string
   requirement: string
-  conclusion: string
+  /** What the group wants or intends: "we want". */
+  preference: string
   /** A reply that may only show attention: "yeah". */
   acknowledgement: string
   agreement: string
@@ -57,8 +58,9 @@ export interface CueTable {
   openIssue: string
   /** Marks a question that expects no information: "who cares". */
   rhetorical: string
-  /** Opens a question, unlike the statement before a tag. */
-  interrogative: string
+  questionWord: string
+  /** Opens a question that yes or no answers. */
+  polarQuestion: string
   /** Asks for a time or an amount: "when", "how much". */
   quantityQuestion: string
   number: string

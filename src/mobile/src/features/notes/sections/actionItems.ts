@@ -4,12 +4,13 @@ import {
   startsWithCue,
 } from '../transcript/sentenceQueries'
 import type { Sentence, Transcript } from '../transcript/types'
-import { getReaction, listReplies } from './dialogue'
+import { getReaction, isDelayedAnswer, listReplies } from './dialogue'
 import { findTask, type Task } from './findTask'
 import {
   countNearbyCues,
   getClosingProximity,
   getRelativePosition,
+  isShortCall,
 } from './scoring'
 import type { Candidate } from './types'
 
@@ -62,23 +63,50 @@ function findDeadlineIndices(transcript: Transcript, index: number): number[] {
 }
 
 function isExplicitTask(
-  sentence: Sentence,
-  task: Task,
-  hasObject: boolean
+  transcript: Transcript,
+  index: number,
+  task: Task
 ): boolean {
+  const { sentences } = transcript
+  const sentence = sentences[index]
   if (hasCue(sentence, 'hedge')) return false
   const hasOwner = ['assignment', 'commitment', 'request'].includes(task.cue)
   if (hasCue(sentence, 'deadline')) return hasOwner || task.hasTaskVerb
-  const isIncidental =
-    task.cue !== 'assignment' && hasCue(sentence, 'immediacy')
-  return hasOwner && task.hasTaskVerb && hasObject && !isIncidental
+  if (task.cue !== 'assignment' && hasCue(sentence, 'immediacy')) return false
+
+  // In a long meeting, most tasks with an unlisted verb or no owner are asides: "I'll draw a cat".
+  const isShort = isShortCall(transcript)
+  const objectTermCount = countObjectTerms(sentence)
+  if (!task.hasTaskVerb) {
+    const hasNamedOwner = sentence.words[task.startIndex].symbol === '@name'
+    return objectTermCount > 1 && (hasNamedOwner || (hasOwner && isShort))
+  }
+  const answersRequest = findAntecedentIndices(transcript, index).some(
+    (other) =>
+      sentences[other].isQuestion || hasCue(sentences[other], 'taskVerb')
+  )
+  return (hasOwner || isShort) && (objectTermCount > 0 || answersRequest)
+}
+
+/** "Let me share my screen", or "Let me check" directly before the answer. */
+function isDoneInMeeting(
+  { sentences }: Transcript,
+  index: number,
+  task: Task
+): boolean {
+  const sentence = sentences[index]
+  if (task.cue === 'assignment' || hasCue(sentence, 'deadline')) return false
+  return (
+    hasCue(sentence, 'procedure') ||
+    (hasCue(sentence, 'deferral') && isDelayedAnswer(sentences[index + 1]))
+  )
 }
 
 /** "Would you pay more?" asks; "Tom, would you pay the invoice?" requests. */
 function isPlainQuestion(sentence: Sentence): boolean {
   if (!sentence.isQuestion || startsWithCue(sentence, 'request')) return false
   return (
-    startsWithCue(sentence, 'interrogative') ||
+    startsWithCue(sentence, 'questionWord', 'polarQuestion') ||
     !hasCue(sentence, 'request', 'assignment', 'instruction')
   )
 }
@@ -97,37 +125,28 @@ export function findActionCandidate(
   )
     return null
 
-  if (
-    task.cue !== 'assignment' &&
-    hasCue(sentence, 'procedure') &&
-    !hasCue(sentence, 'deadline')
-  )
-    return null
+  if (isDoneInMeeting(transcript, index, task)) return null
 
-  const objectTermCount = countObjectTerms(sentence)
-  const antecedentIndices = findAntecedentIndices(transcript, index)
-  const answersRequest = antecedentIndices.some(
-    (other) =>
-      sentences[other].isQuestion || hasCue(sentences[other], 'taskVerb')
-  )
+  const contextIndices = [
+    ...findAntecedentIndices(transcript, index),
+    ...findDeadlineIndices(transcript, index),
+  ]
+  const isVague =
+    contextIndices.length === 0 &&
+    countObjectTerms(sentence) === 0 &&
+    !hasCue(sentence, 'deadline')
+  if (isVague) return null
   return {
     index,
-    contextIndices: [
-      ...antecedentIndices,
-      ...findDeadlineIndices(transcript, index),
-    ],
-    isExplicit: isExplicitTask(
-      sentence,
-      task,
-      objectTermCount > 0 || answersRequest
-    ),
+    contextIndices,
+    isExplicit: isExplicitTask(transcript, index, task),
     features: {
       assignment: task.cue === 'assignment',
       groupOwner: task.cue === 'plan' || task.cue === 'directive',
       taskVerb: task.hasTaskVerb,
       deadline: hasCue(sentence, 'deadline'),
       condition: hasCue(sentence, 'condition'),
-      objectTerms: Math.log1p(objectTermCount),
+      objectTerms: Math.log1p(countObjectTerms(sentence)),
       nearbyAssignments: Math.log1p(
         countNearbyCues(transcript, index, NEARBY_SENTENCE_COUNT, [
           'assignment',

@@ -7,13 +7,7 @@ import {
   startsWithCue,
 } from '../transcript/sentenceQueries'
 import type { Sentence, Transcript } from '../transcript/types'
-import {
-  getReaction,
-  isAgreement,
-  isNegated,
-  listReplies,
-  type Reaction,
-} from './dialogue'
+import { getReaction, isNegated, listReplies, type Reaction } from './dialogue'
 import { findGovernedVerb } from './findTask'
 import {
   countNearbyCues,
@@ -51,7 +45,8 @@ function findProposal(sentence: Sentence): CueMatch | undefined {
         'proposal',
         'directive',
         'plan',
-        'requirement'
+        'requirement',
+        'preference'
       )
   const isNegative = matches.some(({ startIndex, endIndex }) =>
     isNegated(sentence, {
@@ -59,7 +54,11 @@ function findProposal(sentence: Sentence): CueMatch | undefined {
       endIndex: endIndex + TRAILING_NEGATION_WORD_COUNT,
     })
   )
-  return isNegative ? undefined : matches[0]
+  return isNegative
+    ? undefined
+    : (matches.find(
+        ({ cue }) => cue !== 'preference' && cue !== 'requirement'
+      ) ?? matches[0])
 }
 
 function getFeatures(transcript: Transcript, index: number): Features {
@@ -68,7 +67,7 @@ function getFeatures(transcript: Transcript, index: number): Features {
     decisionPhrase: hasCue(sentence, 'decision'),
     choicePhrase: hasCue(sentence, 'choice'),
     choiceVerb: hasCue(sentence, 'choiceVerb'),
-    requirement: hasCue(sentence, 'requirement'),
+    preference: hasCue(sentence, 'preference'),
     task: hasCue(sentence, 'taskVerb', 'deadline', 'overview'),
     personalPronoun: hasCue(sentence, 'personalPronoun'),
     terms: Math.log1p(sentence.terms.size),
@@ -80,6 +79,7 @@ function getFeatures(transcript: Transcript, index: number): Features {
       countNearbyCues(transcript, index, NEARBY_SENTENCE_COUNT, [
         'choiceVerb',
         'requirement',
+        'preference',
         'plan',
       ])
     ),
@@ -98,7 +98,10 @@ function isAccepted(
   proposal: CueMatch,
   reaction: Reaction
 ): boolean {
-  if (sentence.isQuestion || hasCue(sentence, 'hedge', 'condition'))
+  if (
+    hasCue(sentence, 'hedge') ||
+    (!sentence.isQuestion && hasCue(sentence, 'condition'))
+  )
     return reaction === 'agreed'
   return (
     reaction !== 'rejected' &&
@@ -107,13 +110,26 @@ function isAccepted(
 }
 
 function isExplicitChoice(
+  sentence: Sentence,
   { cue }: CueMatch,
   hasChoiceVerb: boolean,
   reaction: Reaction
 ): boolean {
-  if (cue === 'proposal') return reaction === 'agreed'
-  if (cue === 'directive') return reaction === 'agreed' || hasChoiceVerb
-  return cue === 'choice' || (cue === 'plan' && hasChoiceVerb)
+  // An acknowledgement of "Should we use it?" is a yes.
+  if (cue === 'proposal')
+    return reaction === 'agreed' || (sentence.isQuestion && hasChoiceVerb)
+  if (cue === 'directive') {
+    const isConcrete = hasCue(sentence, 'taskVerb', 'deadline')
+    return (
+      hasChoiceVerb ||
+      reaction === 'agreed' ||
+      (isConcrete && reaction === 'acknowledged')
+    )
+  }
+  return (
+    cue === 'choice' ||
+    (cue === 'plan' && hasChoiceVerb && !hasCue(sentence, 'requirement'))
+  )
 }
 
 export function findDecisionCandidate(
@@ -146,15 +162,25 @@ export function findDecisionCandidate(
     (verb && isNegated(sentence, verb))
   )
     return null
-  const isExplicit = isExplicitChoice(proposal, verb !== undefined, reaction)
+  const isExplicit = isExplicitChoice(
+    sentence,
+    proposal,
+    verb !== undefined,
+    reaction
+  )
   if (
     !isExplicit &&
-    (!sentence.isFluent || startsWithCue(sentence, 'continuation'))
+    (!sentence.isFluent ||
+      sentence.isQuestion ||
+      startsWithCue(sentence, 'continuation', 'questionWord'))
   )
     return null
   // A question reads as a decision only beside its answer.
   const contextIndices =
-    sentence.isQuestion && isAgreement(sentences[index + 1]) ? [index + 1] : []
+    sentence.isQuestion &&
+    startsWithCue(sentences[index + 1], 'agreement', 'acknowledgement')
+      ? [index + 1]
+      : []
   return {
     index,
     contextIndices,

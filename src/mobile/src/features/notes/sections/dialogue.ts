@@ -62,10 +62,27 @@ function objectsTo(reply: Sentence, sentence: Sentence): boolean {
   )
 }
 
-export function isAgreement(reply: Sentence): boolean {
+function isAgreement(reply: Sentence): boolean {
   return (
     startsWithCue(reply, 'agreement') ||
     (hasCue(reply, 'agreement') && countTermsOutside(reply, 'agreement') <= 1)
+  )
+}
+
+/** The second sentence of "Let me check. Yes, it is." */
+export function isDelayedAnswer(sentence: Sentence | undefined): boolean {
+  return (
+    sentence !== undefined &&
+    startsWithCue(sentence, 'anaphor') &&
+    !hasCue(
+      sentence,
+      'deferral',
+      'condition',
+      'hedge',
+      'smallTalk',
+      'negation',
+      'deadline'
+    )
   )
 }
 
@@ -74,7 +91,10 @@ export function getReaction(transcript: Transcript, index: number): Reaction {
   const sentence = transcript.sentences[index]
   let reaction: Reaction = 'none'
   for (const reply of listReplies(transcript, index)) {
-    if (objectsTo(reply, sentence)) return 'rejected'
+    const negatesAgreement = listMatches(reply, 'agreement').some((match) =>
+      isNegated(reply, match)
+    )
+    if (negatesAgreement || objectsTo(reply, sentence)) return 'rejected'
     if (isAgreement(reply)) return 'agreed'
     if (opensWithRefusal(reply)) return 'rejected'
     if (startsWithCue(reply, 'acknowledgement')) reaction = 'acknowledged'

@@ -50,6 +50,12 @@ function findAuxiliaryTask(
   owner: CueMatch,
   language: Language
 ): Task | null {
+  // The verb of "Who tells the tenants? I will." is in the question.
+  const isElliptical =
+    owner.startIndex === sentence.bodyIndex &&
+    owner.endIndex === sentence.words.length
+  if (isElliptical && sentence.isFluent) return { ...owner, hasTaskVerb: true }
+
   const verb = findGovernedVerb(sentence, owner, 'taskVerb', language)
   const nonTaskVerb =
     findGovernedVerb(sentence, owner, 'stativeVerb', language) ??
@@ -92,7 +98,11 @@ function getFiniteVerbOwner(
       )
     )
       return null
-    if (followsName && words[startIndex].startsClause) return 'assignment'
+    // "Emma, order the cake", or "Emma to order the cake".
+    const isAddressed =
+      words[startIndex].startsClause ||
+      (startIndex === bodyIndex + 2 && words[startIndex - 1].symbol === 'to')
+    if (followsName && isAddressed) return 'assignment'
     return opensSentence ? 'instruction' : null
   }
   const hasSubject = listMatches(sentence, 'taskSubject').some(

@@ -18,16 +18,29 @@ const MIN_WORD_COUNT = 5
 const MAX_WORD_COUNT = 32
 const MIN_TERM_COUNT = 2
 
+/** Whether `sentence` only reacts, leans on the sentence before it, or runs the meeting. */
+function isAside(sentence: Sentence): boolean {
+  if (
+    hasCue(sentence, 'deferral', 'objection') ||
+    startsWithCue(sentence, 'continuation')
+  )
+    return true
+  if (hasCue(sentence, 'overview')) return false
+  return (
+    startsWithCue(sentence, 'anaphor') ||
+    listMatches(sentence, 'smallTalk', 'procedure').some(
+      ({ startIndex }) => startIndex >= sentence.bodyIndex
+    )
+  )
+}
+
 function isReadableAlone(sentence: Sentence): boolean {
   return (
     sentence.isComplete &&
     !sentence.isQuestion &&
     sentence.wordCount >= MIN_WORD_COUNT &&
     sentence.wordCount <= MAX_WORD_COUNT &&
-    !hasCue(sentence, 'deferral', 'procedure', 'objection') &&
-    !startsWithCue(sentence, 'continuation') &&
-    (hasCue(sentence, 'overview') ||
-      !(hasCue(sentence, 'smallTalk') || startsWithCue(sentence, 'anaphor'))) &&
+    !isAside(sentence) &&
     countTermsOutside(sentence, 'agreement', 'smallTalk') >= MIN_TERM_COUNT
   )
 }
@@ -74,7 +87,13 @@ export function findKeyPointCandidate(
       determiners: getCueDensity(sentence, 'determiner'),
       personalPronouns: getCueDensity(sentence, 'personalPronoun'),
       anaphors: getCueDensity(sentence, 'anaphor'),
-      outcome: hasCue(sentence, 'requirement', 'decision', 'choiceVerb'),
+      outcome: hasCue(
+        sentence,
+        'requirement',
+        'preference',
+        'decision',
+        'choiceVerb'
+      ),
       position: getRelativePosition(transcript, index),
     },
   }

@@ -5,7 +5,7 @@ import {
   startsWithCue,
 } from '../transcript/sentenceQueries'
 import type { Sentence, Transcript } from '../transcript/types'
-import { listReplies } from './dialogue'
+import { isDelayedAnswer, listReplies } from './dialogue'
 import type { Candidate } from './types'
 
 const MIN_QUESTION_WORD_COUNT = 4
@@ -45,21 +45,15 @@ function changesSubject(question: Sentence, replies: Sentence[]): boolean {
     startsWithCue(reply, 'acknowledgement', 'agreement', 'refusal', 'anaphor')
   )
     return false
+  if (hasCue(question, 'personalPronoun')) return false
+  if (startsWithCue(question, 'polarQuestion'))
+    return hasCue(reply, 'decision', 'assignment', 'commitment')
   return (
     startsWithCue(question, 'quantityQuestion') &&
     reply.wordCount > MAX_ELLIPTICAL_WORD_COUNT &&
-    !hasCue(question, 'personalPronoun') &&
     !replies.some((sentence) =>
       hasCue(sentence, 'number', 'deadline', 'nonFuture')
     )
-  )
-}
-
-/** The second sentence of "Let me check. Yes, it is." */
-function isDelayedAnswer(sentence: Sentence): boolean {
-  return (
-    startsWithCue(sentence, 'anaphor') &&
-    !hasCue(sentence, 'deferral', 'condition', 'hedge', 'smallTalk')
   )
 }
 
@@ -72,10 +66,10 @@ function isLeftOpen(transcript: Transcript, index: number): boolean {
 
   const [reply, followUp] = replies
   if (hasCue(reply, 'deferral', 'openIssue')) {
-    return !followUp || !isDelayedAnswer(followUp)
+    return !isDelayedAnswer(followUp)
   }
   return (
-    startsWithCue(question, 'interrogative') &&
+    startsWithCue(question, 'questionWord', 'polarQuestion') &&
     changesSubject(question, replies)
   )
 }

@@ -6,6 +6,13 @@ import type { Features, Weights } from './types'
 /** About three minutes of speech, in which a meeting hands out its tasks. */
 const CLOSING_WORD_COUNT = 500
 
+/** About five minutes of speech. The fitted weights come from far longer meetings. */
+const MAX_SHORT_CALL_WORD_COUNT = 750
+
+export function isShortCall({ wordCount }: Transcript): boolean {
+  return wordCount <= MAX_SHORT_CALL_WORD_COUNT
+}
+
 export function computeProbability(
   features: Features,
   weights: Weights

@@ -1,5 +1,6 @@
 import { countSharedTerms, isInsideCue } from '../transcript/sentenceQueries'
 import type { Sentence, Transcript } from '../transcript/types'
+import { isShortCall } from './scoring'
 import type { Candidate, ScoredCandidate } from './types'
 
 /** Also bounds the pairwise search for repeats. */
@@ -35,14 +36,29 @@ export function isRepeat(sentence: Sentence, original: Sentence): boolean {
   )
 }
 
+function countQuotedTerms(
+  { sentences }: Transcript,
+  candidate: Candidate
+): number {
+  // Each sentence counts too, because a reply such as "I will" has no term.
+  return listSentenceIndices(candidate).reduce(
+    (sum, index) => sum + 1 + sentences[index].terms.size,
+    0
+  )
+}
+
 /** The candidates that are explicit or reach `minScore`, each stated once and in its fullest form. */
 export function selectItems(
-  { sentences }: Transcript,
+  transcript: Transcript,
   candidates: ScoredCandidate[],
   minScore: number
 ): Candidate[] {
+  const { sentences } = transcript
   const qualified = candidates
-    .filter(({ isExplicit, score }) => isExplicit || score >= minScore)
+    .filter(
+      ({ isExplicit, score }) =>
+        isExplicit || (score >= minScore && !isShortCall(transcript))
+    )
     .filter(
       ({ index }) =>
         sentences[index].isComplete &&
@@ -56,17 +72,13 @@ export function selectItems(
     .slice(0, MAX_ITEM_COUNT)
     .sort(
       (first, second) =>
-        sentences[second.index].terms.size - sentences[first.index].terms.size
+        countQuotedTerms(transcript, second) -
+        countQuotedTerms(transcript, first)
     )
+
   const quotedIndices = new Set<number>()
   const selected: Candidate[] = []
-  const hasContext = ({ contextIndices = [] }: Candidate): boolean =>
-    contextIndices.length > 0
-
-  for (const candidate of [
-    ...qualified.filter(hasContext),
-    ...qualified.filter((other) => !hasContext(other)),
-  ]) {
+  for (const candidate of qualified) {
     const indices = listSentenceIndices(candidate)
     if (indices.some((index) => quotedIndices.has(index))) continue
     const quotedSentences = [...quotedIndices].map((index) => sentences[index])

@@ -1,10 +1,9 @@
 import { countTermsOutside, hasCue } from '../transcript/sentenceQueries'
 import type { Transcript } from '../transcript/types'
+import { isShortCall } from './scoring'
 import type { Candidate } from './types'
 
 const MAX_SUMMARY_SENTENCE_COUNT = 3
-/** A short call repeats too few terms to rank by, and states its subject first. */
-const MAX_SHORT_CALL_WORD_COUNT = 500
 /** A transcript without any highlight is very short or unpunctuated, so its start will do. */
 const FALLBACK_SENTENCE_COUNT = 20
 const MIN_FALLBACK_TERM_COUNT = 2
@@ -31,7 +30,8 @@ export function splitHighlights(
   const getPriority = ({ index }: Candidate): number =>
     Number(hasCue(transcript.sentences[index], 'overview'))
   const ordered = [...highlights]
-  if (transcript.wordCount <= MAX_SHORT_CALL_WORD_COUNT)
+  // A short call repeats too few terms to rank by, and states its subject first.
+  if (isShortCall(transcript))
     ordered.sort((first, second) => first.index - second.index)
   ordered.sort((first, second) => getPriority(second) - getPriority(first))
   const summaryCount = Math.min(

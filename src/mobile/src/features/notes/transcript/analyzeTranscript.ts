@@ -14,6 +14,9 @@ import type { Sentence, Transcript, Word } from './types'
 const RUN_ON_LENGTH = 170
 /** A shorter clause rarely makes sense alone. */
 const MIN_CLAUSE_LENGTH = 50
+/** Fluent speech repeats a stop word sooner than a content word: "the size of the image". */
+const TERM_REPEAT_DISTANCE = 3
+const STOP_WORD_REPEAT_DISTANCE = 2
 
 function splitRunOnSentence(text: string, language: Language | null): string[] {
   if (!language || text.length <= RUN_ON_LENGTH) return [text]
@@ -35,7 +38,10 @@ function splitRunOnSentence(text: string, language: Language | null): string[] {
 function hasFalseStart(words: Word[]): boolean {
   return words.some(({ symbol, term }, index) =>
     words
-      .slice(index + 1, index + (term ? 4 : 3))
+      .slice(
+        index + 1,
+        index + 1 + (term ? TERM_REPEAT_DISTANCE : STOP_WORD_REPEAT_DISTANCE)
+      )
       .some((later) =>
         term ? later.term?.startsWith(term) : later.symbol === symbol
       )

@@ -3,6 +3,7 @@ import {
   tokenizeSimpleWords,
   type Token,
 } from '@/features/formatting/tokens'
+import { isCueWord } from '../cueMatching'
 import type { Language } from '../languages/loadLanguage'
 import type { Word } from './types'
 
@@ -47,11 +48,10 @@ function getSymbol(
   language: Language
 ): string {
   if (/^\d/.test(key)) return '@number'
-  const { children } = language.cueTrie
   const isName =
     token.text[0] !== token.key[0] &&
     !language.genericNouns.has(key) &&
-    !children.get(previous?.symbol ?? '')?.cues.includes('determiner') &&
+    !isCueWord(previous?.symbol ?? '', 'determiner', language.cueTrie) &&
     !language.cueWords.has(key)
   return isName ? '@name' : key
 }

@@ -4,6 +4,7 @@ import {
   tokenizeCompoundWords,
   type Token,
 } from '@/features/formatting/tokens'
+import { isCueWord } from '../cueMatching'
 import type { Language } from '../languages/loadLanguage'
 
 const MAX_RESTART_WORD_COUNT = 5
@@ -12,7 +13,7 @@ const GENERIC_FILLER =
   /(?:えーっ?と|えっと|ええと|えー|あのー|そのー|うーん|[嗯呃]+|(?:あの|まあ|那个|那個)(?=[、，,]))[、，,]? ?|(?<=^| )(?:[Ee]h+m+|[Uu]h+m*|[Hh]m+|[Ээ]-?[эм]+),? /g
 
 function isNumber({ key }: Token, language: Language): boolean {
-  return /^\d/.test(key) || language.formattingRules.numberWords.has(key)
+  return /^\d/.test(key) || isCueWord(key, 'number', language.cueTrie)
 }
 
 /** Whether the word at `index` was broken off: "w we", "tha that", "pro- product". */
@@ -30,7 +31,8 @@ function isWordFragment(
   const isUnit = index > 0 && isNumber(tokens[index - 1], language)
   if (isUnit || next.separator !== ' ' || language.stopWords.has(key))
     return false
-  if (index > 0 && text !== key) return false
+  // A capital letter is a name, as in "plan B", unless the sentence restarts with it.
+  if (text !== key && !(index === 0 && isPrefix)) return false
   return (
     /^([b-w]|[stwc]h|[bcfgt]r|[bcfps]l|s[pt]|mm)$/.test(key) ||
     (isPrefix && (key.length <= 2 || language.stopWords.has(next.key)))
