@@ -8,6 +8,7 @@ import type { DictationController } from '@/features/dictation/createDictationCo
 import type { DictationSettings } from '@/features/dictation/dictationSettings'
 import type { DictationRepository } from '@/features/dictation/storage/createDictationRepository'
 import type { HandoffServer } from '@/features/handoff/startHandoffServer'
+import type { HistoryRepository } from '@/features/history/storage/createHistoryRepository'
 import type { KeyboardMode } from '@/features/keyboardMode/createKeyboardMode'
 import type { KeyboardSettings } from '@/features/keyboardSettings/createKeyboardSettings'
 import type { Meetings } from '@/features/meetings/createMeetings'
@@ -45,4 +46,5 @@ export interface AppRuntime {
   handoffServer: HandoffServer
   meetings: Meetings
   translation: Translation
+  historyRepository: HistoryRepository
 }

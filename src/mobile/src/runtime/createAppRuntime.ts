@@ -11,6 +11,7 @@ import { createDictationController } from '@/features/dictation/createDictationC
 import { createDictationSettingsStore } from '@/features/dictation/dictationSettings'
 import { createDictationRepository } from '@/features/dictation/storage/createDictationRepository'
 import { startHandoffServer } from '@/features/handoff/startHandoffServer'
+import { createHistoryRepository } from '@/features/history/storage/createHistoryRepository'
 import { createKeyboardMode } from '@/features/keyboardMode/createKeyboardMode'
 import { createKeyboardSettings } from '@/features/keyboardSettings/createKeyboardSettings'
 import { createMeetings } from '@/features/meetings/createMeetings'
@@ -108,6 +109,10 @@ export async function createAppRuntime(
     getTerms: async () => [],
     findCurrentPlace: async () => null,
   })
+  const historyRepository = createHistoryRepository({
+    ...services,
+    recordChanges,
+  })
 
   return {
     services,
@@ -131,5 +136,6 @@ export async function createAppRuntime(
     handoffServer,
     meetings,
     translation,
+    historyRepository,
   }
 }
