@@ -1,0 +1,126 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, TextInput, View } from 'react-native'
+import { AppText } from '@/components/AppText'
+import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { useColors } from '@/components/colors'
+import { MAX_TEXT_SCALE } from '@/components/metrics'
+import { Screen } from '@/components/Screen'
+import { StackHeader } from '@/components/StackHeader'
+import type { Dictation } from '@/features/dictation/dictationSchema'
+import { useDurationFormatter } from '@/features/meetings/hooks/useDurationFormatter'
+import { useCopyText } from '@/hooks/useCopyText'
+import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard'
+import { useDateFormatter } from '@/i18n/useDateFormatter'
+import { useDictationEditor } from '../hooks/useDictationEditor'
+import { DictationActions } from './DictationActions'
+
+export function DictationDetail({
+  dictation,
+}: {
+  dictation: Dictation
+}): ReactElement {
+  const { t } = useTranslation(['history', 'common'])
+  const colors = useColors()
+  const copyText = useCopyText()
+  const {
+    text,
+    isEdited,
+    isSaving,
+    savedEdit,
+    setText,
+    saveEdit,
+    dismissSavedEdit,
+  } = useDictationEditor(dictation)
+  const isBlank = text.trim() === ''
+  useUnsavedChangesGuard(isEdited)
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          actions={<DictationActions dictationId={dictation.id} text={text} />}
+        />
+      }
+      footer={
+        isEdited ? (
+          <Button
+            icon="check"
+            label={t('common:save')}
+            isDisabled={isBlank}
+            isLoading={isSaving}
+            onPress={saveEdit}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            icon="copy"
+            label={t('common:copy')}
+            onPress={() => copyText(text)}
+          />
+        )
+      }
+    >
+      <DictationHeading dictation={dictation} />
+      <Card isSelected={isEdited} style={styles.card}>
+        <TextInput
+          multiline
+          aria-label={t('detail.text')}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          value={text}
+          onChangeText={setText}
+          style={[styles.input, { color: colors.textPrimary }]}
+        />
+      </Card>
+      <AppText
+        role={isBlank ? 'alert' : undefined}
+        variant="caption"
+        color={isBlank ? 'danger' : 'textSecondary'}
+      >
+        {t(isBlank ? 'detail.blank' : 'detail.hint')}
+      </AppText>
+    </Screen>
+  )
+}
+
+function DictationHeading({
+  dictation,
+}: {
+  dictation: Dictation
+}): ReactElement {
+  const { t } = useTranslation('home')
+  const { formatDay, formatTime } = useDateFormatter()
+  const formatDuration = useDurationFormatter()
+  const date = new Date(dictation.createdAt)
+  const details = [
+    formatTime(date),
+    t('words', { count: dictation.wordCount }),
+    formatDuration(dictation.durationSec),
+    dictation.sourceApp,
+  ]
+  return (
+    <View style={styles.heading}>
+      <AppText role="heading" variant="heading">
+        {formatDay(date)}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {details.filter(Boolean).join(' · ')}
+      </AppText>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 4 },
+  card: { flex: 1, minHeight: 140, padding: 0, overflow: 'hidden' },
+  // The field takes the room above the keyboard and scrolls itself, which keeps the cursor in view.
+  input: {
+    position: 'absolute',
+    inset: 0,
+    padding: 16,
+    fontSize: 17,
+    lineHeight: 25,
+    textAlignVertical: 'top',
+  },
+})
