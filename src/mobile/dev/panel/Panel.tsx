@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { clipChannel, openAppLink } from '../phone/phoneEvents'
 import { phoneStore } from '../phone/phoneStore'
 import { PhoneCheckbox, PhoneSelect } from './controls'
+import { sampleDataChannel } from './sampleDataChannel'
 
 const CLIP_URLS = import.meta.glob<string>('./*.wav', {
   base: '../../../../dev/speech/samples',
@@ -41,6 +42,9 @@ export function Panel(): ReactElement {
         }
       >
         Force quit
+      </button>
+      <button onClick={() => sampleDataChannel.postMessage(null)}>
+        Load sample data
       </button>
       <form action={(values) => openAppLink(String(values.get('url')))}>
         <input

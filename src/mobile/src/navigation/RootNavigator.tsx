@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
 import { LinkHandler } from '@/features/links/LinkHandler'
 import { useRuntime } from '@/runtime/RuntimeContext'
+import { CalendarScreen } from '@/screens/CalendarScreen'
+import { DictationDetailScreen } from '@/screens/DictationDetailScreen'
 import { DictationScreen } from '@/screens/DictationScreen'
 import { DictationSettingsScreen } from '@/screens/DictationSettingsScreen'
 import { KeyboardModeReadyScreen } from '@/screens/KeyboardModeReadyScreen'
@@ -83,6 +85,16 @@ export function RootNavigator(): ReactElement {
           name="LanguagePacks"
           component={LanguagePacksScreen}
           layout={createPaidLayout('translation')}
+        />
+        <Stack.Screen
+          name="Calendar"
+          component={CalendarScreen}
+          layout={createPaidLayout('calendar')}
+        />
+        <Stack.Screen
+          name="DictationDetail"
+          component={DictationDetailScreen}
+          layout={createPaidLayout('history')}
         />
       </Stack.Navigator>
       <LinkHandler />

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useColors } from '@/components/colors'
 import { Icon } from '@/components/Icon'
 import type { IconName } from '@/components/Icon'
+import { HistoryScreen } from '@/screens/HistoryScreen'
 import { HomeScreen } from '@/screens/HomeScreen'
 import { MeetingsScreen } from '@/screens/MeetingsScreen'
 import { SettingsScreen } from '@/screens/SettingsScreen'
@@ -50,6 +51,7 @@ export function TabNavigator(): ReactElement {
       })}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
       <Tab.Screen
         name="Meetings"
         component={MeetingsScreen}

@@ -15,6 +15,7 @@ import { LatestResult } from '@/features/dictation/components/LatestResult'
 import { ModelPill } from '@/features/dictation/components/ModelPill'
 import { WordsToday } from '@/features/dictation/components/WordsToday'
 import { useModelPreload } from '@/features/dictation/hooks/useModelPreload'
+import { RecentItems } from '@/features/history/components/RecentItems'
 import { KeyboardModeCard } from '@/features/keyboardMode/components/KeyboardModeCard'
 import { ActiveMeetingCard } from '@/features/meetings/components/ActiveMeetingCard'
 import type { TabScreenProps } from '@/navigation/types'
@@ -83,6 +84,7 @@ export function HomeScreen({
       <LatestResult />
       <IncompleteDictations />
       <KeyboardModeCard />
+      <RecentItems />
     </Screen>
   )
 }
