@@ -21,8 +21,6 @@ import {
 } from './t5Layers'
 import type { KeysAndValues, T5Graph } from './t5Layers'
 
-const BASE_URL = 'https://huggingface.co/google-t5/t5-small/resolve/main'
-
 /** Both graphs take one unpadded sentence, so they declare their attention masks and ignore them. */
 function encodeEncoder(graph: T5Graph): Uint8Array {
   const tokenIds = graph.addInput('input_ids', 'int64', [1, 'source'])
@@ -118,10 +116,12 @@ function encodeVocabulary(tokenizerJson: Buffer): Uint8Array {
 }
 
 /** Builds t5-small as 8-bit files with the inputs, outputs and tokenizer format of the Opus-MT packs. */
-export async function convertT5(): Promise<TranslationFiles<Uint8Array>> {
+export async function convertT5(
+  baseUrl: string
+): Promise<TranslationFiles<Uint8Array>> {
   const [checkpoint, sentencePieces, tokenizerJson] = await Promise.all(
     ['model.safetensors', 'spiece.model', 'tokenizer.json'].map((name) =>
-      downloadBytes(`${BASE_URL}/${name}`)
+      downloadBytes(`${baseUrl}/${name}`)
     )
   )
   const weights = [...readSafetensors(checkpoint)]

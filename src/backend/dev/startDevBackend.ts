@@ -1,6 +1,13 @@
 import cors from '@fastify/cors'
 import type { SpeechModel } from '@orbquill/contracts/catalog'
+import { mapFiles } from '@orbquill/contracts/languagePacks'
+import type { LanguagePack } from '@orbquill/contracts/languagePacks'
 import { prepareSpeechModel } from '../../../dev/speech/prepareSpeechModel'
+import {
+  getCachePath,
+  listAvailablePacks,
+  prepareModel,
+} from '../../../dev/translation/prepareModel'
 import { createCatalogEntry, SPEECH_MODELS } from '../src/catalog/speechModels'
 import { createServer } from '../src/createServer'
 import { registerFileRoute } from './fileRoute'
@@ -12,7 +19,7 @@ export interface DevBackend {
   close(): Promise<void>
 }
 
-/** The real routes, with canned receipts and with Micro and Mini served from the cache. */
+/** The real routes, with canned receipts and with Micro, Mini and the language packs served from the cache. */
 export async function startDevBackend(options: {
   allowedOrigin: string
 }): Promise<DevBackend> {
@@ -20,6 +27,8 @@ export async function startDevBackend(options: {
   const models: SpeechModel[] = []
   const server = createServer({
     models,
+    listLanguagePacks: async () =>
+      (await listAvailablePacks()).map((pack) => publishPack(pack, publisher)),
     verifiers: { ios: verifyCannedToken, android: verifyCannedToken },
     logLevel: 'warn',
   })
@@ -27,12 +36,12 @@ export async function startDevBackend(options: {
     origin: [options.allowedOrigin],
     exposedHeaders: ['Content-Range'],
   })
-  const publishFile = registerFileRoute(server)
+  const publisher: FilePublisher = registerFileRoute(server)
   const url = await server.listen({ host: '127.0.0.1', port: 0 })
 
   try {
     for (const model of SPEECH_MODELS) {
-      models.push(await publishCachedModel(model, publishFile))
+      models.push(await publishCachedModel(model, publisher))
     }
   } catch (error) {
     await server.close()
@@ -44,7 +53,7 @@ export async function startDevBackend(options: {
 /** Converted weights differ from the publisher's file, so their checksum is recomputed. */
 async function publishCachedModel(
   model: SpeechModel,
-  publishFile: FilePublisher
+  { publishFile }: FilePublisher
 ): Promise<SpeechModel> {
   if (model.id !== 'micro' && model.id !== 'mini') return model
   const { modelPath, voiceDetectorPath } = await prepareSpeechModel(model.id)
@@ -52,4 +61,21 @@ async function publishCachedModel(
     { ...model, ...(await publishFile(modelPath)) },
     await publishFile(voiceDetectorPath)
   )
+}
+
+/** Weights are downloaded when the app first asks for one of their files. */
+function publishPack(
+  pack: LanguagePack,
+  { publishOnDemand }: FilePublisher
+): LanguagePack {
+  const models = pack.models.map((model) => ({
+    ...model,
+    files: mapFiles(model, (file) =>
+      publishOnDemand(file, async () => {
+        await prepareModel(model)
+        return getCachePath(file)
+      })
+    ),
+  }))
+  return { ...pack, models }
 }

@@ -1,6 +1,8 @@
 import { catalogSchema } from '@orbquill/contracts/catalog'
 import { PRODUCT_IDS } from '@orbquill/contracts/entitlement'
+import { languagePackListSchema } from '@orbquill/contracts/languagePacks'
 import { describe, expect, it, onTestFinished } from 'vitest'
+import { LANGUAGE_PACKS } from './catalog/languagePacks'
 import { SPEECH_MODELS } from './catalog/speechModels'
 import { createServer } from './createServer'
 import type { ServerOptions } from './createServer'
@@ -22,6 +24,7 @@ async function startServer(overrides: Partial<ServerOptions> = {}) {
   let log = ''
   const server = createServer({
     models: SPEECH_MODELS,
+    listLanguagePacks: async () => LANGUAGE_PACKS,
     verifiers: { ios: async () => createEntitlement('expired') },
     logLevel: 'info',
     logStream: { write: (line) => (log += line) },
@@ -66,6 +69,23 @@ it('serves a valid catalog whose free models are Micro, Mini and Ultra', async (
   const { models } = catalogSchema.parse(await response.json())
   const freeModels = models.filter(({ tier }) => tier === 'free')
   expect(freeModels.map(({ id }) => id)).toEqual(['micro', 'mini', 'ultra'])
+})
+
+it('serves French, German and Spanish packs with a model for each direction', async () => {
+  const { url } = await startServer()
+
+  const response = await fetch(`${url}/language-packs`)
+
+  const { packs } = languagePackListSchema.parse(await response.json())
+  expect(packs).toMatchObject(
+    ['fr', 'de', 'es'].map((code) => ({
+      code,
+      models: [
+        { sourceLanguage: 'en', targetLanguage: code },
+        { sourceLanguage: code, targetLanguage: 'en' },
+      ],
+    }))
+  )
 })
 
 describe('POST /entitlement', () => {

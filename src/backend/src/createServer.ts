@@ -1,4 +1,8 @@
 import type { Catalog, SpeechModel } from '@orbquill/contracts/catalog'
+import type {
+  LanguagePack,
+  LanguagePackList,
+} from '@orbquill/contracts/languagePacks'
 import Fastify from 'fastify'
 import type { FastifyInstance, LogLevel } from 'fastify'
 import { registerEntitlementRoute } from './entitlement/entitlementRoute'
@@ -11,6 +15,7 @@ const REQUEST_TIMEOUT_MS = 10_000
 
 export interface ServerOptions extends EntitlementOptions {
   models: SpeechModel[]
+  listLanguagePacks(): Promise<LanguagePack[]>
   logLevel: LogLevel
   /** Default: standard output. */
   logStream?: { write(line: string): void }
@@ -36,6 +41,9 @@ export function createServer(options: ServerOptions): FastifyInstance {
 
   server.get('/health', { logLevel: 'silent' }, () => ({ status: 'ok' }))
   server.get('/catalog', (): Catalog => ({ models: options.models }))
+  server.get('/language-packs', async (): Promise<LanguagePackList> => ({
+    packs: await options.listLanguagePacks(),
+  }))
   server.register(registerEntitlementRoute, options)
   return server
 }

@@ -1,5 +1,6 @@
+import { LANGUAGE_PACKS } from './catalog/languagePacks'
 import { SPEECH_MODELS } from './catalog/speechModels'
-import { relocateModel } from './catalog/storageUrls'
+import { relocateModel, relocatePack } from './catalog/storageUrls'
 import { ConfigError, loadConfig } from './config'
 import type { Config } from './config'
 import { createServer } from './createServer'
@@ -17,6 +18,8 @@ async function startServer(config: Config): Promise<void> {
   }
   const server = createServer({
     models: SPEECH_MODELS.map((model) => relocateModel(model, storageUrl)),
+    listLanguagePacks: async () =>
+      LANGUAGE_PACKS.map((pack) => relocatePack(pack, storageUrl)),
     verifiers,
     logLevel: config.logLevel,
     trustedProxies: config.trustedProxies,

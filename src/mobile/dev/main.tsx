@@ -1,9 +1,11 @@
 import { createRoot } from 'react-dom/client'
 import { Dimensions } from 'react-native'
 import { createAppLoader } from '@/runtime/createAppLoader'
-import { App } from '../App'
+import { sampleDataChannel } from './panel/sampleDataChannel'
 import { phoneStore, trackForegroundApp } from './phone/phoneStore'
 import './phone/screen.css'
+import { loadSampleData } from './sampleData/loadSampleData'
+import { ActivitySwitch } from './selection/ActivitySwitch'
 import { createPreviewServices } from './services/createPreviewServices'
 
 const rootElement = document.getElementById('root')!
@@ -14,4 +16,8 @@ if (phoneStore.getState().hasLargeText) {
 trackForegroundApp(rootElement, 'orbquill')
 
 const loader = createAppLoader(await createPreviewServices())
-createRoot(rootElement).render(<App loader={loader} />)
+sampleDataChannel.onmessage = async () => {
+  const { services, recordChanges } = await loader.getRuntime()
+  await loadSampleData(services.database, recordChanges)
+}
+createRoot(rootElement).render(<ActivitySwitch loader={loader} />)

@@ -2,6 +2,7 @@ import { Suspense, useState } from 'react'
 import type { ReactElement } from 'react'
 import { useStore } from 'zustand'
 import { phoneStore } from '../phone/phoneStore'
+import { SelectionMenu } from '../selection/SelectionMenu'
 import { NOTE_FIELDS } from './noteFields'
 import { NotesKeyboard } from './NotesKeyboard'
 
@@ -45,6 +46,7 @@ export function NotesApp(): ReactElement {
           onClick={() => setIsEditing(true)}
         />
       ))}
+      {textArea && <SelectionMenu textArea={textArea} />}
       {needsKeyboard && !isKeyboardEnabled && (
         <p>Enable the keyboard in Orbquill to type here.</p>
       )}

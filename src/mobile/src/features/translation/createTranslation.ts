@@ -17,13 +17,12 @@ import { createPairStore } from './createPairStore'
 import { findRoute } from './languagePairs'
 import type { RouteStep } from './languagePairs'
 import {
+  MAX_TEXT_LENGTH,
   translateAlongRoute,
   TranslationCanceledError,
 } from './translateAlongRoute'
 import type { TranslationOptions } from './translateAlongRoute'
 
-/** Fits the transcript of a meeting of nearly two hours. */
-export const MAX_TEXT_LENGTH = 100_000
 /** The keyboard's request runs in the background, where iOS allows about 30 seconds. */
 export const MAX_SELECTION_LENGTH = 2_000
 

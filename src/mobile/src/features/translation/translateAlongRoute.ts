@@ -5,6 +5,9 @@ import type {
 import { splitSegments } from './text/splitSegments'
 import { translateSegment } from './text/translateSegment'
 
+/** Fits the transcript of a meeting of nearly two hours. */
+export const MAX_TEXT_LENGTH = 100_000
+
 /** Lends `task` the loaded `model`. */
 export type ModelRunner = <Result>(
   model: LocalTranslationModel,

@@ -21,7 +21,7 @@ export interface Tokenizer {
   /** Also the decoder's first input. */
   paddingTokenId: number
   endTokenId: number
-  unknownTokenId: number
+  isKnownCharacter(character: string): boolean
   /** Ends with `endTokenId`. */
   encodeText(text: string): number[]
   decodeTokens(tokenIds: number[]): string
@@ -91,15 +91,20 @@ export function createTokenizer(
   const endTokenId = vocabulary['</s>']
   const unknownTokenId = vocabulary[UNKNOWN_PIECE]
 
+  function encodeText(text: string): number[] {
+    return pieceTokenizer
+      .tokenize(text)
+      .map((piece) => tokenIdsByPiece.get(piece) ?? unknownTokenId)
+      .concat(endTokenId)
+  }
+
   return {
     paddingTokenId: vocabulary['<pad>'],
     endTokenId,
-    unknownTokenId,
-    encodeText: (text) =>
-      pieceTokenizer
-        .tokenize(text)
-        .map((piece) => tokenIdsByPiece.get(piece) ?? unknownTokenId)
-        .concat(endTokenId),
+    encodeText,
+    isKnownCharacter: (character) =>
+      tokenIdsByPiece.has(character) ||
+      !encodeText(character).includes(unknownTokenId),
     decodeTokens: (tokenIds) =>
       tokenIds
         .filter((tokenId) => tokenId !== unknownTokenId)

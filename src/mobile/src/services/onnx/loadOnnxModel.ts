@@ -42,8 +42,8 @@ export async function loadOnnxModel(
 
   return {
     findUnknownCharacters: async (text) =>
-      [...new Set(text)].filter((character) =>
-        tokenizer.encodeText(character).includes(tokenizer.unknownTokenId)
+      [...new Set(text)].filter(
+        (character) => !tokenizer.isKnownCharacter(character)
       ),
     async translateSentence(sentence) {
       const sourceTokenIds = tokenizer.encodeText(model.inputPrefix + sentence)

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/Button'
 import { TextField } from '@/components/TextField'
 import { useRuntime } from '@/runtime/RuntimeContext'
-import { MAX_TEXT_LENGTH } from '../createTranslation'
+import { MAX_TEXT_LENGTH } from '../translateAlongRoute'
 import type { TranslationForm } from '../hooks/useTranslationForm'
 
 /** Below this the limit is too far away to be worth a line. */

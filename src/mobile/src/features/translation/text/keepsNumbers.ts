@@ -1,4 +1,5 @@
 const THOUSANDS_SEPARATOR = /(\d)[.,\s](?=\d{3}(?!\d))/g
+const ZERO_MINUTES = /:00\b/g
 const HOURS_PER_HALF_DAY = 12
 
 function listDigitRuns(text: string): string[] {
@@ -18,7 +19,7 @@ function isSameHour(left: string, right: string): boolean {
 export function keepsNumbers(source: string, translation: string): boolean {
   const hasTwelveHourTime = /\d\s?[ap]\.?m\b/i.test(`${source} ${translation}`)
   const translatedRuns = listDigitRuns(translation)
-  return listDigitRuns(source).every((sourceRun) =>
+  return listDigitRuns(source.replace(ZERO_MINUTES, '')).every((sourceRun) =>
     translatedRuns.some(
       (run) =>
         run === sourceRun || (hasTwelveHourTime && isSameHour(run, sourceRun))

@@ -1,4 +1,5 @@
 const EMOJI = String.raw`[#*\d]\uFE0F?\u20E3|[\p{Extended_Pictographic}\p{Regional_Indicator}\p{Emoji_Modifier}\u200D\uFE0F\u{E0020}-\u{E007F}]`
+const LETTER = String.raw`[\p{L}\p{M}]`
 const LIST_MARKER = String.raw`(?:[-–—*•>☐]|#{1,6}|\d{1,3}[.)]|\[[ x]\]|\[[\d:]+\])\s`
 const LEADING_DECORATION = new RegExp(`^(?:\\s|${EMOJI}|${LIST_MARKER})*`, 'u')
 const DECORATION_RUN = new RegExp(`(?:\\s|${EMOJI})+`, 'gu')
@@ -11,7 +12,7 @@ const PROTECTED_PATTERNS = [
   // An email address or a mention.
   String.raw`[\w.+-]*@[\w-]+(?:\.[\w-]+)*`,
   // A domain or a file name.
-  String.raw`\b[\w-]{2,}(?:\.[a-z][a-z\d-]+)+(?!\p{L})(?:/${URL_TAIL})?`,
+  String.raw`\b[\w-]{2,}(?:\.[\w-]+)*\.[a-z][a-z\d]{1,3}(?!\p{L})(?:/${URL_TAIL})?`,
   String.raw`#\p{L}[\p{L}\d_]*`,
   EMOJI,
   // Typed text that would be mistaken for a placeholder.
@@ -33,12 +34,17 @@ export function splitDecoration(
   return [prefix, remainder.slice(0, remainder.length - suffix.length), suffix]
 }
 
-/** Matches a symbol alone, and a letter with the word around it. */
-export function createCharacterPattern(character: string): string {
-  const escaped = `\\u{${character.codePointAt(0)!.toString(16)}}`
-  return /[\p{L}\p{M}]/u.test(character)
-    ? String.raw`(?<![\p{L}\p{M}])[\p{L}\p{M}]*${escaped}[\p{L}\p{M}]*`
-    : escaped
+/** Matches any of `characters`, along with the rest of the word if it is a letter. */
+export function createCharacterPatterns(characters: string[]): string[] {
+  if (characters.length === 0) return []
+  const escapes = characters.map(
+    (character) => `\\u{${character.codePointAt(0)!.toString(16)}}`
+  )
+  const characterClass = `[${escapes.join('')}]`
+  return [
+    `(?<!${LETTER})${LETTER}*(?=${characterClass})${LETTER}+`,
+    characterClass,
+  ]
 }
 
 /** Adjacent spans are merged, since fewer placeholders survive better. */
@@ -46,7 +52,8 @@ export function splitProtectedSpans(
   sentence: string,
   extraPatterns: string[]
 ): SentenceParts {
-  const span = `(?:${[...PROTECTED_PATTERNS, ...extraPatterns].join('|')})`
+  // A digit left after a span would run into its placeholder's number.
+  const span = `(?:${[...PROTECTED_PATTERNS, ...extraPatterns].join('|')})\\d*`
   return sentence.split(new RegExp(`(${span}(?:\\s*${span})*)`, 'u'))
 }
 

@@ -5,7 +5,9 @@ export const MAX_SEGMENT_LENGTH = 400
 /** Covers the longest abbreviation and the space before it. */
 const CONTEXT_LENGTH = 12
 
-const POSSIBLE_END = /[\r\n\t\u2028\u2029]+|[.!?…]["'”’“)\]]{0,2}(?:\s?»)? +/g
+/** An emoji often stands for a period, and the models drop the words before one. */
+const POSSIBLE_END =
+  /[\r\n\t\u2028\u2029]+|[\p{Emoji_Presentation}\uFE0F] +|([.!?…]["'”’“)\]]{0,2}(?:\s?»)?) +/gu
 const INITIAL = /(^|\s)\p{Lu}\.$/u
 /** As in "Jan. 5" and "No. 10". */
 const SHORT_CAPITALIZED_WORD = /(^|\s)\p{Lu}\p{Ll}{1,3}\.$/u
@@ -16,14 +18,14 @@ function isSegmentEnd(
   match: RegExpExecArray,
   language: string
 ): boolean {
-  const [ending] = match
-  if (ending.trim() === '') return true
+  const [ending, punctuation] = match
+  if (!punctuation) return true
   const before = text.slice(
     Math.max(0, match.index - CONTEXT_LENGTH),
     match.index + 1
   )
   const nextCharacter = text.charAt(match.index + ending.length)
-  const isEllipsisOrQuote = /(\.\.|…)$/.test(before) || ending.trim().length > 1
+  const isEllipsisOrQuote = /(\.\.|…)$/.test(before) || punctuation.length > 1
   if (isEllipsisOrQuote) return !/\p{Ll}/u.test(nextCharacter)
   if (language === 'de' && GERMAN_ORDINAL.test(before)) return false
   if (SHORT_CAPITALIZED_WORD.test(before) && /\d/.test(nextCharacter))

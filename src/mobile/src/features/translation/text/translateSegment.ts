@@ -2,7 +2,7 @@ import { endsWithAbbreviation } from '@orbquill/keyboard/insertion/cursorContext
 import type { SentenceTranslator } from '@/services/Translator'
 import { keepsNumbers } from './keepsNumbers'
 import {
-  createCharacterPattern,
+  createCharacterPatterns,
   hasWords,
   isProtectedIndex,
   maskSpans,
@@ -90,7 +90,7 @@ async function translateSentence(
   const unknownCharacters = await translator.findUnknownCharacters(
     straightenQuotes(sentence)
   )
-  const patterns = unknownCharacters.map(createCharacterPattern)
+  const patterns = createCharacterPatterns(unknownCharacters)
   // Numbers stay visible at first, because plurals and dates depend on them.
   const parts = splitProtectedSpans(sentence, patterns)
   const translation = await attemptTranslation(translator, parts)
