@@ -4,24 +4,46 @@ import { join } from 'node:path'
 import { expect, it, onTestFinished } from 'vitest'
 import { createInsertStatement } from '@/features/dictation/storage/dictationRows'
 import { createMeetingInsertStatement } from '@/features/meetings/storage/meetingRows'
+import { createSearchIndexer } from '@/features/search/createSearchIndexer'
 import { createTestDatabase } from '../../../test/createTestDatabase'
 import { createDictation } from '../../../test/dictation/createDictation'
 import { createMeeting } from '../../../test/meetings/createMeeting'
 import { deleteAllRows } from './deleteAllRows'
 
-it('leaves no text in the database file or its search index', async () => {
+async function createFileDatabase() {
   const directory = await mkdtemp(join(tmpdir(), 'orbquill-'))
   onTestFinished(() => rm(directory, { recursive: true }))
   const path = join(directory, 'records.db')
   const database = await createTestDatabase(path)
+  return {
+    database,
+    hasText: async (text: string) => (await readFile(path)).includes(text),
+  }
+}
+
+it('leaves secure deletion on for later records', async () => {
+  const database = await createTestDatabase()
+
+  await deleteAllRows(database)
+
+  expect(
+    await database.execute(
+      `SELECT v FROM search_index_config WHERE k = 'secure-delete'`
+    )
+  ).toEqual([{ v: 1 }])
+})
+
+it('leaves no text in the database file, search index included', async () => {
+  const { database, hasText } = await createFileDatabase()
   await database.executeTransaction([
     createInsertStatement(createDictation({ text: 'call zebulon' })),
     createMeetingInsertStatement(createMeeting({ title: 'about zebulon' })),
   ])
+  await createSearchIndexer(database).updateIndex()
 
   await deleteAllRows(database)
 
-  expect((await readFile(path)).includes('ebulon')).toBe(false)
+  expect(await hasText('zebulon')).toBe(false)
 })
 
 it('empties tables that it has never seen, whatever their foreign keys', async () => {

@@ -9,14 +9,22 @@ export async function deleteAllRows(database: Database): Promise<void> {
     tables
       .filter(({ type }) => type === expectedType)
       .map(({ name }) => `"${name}"`)
+  const createIndexCommands = (
+    command: string,
+    argument: number | null = null
+  ): string[] =>
+    listNames('virtual').map(
+      (name) =>
+        `INSERT INTO ${name} (${name}, rank) VALUES ('${command}', ${argument})`
+    )
 
   const statements = [
     'PRAGMA defer_foreign_keys = ON',
+    // FTS5's secure-delete rewrites the index for each row. One merge at the end drops the same terms.
+    ...createIndexCommands('secure-delete', 0),
     ...listNames('table').map((name) => `DELETE FROM ${name}`),
-    // FTS5 keeps the terms of deleted rows in its segments until they are merged.
-    ...listNames('virtual').map(
-      (name) => `INSERT INTO ${name} (${name}) VALUES ('optimize')`
-    ),
+    ...createIndexCommands('optimize'),
+    ...createIndexCommands('secure-delete', 1),
   ]
   await database.executeTransaction(statements.map((sql) => ({ sql })))
 }

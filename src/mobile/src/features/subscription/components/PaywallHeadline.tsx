@@ -37,5 +37,5 @@ export function PaywallHeadline({
 }
 
 const styles = StyleSheet.create({
-  headline: { alignItems: 'center', gap: 6 },
+  headline: { alignItems: 'center', gap: 6, paddingTop: 4 },
 })
