@@ -89,7 +89,7 @@ it('processes a meeting after a force quit', async () => {
 
 it('links an item to its moment in a three-hour transcript', async () => {
   const segments = Array.from({ length: 1_080 }, (_, index) => ({
-    text: `Passage ${index}. ${'We went on talking. '.repeat(index % 7)}`,
+    text: `Passage ${index}. ${'We went on talking. '.repeat(20 + (index % 7))}`,
     startSec: index * 10,
     endSec: index * 10 + 9,
   }))

@@ -233,3 +233,11 @@ describe('the keyboard model', () => {
     expect(library.getKeyboardModel()).toBeNull()
   })
 })
+
+it('lists only unlocked models as usable', async () => {
+  const { library, accessStore } = await createFixture(PRO, MICRO)
+
+  accessStore.setState({ isEntitled: false })
+
+  expect(library.listUsableModels()).toMatchObject([{ modelId: 'micro' }])
+})

@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 import { AppText } from '@/components/AppText'
 import { Badge } from '@/components/Badge'
-import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { GAP, SCREEN_PADDING } from '@/components/metrics'
 import { DictationLayout } from '@/features/dictation/components/DictationLayout'
@@ -31,27 +30,23 @@ export function ActiveRecording(): ReactElement {
     await recorder.discard()
   }
 
+  const hint = t(isRecording ? 'recorder.recordingHint' : 'recorder.pausedHint')
   const footer = (
-    <>
-      {errorCode && (
-        <Banner icon="mic-off" message={t(`dictation:errors.${errorCode}`)} />
-      )}
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          icon={isRecording ? 'pause' : 'mic'}
-          label={t(isRecording ? 'pause' : 'resume')}
-          onPress={() =>
-            runAction(isRecording ? recorder.pause : recorder.resume)
-          }
-        />
-        <Button
-          icon="square"
-          label={t('recorder.stop')}
-          onPress={() => runAction(recorder.stop)}
-        />
-      </ButtonRow>
-    </>
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        icon={isRecording ? 'pause' : 'mic'}
+        label={t(isRecording ? 'pause' : 'resume')}
+        onPress={() =>
+          runAction(isRecording ? recorder.pause : recorder.resume)
+        }
+      />
+      <Button
+        icon="square"
+        label={t('recorder.stop')}
+        onPress={() => runAction(recorder.stop)}
+      />
+    </ButtonRow>
   )
   return (
     <DictationLayout
@@ -68,7 +63,7 @@ export function ActiveRecording(): ReactElement {
       getLevel={isRecording ? recorder.getLevel : undefined}
       isRecording={isRecording}
     >
-      <View style={styles.status}>
+      <ScrollView contentContainerStyle={styles.status}>
         <AppText role="timer" allowFontScaling={false} style={styles.timer}>
           {formatElapsedTime(recordedSec)}
         </AppText>
@@ -76,10 +71,14 @@ export function ActiveRecording(): ReactElement {
           label={t(isRecording ? 'recorder.recording' : 'recorder.paused')}
           tone={isRecording ? 'danger' : 'warning'}
         />
-        <AppText color="textSecondary" align="center">
-          {t(isRecording ? 'recorder.recordingHint' : 'recorder.pausedHint')}
+        <AppText
+          aria-live="polite"
+          color={errorCode ? 'warning' : 'textSecondary'}
+          align="center"
+        >
+          {errorCode ? t(`dictation:errors.${errorCode}`) : hint}
         </AppText>
-      </View>
+      </ScrollView>
     </DictationLayout>
   )
 }

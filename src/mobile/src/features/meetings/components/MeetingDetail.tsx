@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SCREEN_PADDING } from '@/components/metrics'
 import { Screen } from '@/components/Screen'
@@ -31,12 +31,6 @@ export function MeetingDetail({ meeting }: { meeting: Meeting }): ReactElement {
     setLinkedSec(startSec)
   }
 
-  function renderFooter(): ReactNode {
-    if (progress)
-      return <ProcessingControls meeting={meeting} progress={progress} />
-    return refinement.isAvailable && <RefineControls {...refinement} />
-  }
-
   const actions = (
     <>
       {isReady && <ShareActions meeting={meeting} section={section} />}
@@ -47,7 +41,9 @@ export function MeetingDetail({ meeting }: { meeting: Meeting }): ReactElement {
     <Screen
       isScrollable={false}
       header={<StackHeader actions={actions} />}
-      footer={renderFooter()}
+      footer={
+        progress && <ProcessingControls meeting={meeting} progress={progress} />
+      }
     >
       <View style={styles.heading}>
         <MeetingHeading meeting={meeting} />
@@ -62,6 +58,7 @@ export function MeetingDetail({ meeting }: { meeting: Meeting }): ReactElement {
           meeting={meeting}
           section={section}
           linkedSec={linkedSec}
+          footer={refinement.isAvailable && <RefineControls {...refinement} />}
           onOpenTranscript={(startSec) => openSection('transcript', startSec)}
         />
       )}

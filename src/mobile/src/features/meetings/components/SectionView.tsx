@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { GAP, SCREEN_PADDING } from '@/components/metrics'
 import { useRuntime } from '@/runtime/RuntimeContext'
@@ -19,6 +19,8 @@ interface SectionViewProps {
   meeting: Meeting
   section: Section
   linkedSec: number | null
+  /** Scrolls with the notes, which leaves them room at large text sizes. */
+  footer: ReactNode
   onOpenTranscript(startSec: number): void
 }
 
@@ -26,6 +28,7 @@ export function SectionView({
   meeting,
   section,
   linkedSec,
+  footer,
   onOpenTranscript,
 }: SectionViewProps): ReactElement {
   const { t } = useTranslation(['meetings', 'common'])
@@ -99,6 +102,7 @@ export function SectionView({
             onToggle={toggleItem}
             onOpenTranscript={onOpenTranscript}
           />
+          <View style={styles.footer}>{footer}</View>
         </ScrollView>
       )}
       {editedIndex !== null && renderEditor(editedIndex)}
@@ -107,5 +111,12 @@ export function SectionView({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: GAP, padding: SCREEN_PADDING, paddingTop: 2 },
+  content: {
+    flexGrow: 1,
+    gap: GAP,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingTop: 2,
+    paddingBottom: GAP,
+  },
+  footer: { marginTop: 'auto', gap: 8 },
 })

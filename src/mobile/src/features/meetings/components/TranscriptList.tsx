@@ -1,4 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
+import type { FlashListRef } from '@shopify/flash-list'
+import { useRef } from 'react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
@@ -26,11 +28,20 @@ export function TranscriptList({
   const colors = useColors()
   const linkedIndex =
     linkedSec === null ? null : findSegmentIndex(segments, linkedSec)
+  const listRef = useRef<FlashListRef<TranscriptSegment>>(null)
+
+  // initialScrollIndex uses estimated heights, and lands short of a tall passage.
+  function scrollToLink(): void {
+    if (linkedIndex !== null)
+      void listRef.current?.scrollToIndex({ index: linkedIndex })
+  }
+
   return (
     <FlashList
+      ref={listRef}
+      onLoad={scrollToLink}
       data={segments}
       initialScrollIndex={linkedIndex}
-      keyExtractor={({ startSec }) => String(startSec)}
       contentContainerStyle={styles.content}
       renderItem={({ item, index }) => (
         <AppPressable

@@ -4,6 +4,7 @@ import type {
   FormattingSettings,
 } from '@/features/formatting/formatTranscript'
 import { extractNotes } from '@/features/notes/extractNotes'
+import { mapInBatches } from '@/features/notes/mapInBatches'
 import { ModelLoadError } from '@/features/speech/types'
 import type { Transcript, TranscriptSegment } from '@/features/speech/types'
 import { EMPTY_NOTES } from '../meetingSchema'
@@ -22,22 +23,20 @@ const MEETING_FORMATTING: FormattingSettings = {
 }
 
 /** Formatting hours of text in one task would freeze the screen. */
-const SEGMENTS_PER_TASK = 20
+const FORMATTING_BATCH_SIZE = 10
 
 async function formatSegments(
   segments: TranscriptSegment[],
   options: FormattingOptions
 ): Promise<TranscriptSegment[]> {
-  const formattedSegments: TranscriptSegment[] = []
-  for (const segment of segments) {
-    formattedSegments.push({
+  const formattedSegments = await mapInBatches(
+    segments,
+    (segment) => ({
       ...segment,
       text: formatTranscript(segment.text, options),
-    })
-    if (formattedSegments.length % SEGMENTS_PER_TASK === 0) {
-      await new Promise<void>((resolve) => setTimeout(resolve))
-    }
-  }
+    }),
+    FORMATTING_BATCH_SIZE
+  )
   return formattedSegments.filter(({ text }) => text !== '')
 }
 
