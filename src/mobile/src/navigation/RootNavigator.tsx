@@ -81,11 +81,7 @@ export function RootNavigator(): ReactElement {
           name="MeetingRecorder"
           component={MeetingRecorderScreen}
         />
-        <Stack.Screen
-          name="LanguagePacks"
-          component={LanguagePacksScreen}
-          layout={createPaidLayout('translation')}
-        />
+        <Stack.Screen name="LanguagePacks" component={LanguagePacksScreen} />
         <Stack.Screen
           name="Calendar"
           component={CalendarScreen}
