@@ -56,7 +56,7 @@ interface SafetensorsEntry {
   data_offsets: [number, number]
 }
 
-function* readSafetensors(file: Buffer): Generator<Tensor> {
+export function* readSafetensors(file: Buffer): Generator<Tensor> {
   const dataOffset = 8 + Number(file.readBigUInt64LE())
   const header: Record<string, SafetensorsEntry> = JSON.parse(
     file.toString('utf8', 8, dataOffset)

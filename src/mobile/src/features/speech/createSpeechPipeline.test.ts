@@ -100,9 +100,12 @@ it.each([
   }
 )
 
-it('decodes a segment alone when the overlap is not recognized again', async () => {
+it.each([
+  ['mishears the overlap', 'Something else entirely.'],
+  ['stops after the overlap', 'First part.'],
+])('decodes a segment alone when the model %s', async (_, overlappingText) => {
   const { transcriber, dictateSamples } = createSpeechFixture()
-  const texts = ['First part.', 'Something else entirely.', 'Second part.']
+  const texts = ['First part.', overlappingText, 'Second part.']
   transcriber.transcript = () => texts.shift() ?? ''
 
   const { text } = await dictateSamples(

@@ -48,7 +48,9 @@ async function recognizeWithOverlap(
   const overlap = getTailRanges(previous.ranges, OVERLAP_LENGTH)
   const samples = await readRanges(source, [...overlap, ...ranges])
   const { text } = await engine.recognize(model, samples, { language })
-  return mergeOverlappingTexts(previous.text, cleanTranscript(text))
+  const merged = mergeOverlappingTexts(previous.text, cleanTranscript(text))
+  // Whisper sometimes stops after the overlap, so only a separate decode shows that nothing was said.
+  return merged?.nextText ? merged : null
 }
 
 /** `previous` is the last committed segment that has text. Its language replaces `auto`. */

@@ -20,7 +20,7 @@ import {
 import type { Transcript, TranscriptionOptions } from './types'
 
 /** Models mishear short fragments, so a shorter segment stays provisional. */
-const MIN_COMMITTED_LENGTH = toSampleCount(5)
+const MIN_COMMITTED_LENGTH = toSampleCount(8)
 
 /** Two microphone buffers, even if they run slightly short. A pause is noticed at most this late. */
 const SCAN_INTERVAL_LENGTH = toSampleCount(0.19)

@@ -12,7 +12,9 @@ function createTestTranscriber(results: string[] = []) {
   const context: EngineContext = {
     transcribeData(pcm, options) {
       calls.push({ ...options, pcm })
-      return { promise: Promise.resolve({ result: results[calls.length - 1] }) }
+      return {
+        promise: Promise.resolve({ result: results[calls.length - 1] ?? '' }),
+      }
     },
     async release() {},
   }
@@ -77,6 +79,15 @@ it.each([
 ])('decodes again after the repeat in "%s"', async (firstResult) => {
   const { text } = await recognizeSamples({
     results: [firstResult, 'Second result.'],
+  })
+
+  expect(text).toBe('Second result.')
+})
+
+it('decodes again when the text is too short for the audio', async () => {
+  const { text } = await recognizeSamples({
+    samples: new Int16Array(12 * SAMPLE_RATE),
+    results: ['Only the first sentence.', 'Second result.'],
   })
 
   expect(text).toBe('Second result.')

@@ -1,24 +1,11 @@
 import { SAMPLE_RATE } from '@/services/Microphone'
 import { MAX_RECOGNITION_SEC } from '@/services/Transcriber'
 import type { Recognition, SpeechRecognizer } from '@/services/Transcriber'
+import { isSuspectTranscript } from './isSuspectTranscript'
 import { copyToPcmBuffer } from './WhisperBinding'
 import type { EngineContext, WhisperBinding } from './WhisperBinding'
 import { getFallbackOptions, getFastOptions } from './whisperOptions'
 import type { DecodeOptions } from './whisperOptions'
-
-/** About three words: people seldom end on the same three words that they just said. */
-const REPEAT_LETTER_COUNT = 12
-
-/** How a reduced context fails: the model goes on past the speech with words that it already wrote. */
-function endsWithRepeat(text: string): boolean {
-  const letters = text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '')
-  const tailLength = Math.min(
-    REPEAT_LETTER_COUNT,
-    Math.ceil(letters.length / 2)
-  )
-  const tailIndex = letters.length - tailLength
-  return letters.indexOf(letters.slice(tailIndex)) < tailIndex
-}
 
 export function loadWhisperContext(
   binding: WhisperBinding,
@@ -62,7 +49,7 @@ export async function loadWhisperRecognizer(
         samples,
         getFastOptions(language, durationSec)
       )
-      return endsWithRepeat(recognition.text)
+      return isSuspectTranscript(recognition.text, durationSec)
         ? decodeSamples(
             samples,
             getFallbackOptions(recognition.language ?? language)
