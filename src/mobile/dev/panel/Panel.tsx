@@ -32,6 +32,11 @@ export function Panel(): ReactElement {
       <PhoneCheckbox label="Incoming call" field="isCallActive" />
       <PhoneCheckbox label="Keyboard full access" field="hasFullAccess" />
       <PhoneSelect
+        label="Location"
+        field="location"
+        options={['paris', 'london', 'unavailable']}
+      />
+      <PhoneSelect
         label="Subscription"
         field="subscription"
         options={['none', 'active', 'trial', 'expired', 'refunded']}

@@ -12,6 +12,8 @@ import { createPreviewShareSheet } from './createPreviewShareSheet'
 import { createPreviewTranscriber } from './createPreviewTranscriber'
 import { createPreviewTranslator } from './createPreviewTranslator'
 import { previewBilling } from './previewBilling'
+import { previewContactPicker } from './previewContactPicker'
+import { previewGeolocation } from './previewGeolocation'
 import { previewLifecycle } from './previewLifecycle'
 import { previewLinks } from './previewLinks'
 import { previewPermissions } from './previewPermissions'
@@ -86,6 +88,8 @@ export async function createPreviewServices(): Promise<AppServices> {
     pdfRenderer: { renderPdf: host.renderPdf },
     refiner: previewRefiner,
     translator: createPreviewTranslator(host),
+    contactPicker: previewContactPicker,
+    geolocation: previewGeolocation,
     transcriber: createPreviewTranscriber(host),
   }
 }

@@ -14,10 +14,12 @@ import type { KeyboardSettings } from '@/features/keyboardSettings/createKeyboar
 import type { Meetings } from '@/features/meetings/createMeetings'
 import type { ModelLibrary } from '@/features/models/createModelLibrary'
 import type { OnboardingStore } from '@/features/onboarding/createOnboardingStore'
+import type { Places } from '@/features/places/createPlaces'
 import type { SpeechPipeline } from '@/features/speech/types'
 import type { Subscription } from '@/features/subscription/createSubscription'
 import type { AccessStore } from '@/features/subscription/types'
 import type { Translation } from '@/features/translation/createTranslation'
+import type { Vocabulary } from '@/features/vocabulary/createVocabulary'
 import type { WidgetPublisher } from '@/features/widgets/createWidgetPublisher'
 import type { AppServices } from '@/services/AppServices'
 import type { Emitter } from '@/utils/createEmitter'
@@ -47,4 +49,6 @@ export interface AppRuntime {
   meetings: Meetings
   translation: Translation
   historyRepository: HistoryRepository
+  vocabulary: Vocabulary
+  places: Places
 }

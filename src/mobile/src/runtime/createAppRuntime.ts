@@ -17,9 +17,11 @@ import { createKeyboardSettings } from '@/features/keyboardSettings/createKeyboa
 import { createMeetings } from '@/features/meetings/createMeetings'
 import { createModelLibrary } from '@/features/models/createModelLibrary'
 import { createOnboardingStore } from '@/features/onboarding/createOnboardingStore'
+import { createPlaces } from '@/features/places/createPlaces'
 import { createSpeechPipeline } from '@/features/speech/createSpeechPipeline'
 import { createSubscription } from '@/features/subscription/createSubscription'
 import { createTranslation } from '@/features/translation/createTranslation'
+import { createVocabulary } from '@/features/vocabulary/createVocabulary'
 import { createWidgetPublisher } from '@/features/widgets/createWidgetPublisher'
 import type { AppServices } from '@/services/AppServices'
 import { createEmitter } from '@/utils/createEmitter'
@@ -43,6 +45,12 @@ export async function createAppRuntime(
   )
   const subscription = await createSubscription(services)
   const { accessStore } = subscription
+  const vocabulary = createVocabulary({
+    ...services,
+    recordChanges,
+    accessStore,
+  })
+  const places = createPlaces({ ...services, recordChanges, accessStore })
   const appearanceStore = await createPersistedStore({
     storage: services.keyValueStorage,
     key: 'appearance',
@@ -68,8 +76,8 @@ export async function createAppRuntime(
     repository: dictationRepository,
     settingsStore: dictationSettingsStore,
     accessStore,
-    getTerms: async () => [],
-    findCurrentPlace: async () => null,
+    getTerms: vocabulary.getTerms,
+    findCurrentPlace: places.findCurrentPlace,
   })
   const translation = await createTranslation({ services, accessStore })
   const keyboardMode = createKeyboardMode({
@@ -89,7 +97,7 @@ export async function createAppRuntime(
     appearanceStore,
     accessStore,
     recordChanges,
-    getTerms: async () => [],
+    getTerms: vocabulary.getTerms,
   })
   const widgetPublisher = createWidgetPublisher({
     ...services,
@@ -106,8 +114,8 @@ export async function createAppRuntime(
     audioCapture,
     speechPipeline,
     modelLibrary,
-    getTerms: async () => [],
-    findCurrentPlace: async () => null,
+    getTerms: vocabulary.getTerms,
+    findCurrentPlace: places.findCurrentPlace,
   })
   const historyRepository = createHistoryRepository({
     ...services,
@@ -137,5 +145,7 @@ export async function createAppRuntime(
     meetings,
     translation,
     historyRepository,
+    vocabulary,
+    places,
   }
 }

@@ -1,11 +1,13 @@
 import type { AxiosInstance } from 'axios'
 import type { Billing } from './Billing'
 import type { Clipboard } from './Clipboard'
+import type { ContactPicker } from './ContactPicker'
 import type { Database } from './Database'
 import type { Device } from './Device'
 import type { Dialogs } from './Dialogs'
 import type { ErrorReporter } from './ErrorReporter'
 import type { FileStore } from './FileStore'
+import type { Geolocation } from './Geolocation'
 import type { Haptics } from './Haptics'
 import type { KeepAwake } from './KeepAwake'
 import type { KeyValueStorage } from './KeyValueStorage'
@@ -49,5 +51,7 @@ export interface AppServices {
   pdfRenderer: PdfRenderer
   refiner: Refiner
   translator: Translator
+  contactPicker: ContactPicker
+  geolocation: Geolocation
   transcriber: Transcriber
 }

@@ -14,7 +14,9 @@ import { createNativeNetwork } from './createNativeNetwork'
 import { createNativeShareSheet } from './createNativeShareSheet'
 import { createNativeTranscriber } from './createNativeTranscriber'
 import { createNativeTranslator } from './createNativeTranslator'
+import { nativeContactPicker } from './nativeContactPicker'
 import { nativeDialogs } from './nativeDialogs'
+import { nativeGeolocation } from './nativeGeolocation'
 import { nativeHaptics } from './nativeHaptics'
 import { nativeKeepAwake } from './nativeKeepAwake'
 import { nativeLifecycle } from './nativeLifecycle'
@@ -72,6 +74,8 @@ export function createNativeServices({
     pdfRenderer: nativePdfRenderer,
     refiner: nativeRefiner,
     translator: createNativeTranslator(device.processorCount),
+    contactPicker: nativeContactPicker,
+    geolocation: nativeGeolocation,
     transcriber: createNativeTranscriber(device.processorCount),
   }
 }
