@@ -20,6 +20,7 @@ export interface PhoneState {
   isKeyboardEnabled: boolean
   hasFullAccess: boolean
   permissions: Record<PermissionName, PermissionStatus>
+  location: 'paris' | 'london' | 'unavailable'
   /** The store account's subscription. */
   subscription: 'none' | 'active' | 'trial' | 'expired' | 'refunded'
 }
@@ -43,5 +44,6 @@ export const DEFAULT_PHONE_STATE: PhoneState = {
     notifications: 'requestable',
     location: 'requestable',
   },
+  location: 'paris',
   subscription: 'none',
 }
