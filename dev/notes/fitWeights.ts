@@ -30,9 +30,9 @@ const WEIGHTS_URL = new URL(
 )
 /** Bigram matches are rare, so they count more. The extractive label favors whole statements. */
 const KEY_POINT_TARGET_WEIGHTS = {
-  unigrams: 0.4,
-  bigrams: 1.5,
-  extractive: 0.15,
+  unigrams: 0.15,
+  bigrams: 2,
+  extractive: 0.1,
 }
 
 function createLabelTarget(

@@ -17,6 +17,8 @@ import type { Candidate } from './types'
 const MIN_WORD_COUNT = 5
 const MAX_WORD_COUNT = 32
 const MIN_TERM_COUNT = 2
+/** About two minutes of speech, in which a meeting states its subject. */
+const OPENING_WORD_COUNT = 300
 
 /** Whether `sentence` only reacts, leans on the sentence before it, or runs the meeting. */
 function isAside(sentence: Sentence): boolean {
@@ -93,6 +95,10 @@ export function findKeyPointCandidate(
         'preference',
         'decision',
         'choiceVerb'
+      ),
+      numbers: getCueDensity(sentence, 'number'),
+      openingProximity: Math.exp(
+        -transcript.wordOffsets[index] / OPENING_WORD_COUNT
       ),
       position: getRelativePosition(transcript, index),
     },

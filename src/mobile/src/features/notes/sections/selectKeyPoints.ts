@@ -10,7 +10,7 @@ const MAX_TRANSCRIPT_SHARE = 0.7
 /** Bounds the greedy selection, whose time is quadratic in it. */
 const POOL_SIZE = 60
 const MIN_POOL_SIZE = 20
-const MIN_CLEAR_TERM_COUNT = 4
+const MIN_CLEAR_TERM_COUNT = 3
 /** The share of its score that a sentence loses when all of its terms are covered. */
 const REDUNDANCY_PENALTY = 0.35
 const MIN_NEW_TERM_SHARE = 0.3
