@@ -1,7 +1,6 @@
 import type { ContactPicker } from '@/services/ContactPicker'
 import type { TermRepository } from './storage/createTermRepository'
-import { getPhraseKey, termInputSchema } from './termSchema'
-import type { TermDraft } from './termSchema'
+import { parseTermDrafts } from './termSchema'
 
 export interface ImportResult {
   pickedCount: number
@@ -18,17 +17,16 @@ export async function importContacts(
   repository: TermRepository
 ): Promise<ImportResult> {
   const names = await contactPicker.pickContactNames()
-  const draftsByKey = new Map<string, TermDraft>()
-  for (const name of names) {
-    const { data: draft } = termInputSchema.safeParse({
+  const drafts = parseTermDrafts(
+    names.map((name) => ({
       phrase: name.replace(NAME_DECORATION, ' '),
       replacement: '',
-    })
-    if (draft && (await repository.findTerm(draft.phrase)) === null) {
-      draftsByKey.set(getPhraseKey(draft.phrase), draft)
-    }
-  }
-  if (draftsByKey.size > 0)
-    await repository.addTerms([...draftsByKey.values()], 'contact')
-  return { pickedCount: names.length, addedCount: draftsByKey.size }
+    }))
+  )
+  const duplicates = await Promise.all(
+    drafts.map(({ phrase }) => repository.findTerm(phrase))
+  )
+  const newDrafts = drafts.filter((_, index) => duplicates[index] === null)
+  if (newDrafts.length > 0) await repository.addTerms(newDrafts, 'contact')
+  return { pickedCount: names.length, addedCount: newDrafts.length }
 }

@@ -41,3 +41,15 @@ export type TermInput = z.input<typeof termInputSchema>
 export function getPhraseKey(phrase: string): string {
   return foldText(phrase).replace(/[\s-]+/g, ' ')
 }
+
+/** Drops invalid inputs. Among duplicates, the last one is kept. */
+export function parseTermDrafts(inputs: TermInput[]): TermDraft[] {
+  const drafts = inputs.flatMap(
+    (input) => termInputSchema.safeParse(input).data ?? []
+  )
+  return [
+    ...new Map(
+      drafts.map((draft) => [getPhraseKey(draft.phrase), draft])
+    ).values(),
+  ]
+}

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, TextInput, View } from 'react-native'
@@ -13,6 +14,7 @@ import { MAX_TEXT_SCALE } from '@/components/metrics'
 import { useCopyText } from '@/hooks/useCopyText'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useRequireEntitlement } from '@/features/subscription/hooks/useRequireEntitlement'
+import { CorrectionOffer } from '@/features/vocabulary/components/CorrectionOffer'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import type { Dictation } from '../dictationSchema'
 import { useResultEditor } from '../hooks/useResultEditor'
@@ -41,6 +43,15 @@ function ResultCard({ dictation }: { dictation: Dictation }): ReactElement {
   const copyText = useCopyText()
   const { text, isBlank, isSaved, setText, saveResult, deleteResult } =
     useResultEditor(dictation)
+  const [submittedEdit, setSubmittedEdit] = useState<{
+    previousText: string
+    editedText: string
+  }>()
+
+  function submitResult(): void {
+    setSubmittedEdit({ previousText: dictation.text, editedText: text })
+    saveResult()
+  }
 
   function translateResult(): void {
     requireEntitlement('translation', () =>
@@ -49,58 +60,66 @@ function ResultCard({ dictation }: { dictation: Dictation }): ReactElement {
   }
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.header}>
-        <AppText
-          role="heading"
-          variant="captionStrong"
-          color="textSecondary"
-          style={styles.title}
-        >
-          {t('result.title')}
-        </AppText>
-        <IconButton
-          icon="languages"
-          label={t('result.translate')}
-          isDisabled={isBlank}
-          onPress={translateResult}
+    <>
+      <Card style={styles.card}>
+        <View style={styles.header}>
+          <AppText
+            role="heading"
+            variant="captionStrong"
+            color="textSecondary"
+            style={styles.title}
+          >
+            {t('result.title')}
+          </AppText>
+          <IconButton
+            icon="languages"
+            label={t('result.translate')}
+            isDisabled={isBlank}
+            onPress={translateResult}
+          />
+          <IconButton
+            icon="trash-2"
+            label={t('common:delete')}
+            color="textSecondary"
+            onPress={deleteResult}
+          />
+        </View>
+        <TextInput
+          multiline
+          aria-label={t('result.title')}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          value={text}
+          onChangeText={setText}
+          style={[styles.input, { color: colors.textPrimary }]}
         />
-        <IconButton
-          icon="trash-2"
-          label={t('common:delete')}
-          color="textSecondary"
-          onPress={deleteResult}
+        <View style={styles.actions}>
+          <Button
+            variant="secondary"
+            size="small"
+            icon="copy"
+            label={t('common:copy')}
+            isDisabled={isBlank}
+            onPress={() => copyText(text)}
+            style={styles.action}
+          />
+          <Button
+            variant="secondary"
+            size="small"
+            icon={isSaved ? 'check' : 'bookmark'}
+            label={isSaved ? t('result.saved') : t('common:save')}
+            isDisabled={isSaved || isBlank}
+            onPress={submitResult}
+            style={styles.action}
+          />
+        </View>
+      </Card>
+      {isSaved && submittedEdit?.editedText === text && (
+        <CorrectionOffer
+          {...submittedEdit}
+          onClose={() => setSubmittedEdit(undefined)}
         />
-      </View>
-      <TextInput
-        multiline
-        aria-label={t('result.title')}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        value={text}
-        onChangeText={setText}
-        style={[styles.input, { color: colors.textPrimary }]}
-      />
-      <View style={styles.actions}>
-        <Button
-          variant="secondary"
-          size="small"
-          icon="copy"
-          label={t('common:copy')}
-          isDisabled={isBlank}
-          onPress={() => copyText(text)}
-          style={styles.action}
-        />
-        <Button
-          variant="secondary"
-          size="small"
-          icon={isSaved ? 'check' : 'bookmark'}
-          label={isSaved ? t('result.saved') : t('common:save')}
-          isDisabled={isSaved || isBlank}
-          onPress={saveResult}
-          style={styles.action}
-        />
-      </View>
-    </Card>
+      )}
+    </>
   )
 }
 
