@@ -2,6 +2,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { describe, expect, it, onTestFinished, vi } from 'vitest'
+import { BULK_DELETION_BYTES } from '@/database/migrations/005-search'
 import { createDictation } from '../../../test/dictation/createDictation'
 import { createHistoryFixture } from '../../../test/history/createHistoryFixture'
 import { createMeeting } from '../../../test/meetings/createMeeting'
@@ -95,6 +96,62 @@ describe('index updates', () => {
     await expect(indexer.updateIndex()).rejects.toThrow('disk full')
 
     expect(await listTitles('call')).toEqual([dictation.text])
+  })
+})
+
+describe('bulk deletion', () => {
+  const longDictations = Array.from({ length: 3 }, () =>
+    createDictation({ text: 'a'.repeat(BULK_DELETION_BYTES) })
+  )
+
+  async function createBulkFixture() {
+    const fixture = await createHistoryFixture({
+      dictations: [dictation, ...longDictations],
+    })
+    const indexer = createSearchIndexer(fixture.database)
+    await indexer.updateIndex()
+    return {
+      ...fixture,
+      indexer,
+      listIndexedRows: () =>
+        fixture.database.execute(
+          `SELECT rowid FROM search_index('"_dictation"')`
+        ),
+    }
+  }
+
+  it('empties the index in one step', async () => {
+    const { database, listIndexedRows } = await createBulkFixture()
+
+    await database.execute('DELETE FROM dictations WHERE id <> ?', [
+      dictation.id,
+    ])
+
+    expect(await listIndexedRows()).toEqual([])
+  })
+
+  it('still finds the remaining items', async () => {
+    const { database, listTitles } = await createBulkFixture()
+
+    await database.execute('DELETE FROM dictations WHERE id <> ?', [
+      dictation.id,
+    ])
+
+    expect(await listTitles('call')).toEqual([dictation.text])
+  })
+
+  it('keeps the index through separate deletions', async () => {
+    const { database, indexer, listIndexedRows } = await createBulkFixture()
+
+    await database.execute('DELETE FROM dictations WHERE id = ?', [
+      longDictations[0].id,
+    ])
+    await indexer.updateIndex()
+    await database.execute('DELETE FROM dictations WHERE id = ?', [
+      longDictations[1].id,
+    ])
+
+    expect(await listIndexedRows()).toHaveLength(2)
   })
 })
 

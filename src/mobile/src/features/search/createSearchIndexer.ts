@@ -29,7 +29,7 @@ const SELECT_BATCH = `SELECT queue_id AS queueId, ${FULL_TEXT} AS fullText, ${IT
   WHERE queue_id <= (${SELECT_LAST_QUEUE_ID}) ORDER BY queue_id`
 
 // The join drops an item that was edited or deleted after its batch was read.
-const INSERT_BATCH = `INSERT INTO search_index (rowid, tokens, tags)
+const INSERT_BATCH = `INSERT INTO search_documents (sort_key, tokens, tags)
   SELECT sort_key, value ->> 'tokens', value ->> 'tags'
   FROM json_each(?) CROSS JOIN search_queue ON queue_id = value ->> 'queueId' ORDER BY sort_key`
 
@@ -46,6 +46,14 @@ export interface SearchIndexer {
 
 export function createSearchIndexer(database: Database): SearchIndexer {
   const enqueue = createSerialQueue()
+
+  async function startBatch(): Promise<QueuedRow[]> {
+    // Separate small deletions must not add up to a bulk deletion.
+    await database.execute(
+      'UPDATE search_deletions SET byte_count = 0 WHERE byte_count > 0'
+    )
+    return database.execute<QueuedRow>(SELECT_BATCH)
+  }
 
   function storeBatch(rows: QueuedRow[]): Promise<void> {
     const entries = rows.map((row) => ({
@@ -66,10 +74,10 @@ export function createSearchIndexer(database: Database): SearchIndexer {
   }
 
   async function drainQueue(): Promise<void> {
-    let rows = await database.execute<QueuedRow>(SELECT_BATCH)
+    let rows = await startBatch()
     while (rows.length > 0) {
       await storeBatch(rows)
-      rows = await database.execute<QueuedRow>(SELECT_BATCH)
+      rows = await startBatch()
     }
   }
 
