@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises'
 import { loadOnnxModel } from '@/services/onnx/loadOnnxModel'
 import type { Translator } from '@/services/Translator'
-import { THREAD_COUNT } from '../speech/createNodeTranscriber'
 
 /** The phone's tokenizer and decoding loop over the Node binding of the same runtime. */
 export const nodeTranslator: Translator = {
@@ -9,7 +8,6 @@ export const nodeTranslator: Translator = {
     loadOnnxModel(
       {
         binding: await import('onnxruntime-node'),
-        threadCount: THREAD_COUNT,
         readBytes: (path) => readFile(path),
         readText: (path) => readFile(path, 'utf8'),
       },

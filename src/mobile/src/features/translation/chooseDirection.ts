@@ -1,11 +1,11 @@
 import type { LanguagePair } from '@orbquill/contracts/languagePacks'
-import { detectAll } from 'tinyld/light'
+import { detectAll } from 'tinyld'
 import { changeLanguage } from './languagePairs'
 
 /** Enough to identify a language, and bounds the work. */
 const SAMPLE_LENGTH = 500
 /** On a few words the detector often prefers the wrong language by less than this. */
-const MIN_SCORE_RATIO = 2
+const MIN_SCORE_RATIO = 1.5
 
 /**
  * Orients `lastPair` for text that comes from elsewhere. The text is taken to be in

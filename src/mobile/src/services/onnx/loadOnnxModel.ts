@@ -7,12 +7,13 @@ import { createTokenizer } from './createTokenizer'
 import { generateTokens } from './generateTokens'
 import type { OnnxBinding } from './OnnxBinding'
 
+/** Further threads spin between the small steps of decoding, against iOS's background CPU limit. */
+export const THREAD_COUNT = 1
 /** The length of Marian's position table. */
 const MAX_TOKEN_COUNT = 512
 
 export interface OnnxEnvironment {
   binding: OnnxBinding
-  threadCount: number
   readBytes(path: string): Promise<Uint8Array>
   readText(path: string): Promise<string>
 }
@@ -23,12 +24,12 @@ function getMaxOutputCount(sourceTokenCount: number): number {
 }
 
 export async function loadOnnxModel(
-  { binding, threadCount, readBytes, readText }: OnnxEnvironment,
+  { binding, readBytes, readText }: OnnxEnvironment,
   model: LocalTranslationModel
 ): Promise<SentenceTranslator> {
   const { paths } = model
   const createSession = (path: string): Promise<InferenceSession> =>
-    binding.InferenceSession.create(path, { intraOpNumThreads: threadCount })
+    binding.InferenceSession.create(path, { intraOpNumThreads: THREAD_COUNT })
 
   const tokenizer = createTokenizer(
     await readBytes(paths.sentencePieces),
