@@ -17,7 +17,9 @@ import { MicrophoneDeniedScreen } from '@/screens/MicrophoneDeniedScreen'
 import { ModelsScreen } from '@/screens/ModelsScreen'
 import { OnboardingScreen } from '@/screens/OnboardingScreen'
 import { PaywallScreen } from '@/screens/PaywallScreen'
+import { PlacesScreen } from '@/screens/PlacesScreen'
 import { PrivacyScreen } from '@/screens/PrivacyScreen'
+import { VocabularyScreen } from '@/screens/VocabularyScreen'
 import { VoiceStudioScreen } from '@/screens/VoiceStudioScreen'
 import { createPaidLayout } from './createPaidLayout'
 import { TabNavigator } from './TabNavigator'
@@ -91,6 +93,16 @@ export function RootNavigator(): ReactElement {
           name="DictationDetail"
           component={DictationDetailScreen}
           layout={createPaidLayout('history')}
+        />
+        <Stack.Screen
+          name="Vocabulary"
+          component={VocabularyScreen}
+          layout={createPaidLayout('vocabulary')}
+        />
+        <Stack.Screen
+          name="Places"
+          component={PlacesScreen}
+          layout={createPaidLayout('places')}
         />
       </Stack.Navigator>
       <LinkHandler />

@@ -73,7 +73,7 @@ export function createNativeServices({
     keepAwake: nativeKeepAwake,
     pdfRenderer: nativePdfRenderer,
     refiner: nativeRefiner,
-    translator: createNativeTranslator(device.processorCount),
+    translator: createNativeTranslator(),
     contactPicker: nativeContactPicker,
     geolocation: nativeGeolocation,
     transcriber: createNativeTranscriber(device.processorCount),
