@@ -80,6 +80,16 @@ describe('an editor that reports no text', () => {
     expect(keyboard.getText()).toBe('I saw teh  ')
   })
 
+  it('is read once for several cursor steps', () => {
+    const keyboard = createUnreportedKeyboard('I saw ')
+    keyboard.startLongPress('key-space')
+    keyboard.sendTouch('move', 'key-x')
+
+    const { effects } = keyboard.sendTouch('move', 'key-shift')
+
+    expect(effects.filter(({ type }) => type === 'readEditor')).toHaveLength(1)
+  })
+
   it('decides what a backspace deletes', () => {
     const { edits } = createUnreportedKeyboard('👍').sendTouch(
       'down',

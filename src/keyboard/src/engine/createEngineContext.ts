@@ -61,7 +61,11 @@ export function createEngineContext(
     const needsFullAccess =
       effect.type === 'readDocument' || effect.type === 'writeDocument'
     if (needsFullAccess && !state.environment.hasFullAccess) return
-    output.effects.push(effect)
+    // Effects follow all of an output's edits, so one read covers them.
+    const isRepeatedRead =
+      effect.type === 'readEditor' &&
+      output.effects.some(({ type }) => type === 'readEditor')
+    if (!isRepeatedRead) output.effects.push(effect)
   }
 
   function playHaptic(kind: HapticKind): void {
