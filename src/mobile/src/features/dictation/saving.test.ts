@@ -6,6 +6,7 @@ import {
   completeDictation,
   interruptDictation,
 } from '../../../test/dictation/dictationSteps'
+import { insertPlace } from '../../../test/places/createPlace'
 
 beforeEach(() => vi.useFakeTimers())
 afterEach(() => vi.useRealTimers())
@@ -106,6 +107,7 @@ describe('the current place', () => {
     const fixture = await createDictationFixture({
       findCurrentPlace: async () => place,
     })
+    await insertPlace(fixture.database, { id: place.placeId })
 
     await completeDictation(fixture)
 

@@ -24,6 +24,8 @@ const CENTER_FIX_OPTIONS: FixOptions = {
   timeoutMs: 20_000,
   maximumAgeMs: 10_000,
 }
+/** A satellite fix is not timed by the phone's clock. */
+const CLOCK_SKEW_MS = 30_000
 /** Admits GPS and Wi-Fi. Cell towers and the approximate location setting report more. */
 const MAX_CENTER_ACCURACY_M = 200
 
@@ -54,7 +56,7 @@ export function createPlaces(dependencies: PlacesDependencies): Places {
     options: FixOptions
   ): Promise<LocationFix | null> {
     // The system can answer a new request with its last known fix.
-    const oldestValidMs = Date.now() - options.maximumAgeMs
+    const oldestValidMs = Date.now() - options.maximumAgeMs - CLOCK_SKEW_MS
     const fix = await geolocation.requestFix(options)
     return fix && fix.accuracyM >= 0 && fix.measuredAtMs >= oldestValidMs
       ? fix

@@ -4,17 +4,16 @@ import { foldText, hasWordCharacter } from '@/features/formatting/tokens'
 /** Fits a full name or an address, and bounds the document that the keyboard parses. */
 export const MAX_TERM_LENGTH = 100
 
-/** The messages are keys under `errors` in the vocabulary locale. */
 const termTextSchema = z.string().check(
   z.overwrite((text) => text.replace(/\s+/g, ' ')),
   z.trim(),
   z.normalize('NFC'),
-  z.maxLength(MAX_TERM_LENGTH, 'tooLong')
+  z.maxLength(MAX_TERM_LENGTH)
 )
 
 export const termSchema = z.object({
   id: z.uuid(),
-  phrase: termTextSchema.check(z.refine(hasWordCharacter, 'noWord')),
+  phrase: termTextSchema.check(z.refine(hasWordCharacter)),
   /** Null writes `phrase` itself. */
   replacement: z.nullable(termTextSchema.check(z.minLength(1))),
   source: z.enum(['manual', 'correction', 'contact']),

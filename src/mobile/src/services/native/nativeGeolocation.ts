@@ -18,8 +18,10 @@ export const nativeGeolocation: Geolocation = {
           maximumAge: maximumAgeMs,
           // The defaults, about 100 m, cannot resolve the smallest radius.
           accuracy: { android: 'high', ios: 'nearestTenMeters' },
-          // Android's own provider shows no dialog, and needs no Activity or Play services.
-          forceLocationManager: true,
+          // Android's dialog would interrupt a recording, and needs an Activity.
+          showLocationDialog: false,
+          // Continues with GPS alone when Google's Wi-Fi positioning is turned off.
+          forceRequestLocation: true,
         }
       )
     }),

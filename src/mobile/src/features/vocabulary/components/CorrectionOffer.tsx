@@ -95,3 +95,13 @@ function AddButton({
     />
   )
 }
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 14,
+    paddingRight: 4,
+  },
+  title: { flex: 1, paddingVertical: 12 },
+})

@@ -1,54 +1,49 @@
-import { foldText, joinTokens } from '@/features/formatting/tokens'
-import { parseTermDrafts } from '../termSchema'
+import { foldText } from '@/features/formatting/tokens'
+import { MAX_TERM_LENGTH, parseTermDrafts } from '../termSchema'
 import type { TermDraft, TermInput } from '../termSchema'
-import { findSubstitutions } from './findSubstitutions'
+import { findSubstitutions, joinWords } from './findSubstitutions'
 import type { Substitution, Word } from './findSubstitutions'
-import { isRespelling } from './isRespelling'
+import { scoreRespelling } from './scoreRespelling'
 
-/** An engine splits an unknown name into a few short words at most. */
+/** An engine splits an unknown name into a few words at most, so a longer change is a rewrite. */
 const MAX_WORD_COUNT = 4
-/** Han characters hide their sound, so any short change counts. A single one is part of many words. */
+/** Han characters hide their sound, so any such change counts. A single one is part of many words. */
 const IDEOGRAPHIC_NAME = /^\p{Script=Han}{2,}$/u
 
-function joinWords(words: Word[]): string {
-  return joinTokens(words).slice(words[0].separator.length)
-}
-
-function isCorrection({ previousWords, editedWords }: Substitution): boolean {
-  const isOnePhrase = [previousWords, editedWords].every(
-    (words) =>
-      words.length <= MAX_WORD_COUNT &&
-      !words.slice(1).some((word) => word.isSentenceStart)
-  )
-  if (!isOnePhrase) return false
-  const previous = joinWords(previousWords)
-  const edited = joinWords(editedWords)
-  if (IDEOGRAPHIC_NAME.test(previous) && IDEOGRAPHIC_NAME.test(edited))
-    return true
-  const isPunctuationChange =
-    previous.replace(/\p{P}/gu, ' ') === edited.replace(/\p{P}/gu, ' ')
-  return (
-    !isPunctuationChange && edited.length > 1 && isRespelling(previous, edited)
-  )
-}
-
-/** Separates a correction from a rewrite next to it: "kwan tomorrow" to "Quan today". */
-function selectCorrections(substitution: Substitution): Substitution[] {
-  const { previousWords, editedWords } = substitution
-  if (previousWords.length === editedWords.length) {
-    const wordCorrections = previousWords
-      .map((word, index) => ({
-        previousWords: [word],
-        editedWords: [editedWords[index]],
-      }))
-      .filter(isCorrection)
-    if (
-      wordCorrections.length > 0 &&
-      wordCorrections.length < previousWords.length
+/** Every run of consecutive words within one sentence. */
+function listPhrases(words: Word[]): Word[][] {
+  return words
+    .flatMap((_, startIndex) =>
+      words
+        .slice(startIndex)
+        .map((_word, offset) =>
+          words.slice(startIndex, startIndex + offset + 1)
+        )
     )
-      return wordCorrections
+    .filter((phrase) => !phrase.slice(1).some((word) => word.isSentenceStart))
+    .filter((phrase) => joinWords(phrase).length <= MAX_TERM_LENGTH)
+}
+
+/** The best-matching part, which leaves out a rewrite beside it: "kwan tomorrow" to "Quan today". */
+function findRespelling(substitution: Substitution): Substitution | null {
+  const sides = [substitution.previousWords, substitution.editedWords]
+  if (sides.some((words) => words.length > MAX_WORD_COUNT)) return null
+  if (sides.every((words) => IDEOGRAPHIC_NAME.test(joinWords(words))))
+    return substitution
+
+  const [previousPhrases, editedPhrases] = sides.map(listPhrases)
+  let bestMatch: Substitution | null = null
+  let bestScore = -Infinity
+  for (const previousWords of previousPhrases) {
+    for (const editedWords of editedPhrases) {
+      const score = scoreRespelling({ previousWords, editedWords })
+      if (score !== null && score > bestScore) {
+        bestMatch = { previousWords, editedWords }
+        bestScore = score
+      }
+    }
   }
-  return [substitution].filter(isCorrection)
+  return bestMatch
 }
 
 function convertToInput({
@@ -71,7 +66,7 @@ export function findCorrections(
 ): TermDraft[] {
   return parseTermDrafts(
     findSubstitutions(previousText, editedText)
-      .flatMap(selectCorrections)
+      .flatMap((substitution) => findRespelling(substitution) ?? [])
       .map(convertToInput)
   )
 }

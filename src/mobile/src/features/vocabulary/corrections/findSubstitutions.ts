@@ -1,6 +1,7 @@
 import { diffArrays } from 'diff'
 import {
   isSentenceStart,
+  joinTokens,
   tokenizeSimpleWords,
 } from '@/features/formatting/tokens'
 import type { Token } from '@/features/formatting/tokens'
@@ -17,6 +18,7 @@ export interface Substitution {
 
 /** The diff takes quadratic time in this count, and a larger edit is a rewrite. */
 const MAX_CHANGED_WORD_COUNT = 200
+const QUOTATION_START = /[:“„«]|"$/
 const WORD_JOINER = /^['’.@-]$/
 /** A term also matches beside these, so they stay out of it: "d'Anne", "Kwan's". */
 const ELIDED_WORD = /^([cdjlmnst]|qu)$/
@@ -37,14 +39,23 @@ function splitWords(text: string): Word[] {
       lastWord.text += token.separator + token.text
       lastWord.key += token.key
     } else {
-      words.push({ ...token, isSentenceStart: isSentenceStart(tokens, index) })
+      words.push({
+        ...token,
+        isSentenceStart:
+          isSentenceStart(tokens, index) ||
+          QUOTATION_START.test(token.separator),
+      })
     }
   })
   return words
 }
 
-/** Whether `word` has a capital that its position does not explain. */
-function hasOwnCapital({ text, isSentenceStart }: Word): boolean {
+export function joinWords(words: Word[]): string {
+  return joinTokens(words).slice(words[0].separator.length)
+}
+
+/** Whether the word has a capital that its position does not explain. */
+export function hasOwnCapital({ text, isSentenceStart }: Word): boolean {
   const letters = isSentenceStart ? text.slice(1) : text
   return letters !== letters.toLowerCase()
 }

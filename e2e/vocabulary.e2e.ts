@@ -1,0 +1,112 @@
+import { it } from 'vitest'
+import { dictateClip, getLatestResult } from './support/dictateClip'
+import { installModel } from './support/installModel'
+import { openKeyboard } from './support/keyboard'
+import { expect, openPhone } from './support/openPhone'
+import type { Phone } from './support/openPhone'
+
+async function openVocabulary() {
+  const phone = await openPhone({ subscription: 'active' })
+  await phone.openTab('Settings')
+  await phone.pressButton('Vocabulary')
+  return phone
+}
+
+async function submitTerm(phone: Phone, phrase: string, replacement = '') {
+  await phone.app.getByLabel('Word or phrase').fill(phrase)
+  await phone.app.getByLabel('Replace with').fill(replacement)
+  await phone.pressButton('Save')
+}
+
+async function addTerm(phone: Phone, phrase: string, replacement = '') {
+  await phone.pressButton('Add a term')
+  await submitTerm(phone, phrase, replacement)
+  await expect(phone.app.getByLabel('Word or phrase')).toBeHidden()
+}
+
+async function dictateCallKwan(phone: Phone) {
+  await phone.pressButton('Back')
+  await phone.openTab('Home')
+  await installModel(phone)
+  await dictateClip(phone, 'call-kwan.wav')
+}
+
+it('Vocabulary replacement', async () => {
+  const phone = await openVocabulary()
+  await addTerm(phone, 'kwan', 'Quan')
+
+  await dictateCallKwan(phone)
+
+  await expect(getLatestResult(phone)).toHaveValue(/^[Cc]all Quan\.?$/)
+})
+
+it('applies a correction that was accepted on Home to the next dictation', async () => {
+  const phone = await openPhone({ subscription: 'active' })
+  await installModel(phone)
+  await dictateClip(phone, 'call-kwan.wav')
+  await getLatestResult(phone).fill('Call Quan')
+  await phone.pressButton('Save')
+  await phone.pressButton('Add Quan to Vocabulary')
+  await phone.pressButton('Delete')
+
+  await dictateClip(phone, 'call-kwan.wav')
+
+  await expect(getLatestResult(phone)).toHaveValue(/Quan/)
+})
+
+it('has the keyboard suggest an imported contact', async () => {
+  const phone = await openVocabulary()
+  await phone.pressButton('Import from contacts')
+  await phone.answerDialog('Siobhán Okonkwo')
+  await expect(phone.getText('1 name added')).toBeVisible()
+  const keyboard = await openKeyboard(phone)
+
+  await keyboard.typeText('ask okonk')
+  await phone.notes
+    .getByRole('button', { name: 'Okonkwo', exact: true })
+    .click()
+
+  await expect(keyboard.field).toHaveValue('Ask Okonkwo ')
+})
+
+it('has the keyboard leave a term uncorrected', async () => {
+  const phone = await openVocabulary()
+  await addTerm(phone, 'statoin')
+  const keyboard = await openKeyboard(phone)
+
+  await keyboard.typeText('at teh statoin ')
+
+  await expect(keyboard.field).toHaveValue('At the statoin ')
+})
+
+it('merges a term that is edited into a duplicate', async () => {
+  const phone = await openVocabulary()
+  await addTerm(phone, 'kwan', 'Quan')
+  await addTerm(phone, 'kwon')
+  await phone.pressButton(/^kwon/)
+
+  await submitTerm(phone, 'Kwan')
+
+  await expect(phone.getText('Replaces “Kwan”')).toBeVisible()
+  await expect(phone.getText('1 term')).toBeVisible()
+})
+
+it('restores a deleted term with Undo', async () => {
+  const phone = await openVocabulary()
+  await addTerm(phone, 'kwan', 'Quan')
+  await phone.pressButton('Delete Quan')
+  await expect(phone.getText('Teach Orbquill your words')).toBeVisible()
+
+  await phone.pressButton('Undo')
+
+  await expect(phone.getText('Replaces “kwan”')).toBeVisible()
+})
+
+it('explains why a phrase without a word is refused', async () => {
+  const phone = await openVocabulary()
+  await phone.pressButton('Add a term')
+
+  await submitTerm(phone, '?!')
+
+  await expect(phone.getText('Enter a word or phrase.')).toBeVisible()
+})
