@@ -30,6 +30,7 @@ export function Panel(): ReactElement {
       <h2>Conditions</h2>
       <PhoneCheckbox label="Airplane mode" field="isAirplaneMode" />
       <PhoneCheckbox label="Incoming call" field="isCallActive" />
+      <PhoneCheckbox label="Keyboard enabled" field="isKeyboardEnabled" />
       <PhoneCheckbox label="Keyboard full access" field="hasFullAccess" />
       <PhoneSelect
         label="Location"
