@@ -109,7 +109,7 @@ it.each([
   transcriber.transcript = () => texts.shift() ?? ''
 
   const { text } = await dictateSamples(
-    encodeSpeech(...createSentences(3), 1, 'More.')
+    encodeSpeech(...createSentences(5), 1, 'More.')
   )
 
   expect(text).toBe('First part. Second part.')
@@ -138,7 +138,7 @@ it('decodes nothing after a stop that follows a pause', async () => {
 })
 
 it('drops decoded speech that follows a late stop', async () => {
-  const [keptText, ...laterTexts] = createSentences(4)
+  const [keptText, ...laterTexts] = createSentences(5)
   const recording = createSpeechFixture().startRecording(
     encodeSpeech(keptText, ...laterTexts, 1)
   )
@@ -177,7 +177,7 @@ it('keeps the language that it detected in the first segment', async () => {
   const { transcriber, dictateSamples } = createSpeechFixture()
   transcriber.detectedLanguage = 'fr'
 
-  await dictateSamples(encodeSpeech(...createSentences(3), 1, 'Encore.'), {
+  await dictateSamples(encodeSpeech(...createSentences(5), 1, 'Encore.'), {
     language: 'auto',
   })
 
