@@ -89,7 +89,7 @@ it('processes a meeting after a force quit', async () => {
 
 it('links an item to its moment in a three-hour transcript', async () => {
   const segments = Array.from({ length: 1_080 }, (_, index) => ({
-    text: `Passage ${index}. ${'We went on talking. '.repeat(20 + (index % 7))}`,
+    text: `Passage ${index}. ${'We went on talking. '.repeat(index % 15)}`,
     startSec: index * 10,
     endSec: index * 10 + 9,
   }))
@@ -125,4 +125,14 @@ it('restores the summary when a refinement is undone', async () => {
   await phone.pressButton('Undo')
 
   await expect(phone.getText('My own words.')).toBeVisible()
+})
+
+it('sends the open section to Translate', async () => {
+  const phone = await openReadyMeeting({ summary: 'We launch in March.' })
+
+  await phone.pressButton('Translate this section')
+
+  await expect(phone.app.getByRole('textbox')).toHaveValue(
+    'We launch in March.'
+  )
 })

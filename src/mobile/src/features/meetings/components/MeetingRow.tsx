@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Badge } from '@/components/Badge'
 import { Row } from '@/components/Row'
+import { usePlaceName } from '@/features/places/hooks/usePlaceName'
 import { useDateFormatter } from '@/i18n/useDateFormatter'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useDurationFormatter } from '../hooks/useDurationFormatter'
@@ -19,12 +20,14 @@ export function MeetingRow({
   const { formatShortDay, formatTime } = useDateFormatter()
   const formatDuration = useDurationFormatter()
   const phase = useJobProgress(meeting.id)?.phase
+  const placeName = usePlaceName(meeting.placeId)
   const date = new Date(meeting.startedAt)
   const count = meeting.actionItemCount
   const details = [
     `${formatShortDay(date)}, ${formatTime(date)}`,
     formatDuration(meeting.durationSec),
     count > 0 && t('list.actionCount', { count }),
+    placeName,
   ]
   return (
     <Row

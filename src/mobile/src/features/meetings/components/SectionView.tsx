@@ -81,6 +81,7 @@ export function SectionView({
     <>
       {section === 'transcript' && items.length > 0 ? (
         <TranscriptList
+          key={linkedSec}
           segments={meeting.segments}
           linkedSec={linkedSec}
           onEdit={setEditedIndex}

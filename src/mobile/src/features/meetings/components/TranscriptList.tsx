@@ -1,20 +1,23 @@
 import { FlashList } from '@shopify/flash-list'
-import type { FlashListRef } from '@shopify/flash-list'
-import { useRef } from 'react'
+import { useMemo, useState } from 'react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { AppPressable } from '@/components/AppPressable'
 import { AppText } from '@/components/AppText'
+import { Button } from '@/components/Button'
 import { useColors } from '@/components/colors'
 import { GAP, RADIUS, SCREEN_PADDING } from '@/components/metrics'
 import type { TranscriptSegment } from '@/features/speech/types'
 import { formatElapsedTime } from '@/utils/formatElapsedTime'
 import { findSegmentIndex } from '../sections'
 
+/** About one screen of text. */
+const EARLIER_SEGMENTS_PER_PRESS = 3
+
 interface TranscriptListProps {
   segments: TranscriptSegment[]
-  /** The list opens at this moment and highlights it. */
+  /** The list starts at this moment and highlights it. */
   linkedSec: number | null
   onEdit(index: number): void
 }
@@ -24,33 +27,45 @@ export function TranscriptList({
   linkedSec,
   onEdit,
 }: TranscriptListProps): ReactElement {
-  const { t } = useTranslation()
-  const colors = useColors()
+  const { t } = useTranslation(['meetings', 'common'])
+  const highlightStyle = { backgroundColor: useColors().primarySubtle }
   const linkedIndex =
     linkedSec === null ? null : findSegmentIndex(segments, linkedSec)
-  const listRef = useRef<FlashListRef<TranscriptSegment>>(null)
+  // Scrolling to the link would rely on estimated heights, which miss by whole screens.
+  const [startIndex, setStartIndex] = useState(linkedIndex ?? 0)
+  const visibleSegments = useMemo(
+    () => segments.slice(startIndex),
+    [segments, startIndex]
+  )
 
-  // initialScrollIndex uses estimated heights, and lands short of a tall passage.
-  function scrollToLink(): void {
-    if (linkedIndex !== null)
-      void listRef.current?.scrollToIndex({ index: linkedIndex })
+  function showEarlierSegments(): void {
+    setStartIndex(Math.max(0, startIndex - EARLIER_SEGMENTS_PER_PRESS))
   }
 
   return (
     <FlashList
-      ref={listRef}
-      onLoad={scrollToLink}
-      data={segments}
-      initialScrollIndex={linkedIndex}
+      data={visibleSegments}
+      // Otherwise the earlier passages are inserted out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        startIndex > 0 ? (
+          <Button
+            variant="plain"
+            size="small"
+            icon="chevron-up"
+            label={t('showEarlier')}
+            onPress={showEarlierSegments}
+          />
+        ) : null
+      }
       renderItem={({ item, index }) => (
         <AppPressable
-          accessibilityHint={t('edit')}
-          aria-selected={index === linkedIndex}
-          onPress={() => onEdit(index)}
+          accessibilityHint={t('common:edit')}
+          onPress={() => onEdit(startIndex + index)}
           style={[
             styles.segment,
-            index === linkedIndex && { backgroundColor: colors.primarySubtle },
+            startIndex + index === linkedIndex && highlightStyle,
           ]}
         >
           <AppText variant="captionStrong" color="primary">

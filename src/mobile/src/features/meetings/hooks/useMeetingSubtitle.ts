@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { usePlaceName } from '@/features/places/hooks/usePlaceName'
 import { useDateFormatter } from '@/i18n/useDateFormatter'
 import type { Meeting } from '../meetingSchema'
 import { useDurationFormatter } from './useDurationFormatter'
@@ -8,13 +9,18 @@ export function useMeetingSubtitle(meeting: Meeting): string {
   const { i18n } = useTranslation()
   const { formatTime } = useDateFormatter()
   const formatDuration = useDurationFormatter()
+  const placeName = usePlaceName(meeting.placeId)
   const date = new Date(meeting.startedAt)
   const day = date.toLocaleDateString(i18n.language, {
     day: 'numeric',
     month: 'short',
     year: 'numeric',
   })
-  return [`${day}, ${formatTime(date)}`, formatDuration(meeting.durationSec)]
+  return [
+    `${day}, ${formatTime(date)}`,
+    formatDuration(meeting.durationSec),
+    placeName,
+  ]
     .filter(Boolean)
     .join(' · ')
 }

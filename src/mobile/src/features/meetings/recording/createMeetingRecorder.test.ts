@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto'
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
 import { SAMPLE_RATE } from '@/services/Microphone'
 import { BUFFER_MS } from '../../../../test/audio/createTimedMicrophone'
+import { createTestDatabase } from '../../../../test/createTestDatabase'
 import {
   createMeetingsFixture,
   relaunchApp,
 } from '../../../../test/meetings/createMeetingsFixture'
 import type { MeetingsFixture } from '../../../../test/meetings/createMeetingsFixture'
+import { insertPlace } from '../../../../test/places/createPlace'
 import { MAX_MEETING_HOURS } from './createMeetingRecorder'
 
 const REQUEST = { consentConfirmed: true, language: 'en' }
@@ -72,8 +74,11 @@ describe('starting', () => {
 
   it('attaches the current place', async () => {
     const placeId = randomUUID()
+    const database = await createTestDatabase()
+    await insertPlace(database, { id: placeId })
 
     const fixture = await recordTwoSeconds({
+      database,
       findCurrentPlace: async () => ({ placeId, lat: 0, lon: 0 }),
     })
 
