@@ -1,0 +1,80 @@
+import { useState } from 'react'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { EmptyState } from '@/components/EmptyState'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useRuntime } from '@/runtime/RuntimeContext'
+import type { BackupContents } from '../backupSchema'
+import type { BackupFile } from '../file/readBackupFile'
+import type { RestoreMode } from '../types'
+import { ReviewStep } from './ReviewStep'
+import { StepLayout } from './StepLayout'
+import type { StepProps } from './StepLayout'
+import { UnlockStep } from './UnlockStep'
+
+type RestoreState =
+  | { step: 'pick' }
+  | { step: 'unlock'; file: BackupFile }
+  | { step: 'review'; contents: BackupContents }
+  | { step: 'done'; mode: RestoreMode }
+
+export function RestoreFlow(stepProps: StepProps): ReactElement {
+  const { t } = useTranslation(['backup', 'common'])
+  const { backups } = useRuntime()
+  const navigation = useAppNavigation()
+  const [state, setState] = useState<RestoreState>({ step: 'pick' })
+
+  function pickFile(): void {
+    stepProps.task.runStep(async (reportProgress) => {
+      const file = await backups.pickBackup(reportProgress)
+      setState({ step: 'unlock', file })
+    })
+  }
+
+  switch (state.step) {
+    case 'pick':
+      return (
+        <StepLayout
+          {...stepProps}
+          action={{ label: t('restore.pick'), onPress: pickFile }}
+        >
+          <EmptyState
+            icon="archive-restore"
+            title={t('restore.title')}
+            message={t('restore.message')}
+          />
+        </StepLayout>
+      )
+    case 'unlock':
+      return (
+        <UnlockStep
+          {...stepProps}
+          file={state.file}
+          onChangeFile={pickFile}
+          onUnlocked={(contents) => setState({ step: 'review', contents })}
+        />
+      )
+    case 'review':
+      return (
+        <ReviewStep
+          {...stepProps}
+          contents={state.contents}
+          onRestored={(mode) => setState({ step: 'done', mode })}
+        />
+      )
+    case 'done':
+      return (
+        <StepLayout
+          {...stepProps}
+          action={{ label: t('common:done'), onPress: navigation.goBack }}
+        >
+          <EmptyState
+            icon="circle-check"
+            tone="success"
+            title={t('restore.done')}
+            message={t(`${state.mode}.done`)}
+          />
+        </StepLayout>
+      )
+  }
+}
