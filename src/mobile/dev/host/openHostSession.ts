@@ -1,10 +1,12 @@
 import { mkdirSync, statfsSync } from 'node:fs'
 import { totalmem } from 'node:os'
 import { join } from 'node:path'
+import type { Cipher, CipherOptions } from '@/services/Cipher'
 import type { PdfRenderer } from '@/services/PdfRenderer'
 import type { Transcriber } from '@/services/Transcriber'
 import type { LocalTranslationModel, Translator } from '@/services/Translator'
 import { createNodeFileStore } from '../node/createNodeFileStore'
+import { nodeCipher } from '../node/nodeCipher'
 import { openNodeDatabase } from '../node/openNodeDatabase'
 import { renderChromiumPdf } from '../node/renderChromiumPdf'
 
@@ -34,6 +36,9 @@ export interface HostFunctions {
   ): Promise<ObjectHandle>
   loadVoiceDetector(path: string): Promise<ObjectHandle>
   loadTranslationModel(model: LocalTranslationModel): Promise<ObjectHandle>
+  generateRandomBase64: Cipher['generateRandomBase64']
+  createEncryptor(options: CipherOptions): Promise<ObjectHandle>
+  createDecryptor(options: CipherOptions): Promise<ObjectHandle>
   renderPdf: PdfRenderer['renderPdf']
   callMethod(
     objectId: number,
@@ -87,6 +92,11 @@ export function openHostSession(
         exposeObject(await (await getTranscriber()).loadVoiceDetector(path)),
       loadTranslationModel: async (model) =>
         exposeObject(await translator.loadModel(model)),
+      generateRandomBase64: nodeCipher.generateRandomBase64,
+      createEncryptor: async (options) =>
+        exposeObject(await nodeCipher.createEncryptor(options)),
+      createDecryptor: async (options) =>
+        exposeObject(await nodeCipher.createDecryptor(options)),
       renderPdf: renderChromiumPdf,
       callMethod(objectId, methodName, parameters) {
         const method = objects.get(objectId)?.[methodName]

@@ -6,12 +6,15 @@ import { connectToHost } from '../host/connectToHost'
 import { createRemoteObject } from '../host/createRemoteObject'
 import { phoneStore, subscribeToPhoneValue } from '../phone/phoneStore'
 import { showSystemDialog } from '../phone/showSystemDialog'
+import { createPreviewCipher } from './createPreviewCipher'
+import { createPreviewDocumentPicker } from './createPreviewDocumentPicker'
 import { createPreviewHttpClient } from './createPreviewHttpClient'
 import { createPreviewMicrophone } from './createPreviewMicrophone'
 import { createPreviewShareSheet } from './createPreviewShareSheet'
 import { createPreviewTranscriber } from './createPreviewTranscriber'
 import { createPreviewTranslator } from './createPreviewTranslator'
 import { previewBilling } from './previewBilling'
+import { previewBiometrics } from './previewBiometrics'
 import { previewContactPicker } from './previewContactPicker'
 import { previewGeolocation } from './previewGeolocation'
 import { previewLifecycle } from './previewLifecycle'
@@ -90,6 +93,9 @@ export async function createPreviewServices(): Promise<AppServices> {
     translator: createPreviewTranslator(host),
     contactPicker: previewContactPicker,
     geolocation: previewGeolocation,
+    cipher: createPreviewCipher(host),
+    biometrics: previewBiometrics,
+    documentPicker: createPreviewDocumentPicker(fileStore),
     transcriber: createPreviewTranscriber(host),
   }
 }

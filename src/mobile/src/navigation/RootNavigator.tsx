@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
 import { LinkHandler } from '@/features/links/LinkHandler'
 import { useRuntime } from '@/runtime/RuntimeContext'
+import { BackupScreen } from '@/screens/BackupScreen'
 import { CalendarScreen } from '@/screens/CalendarScreen'
 import { DictationDetailScreen } from '@/screens/DictationDetailScreen'
 import { DictationScreen } from '@/screens/DictationScreen'
@@ -103,6 +104,11 @@ export function RootNavigator(): ReactElement {
           name="Places"
           component={PlacesScreen}
           layout={createPaidLayout('places')}
+        />
+        <Stack.Screen
+          name="Backup"
+          component={BackupScreen}
+          layout={createPaidLayout('backup')}
         />
       </Stack.Navigator>
       <LinkHandler />

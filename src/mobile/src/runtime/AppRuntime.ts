@@ -4,6 +4,7 @@ import type { i18n as I18n } from 'i18next'
 import type { StoreApi } from 'zustand/vanilla'
 import type { Toasts } from '@/components/createToasts'
 import type { AudioCapture } from '@/features/audio/types'
+import type { Backups } from '@/features/backup/createBackups'
 import type { DictationController } from '@/features/dictation/createDictationController'
 import type { DictationSettings } from '@/features/dictation/dictationSettings'
 import type { DictationRepository } from '@/features/dictation/storage/createDictationRepository'
@@ -51,4 +52,5 @@ export interface AppRuntime {
   historyRepository: HistoryRepository
   vocabulary: Vocabulary
   places: Places
+  backups: Backups
 }

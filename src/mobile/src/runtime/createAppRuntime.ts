@@ -7,6 +7,7 @@ import { createQueryClient, RECORDS_QUERY_KEY } from '@/api/createQueryClient'
 import { createToasts } from '@/components/createToasts'
 import { prepareDatabase } from '@/database/prepareDatabase'
 import { createAudioCapture } from '@/features/audio/createAudioCapture'
+import { createBackups } from '@/features/backup/createBackups'
 import { createDictationController } from '@/features/dictation/createDictationController'
 import { createDictationSettingsStore } from '@/features/dictation/dictationSettings'
 import { createDictationRepository } from '@/features/dictation/storage/createDictationRepository'
@@ -121,6 +122,14 @@ export async function createAppRuntime(
     ...services,
     recordChanges,
   })
+  const backups = createBackups({
+    ...services,
+    i18n,
+    recordChanges,
+    appearanceStore,
+    dictationController,
+    meetings,
+  })
 
   return {
     services,
@@ -147,5 +156,6 @@ export async function createAppRuntime(
     historyRepository,
     vocabulary,
     places,
+    backups,
   }
 }

@@ -1,10 +1,13 @@
 import type { AxiosInstance } from 'axios'
 import type { Billing } from './Billing'
+import type { Biometrics } from './Biometrics'
+import type { Cipher } from './Cipher'
 import type { Clipboard } from './Clipboard'
 import type { ContactPicker } from './ContactPicker'
 import type { Database } from './Database'
 import type { Device } from './Device'
 import type { Dialogs } from './Dialogs'
+import type { DocumentPicker } from './DocumentPicker'
 import type { ErrorReporter } from './ErrorReporter'
 import type { FileStore } from './FileStore'
 import type { Geolocation } from './Geolocation'
@@ -53,5 +56,8 @@ export interface AppServices {
   translator: Translator
   contactPicker: ContactPicker
   geolocation: Geolocation
+  cipher: Cipher
+  biometrics: Biometrics
+  documentPicker: DocumentPicker
   transcriber: Transcriber
 }

@@ -6,6 +6,7 @@ import NativeSystem from '../../../specs/NativeOrbquillSystem'
 import type { AppServices } from '../AppServices'
 import { createNativeBilling } from './createNativeBilling'
 import { createNativeDevice } from './createNativeDevice'
+import { createNativeDocumentPicker } from './createNativeDocumentPicker'
 import { createNativeErrorReporter } from './createNativeErrorReporter'
 import { createNativeFileStore } from './createNativeFileStore'
 import { createNativeMicrophone } from './createNativeMicrophone'
@@ -14,6 +15,8 @@ import { createNativeNetwork } from './createNativeNetwork'
 import { createNativeShareSheet } from './createNativeShareSheet'
 import { createNativeTranscriber } from './createNativeTranscriber'
 import { createNativeTranslator } from './createNativeTranslator'
+import { nativeBiometrics } from './nativeBiometrics'
+import { nativeCipher } from './nativeCipher'
 import { nativeContactPicker } from './nativeContactPicker'
 import { nativeDialogs } from './nativeDialogs'
 import { nativeGeolocation } from './nativeGeolocation'
@@ -76,6 +79,9 @@ export function createNativeServices({
     translator: createNativeTranslator(),
     contactPicker: nativeContactPicker,
     geolocation: nativeGeolocation,
+    cipher: nativeCipher,
+    biometrics: nativeBiometrics,
+    documentPicker: createNativeDocumentPicker(fileStore),
     transcriber: createNativeTranscriber(device.processorCount),
   }
 }
