@@ -2,18 +2,22 @@ import type { Dictation } from '@/features/dictation/dictationSchema'
 import { createInsertStatement } from '@/features/dictation/storage/dictationRows'
 import type { Meeting } from '@/features/meetings/meetingSchema'
 import { createMeetingInsertStatement } from '@/features/meetings/storage/meetingRows'
+import type { Place } from '@/features/places/placeSchema'
+import { createPlaceInsertStatement } from '@/features/places/storage/placeRows'
 import type { Database } from '@/services/Database'
 
 export interface Records {
+  places?: Place[]
   dictations?: Dictation[]
   meetings?: Meeting[]
 }
 
 export function insertRecords(
   database: Database,
-  { dictations = [], meetings = [] }: Records
+  { places = [], dictations = [], meetings = [] }: Records
 ): Promise<void> {
   return database.executeTransaction([
+    ...places.map(createPlaceInsertStatement),
     ...dictations.map(createInsertStatement),
     ...meetings.map(createMeetingInsertStatement),
   ])

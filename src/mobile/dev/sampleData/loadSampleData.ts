@@ -2,6 +2,7 @@ import { subHours } from 'date-fns/subHours'
 import type { Dictation } from '@/features/dictation/dictationSchema'
 import { countWords } from '@/features/formatting/countWords'
 import type { Meeting, NoteItem } from '@/features/meetings/meetingSchema'
+import type { Place } from '@/features/places/placeSchema'
 import type { Database } from '@/services/Database'
 import type { Emitter } from '@/utils/createEmitter'
 import { insertRecords } from './insertRecords'
@@ -15,6 +16,16 @@ const WORDS_PER_SECOND = 2.5
 
 function formatSampleId(index: number): string {
   return SAMPLE_ID_PREFIX + String(index).padStart(12, '0')
+}
+
+/** Where the sample meetings were recorded. */
+const SAMPLE_PLACE: Place = {
+  id: formatSampleId(0),
+  name: 'Studio',
+  lat: 48.8674,
+  lon: 2.3636,
+  radiusM: 100,
+  updatedAt: new Date().toISOString(),
 }
 
 function createSampleDictation(
@@ -70,7 +81,7 @@ function createSampleMeeting(
     consentConfirmed: true,
     language: 'en',
     status: 'ready',
-    placeId: null,
+    placeId: SAMPLE_PLACE.id,
     audioPath: null,
     segments,
     summary,
@@ -92,12 +103,13 @@ export async function loadSampleData(
   recordChanges: Emitter<void>
 ): Promise<void> {
   await database.executeTransaction(
-    ['dictations', 'meetings'].map((table) => ({
+    ['dictations', 'meetings', 'places'].map((table) => ({
       sql: `DELETE FROM ${table} WHERE id LIKE ?`,
       parameters: [`${SAMPLE_ID_PREFIX}%`],
     }))
   )
   await insertRecords(database, {
+    places: [SAMPLE_PLACE],
     dictations: SAMPLE_DICTATIONS.map(createSampleDictation),
     meetings: SAMPLE_MEETINGS.map(createSampleMeeting),
   })

@@ -10,6 +10,8 @@ import { Screen } from '@/components/Screen'
 import { StackHeader } from '@/components/StackHeader'
 import type { Dictation } from '@/features/dictation/dictationSchema'
 import { useDurationFormatter } from '@/features/meetings/hooks/useDurationFormatter'
+import { usePlaceName } from '@/features/places/hooks/usePlaceName'
+import { CorrectionOffer } from '@/features/vocabulary/components/CorrectionOffer'
 import { useCopyText } from '@/hooks/useCopyText'
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard'
 import { useDateFormatter } from '@/i18n/useDateFormatter'
@@ -63,6 +65,9 @@ export function DictationDetail({
       }
     >
       <DictationHeading dictation={dictation} />
+      {savedEdit && (
+        <CorrectionOffer {...savedEdit} onClose={dismissSavedEdit} />
+      )}
       <Card isSelected={isEdited} style={styles.card}>
         <TextInput
           multiline
@@ -92,12 +97,14 @@ function DictationHeading({
   const { t } = useTranslation('home')
   const { formatDay, formatTime } = useDateFormatter()
   const formatDuration = useDurationFormatter()
+  const placeName = usePlaceName(dictation.placeId)
   const date = new Date(dictation.createdAt)
   const details = [
     formatTime(date),
     t('words', { count: dictation.wordCount }),
     formatDuration(dictation.durationSec),
     dictation.sourceApp,
+    placeName,
   ]
   return (
     <View style={styles.heading}>

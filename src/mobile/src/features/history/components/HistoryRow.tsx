@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-// React Native's own Pressable would also fire at the end of a swipe.
-import { Pressable } from 'react-native-gesture-handler'
 import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { useColors } from '@/components/colors'
 import { IconTile } from '@/components/IconTile'
-import { GAP, PRESSED_OPACITY } from '@/components/metrics'
 import { useJobProgress } from '@/features/meetings/hooks/useJobProgress'
 import { HighlightedText } from '@/features/search/components/HighlightedText'
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useItemDetails } from '../hooks/useItemDetails'
 import type { HistoryItem } from '../types'
+import { RowPressable } from './RowPressable'
 
 const STATUS_TILES = {
   done: { icon: 'mic', tone: 'primary' },
@@ -59,25 +57,19 @@ export function HistoryRow({
         { backgroundColor: useColors().surface },
       ]}
     >
-      <View style={!isCompact && styles.fill}>
-        <Pressable
-          accessibilityRole="button"
-          accessibilityActions={
-            onDelete && [{ name: 'delete', label: t('delete') }]
-          }
-          onAccessibilityAction={onDelete}
-          onPress={openItem}
-          style={({ pressed }) => [styles.content, pressed && styles.pressed]}
-        >
-          {!isCompact && (
-            <IconTile
-              icon={item.kind === 'meeting' ? 'users' : icon}
-              tone={tone}
-            />
-          )}
-          <ItemTexts item={item} shouldShowDay={shouldShowDay} />
-        </Pressable>
-      </View>
+      <RowPressable
+        onPress={openItem}
+        onDelete={onDelete}
+        style={!isCompact && styles.fill}
+      >
+        {!isCompact && (
+          <IconTile
+            icon={item.kind === 'meeting' ? 'users' : icon}
+            tone={tone}
+          />
+        )}
+        <ItemTexts item={item} shouldShowDay={shouldShowDay} />
+      </RowPressable>
       {item.status !== 'done' && !isProcessing && (
         <Button
           variant="secondary"
@@ -129,14 +121,6 @@ function ItemTexts({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
-  content: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP,
-    paddingHorizontal: 14,
-    paddingVertical: 12,
-  },
-  pressed: { opacity: PRESSED_OPACITY },
   texts: { gap: 2 },
   buttonBeside: { marginLeft: -6, marginRight: 14 },
   buttonBelow: { marginHorizontal: 14, marginBottom: 12 },

@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native'
 import { useColors } from '@/components/colors'
 import { RADIUS, SCREEN_PADDING } from '@/components/metrics'
 import { groupByDay } from '../groupByDay'
-import type { HistoryItem } from '../types'
 import type { ItemEntry, ListEntry } from '../groupByDay'
+import { useUndoableDeletion } from '../hooks/useUndoableDeletion'
+import type { HistoryItem } from '../types'
 import { DayHeading } from './DayHeading'
 import { SwipeableRow } from './SwipeableRow'
-import { useUndoableDeletion } from '../hooks/useUndoableDeletion'
 
 interface ItemListProps {
   items: HistoryItem[] | undefined

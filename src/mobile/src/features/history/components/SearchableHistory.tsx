@@ -64,7 +64,12 @@ export function SearchableHistory({
   return (
     <>
       <View style={styles.controls}>
-        <SearchField ref={searchFieldRef} query={query} onChange={setQuery} />
+        <SearchField
+          ref={searchFieldRef}
+          label={t('search.label')}
+          query={query}
+          onChange={setQuery}
+        />
         <FilterBar filters={filters} onChange={setFilters} />
       </View>
       <PagedItemList

@@ -2,6 +2,7 @@ import { isToday } from 'date-fns/isToday'
 import { useTranslation } from 'react-i18next'
 import { useDurationFormatter } from '@/features/meetings/hooks/useDurationFormatter'
 import { useJobProgress } from '@/features/meetings/hooks/useJobProgress'
+import { usePlaceName } from '@/features/places/hooks/usePlaceName'
 import { useDateFormatter } from '@/i18n/useDateFormatter'
 import type { HistoryItem } from '../types'
 
@@ -13,6 +14,7 @@ export function useItemDetails(
   const { t } = useTranslation(['history', 'home', 'meetings'])
   const { formatShortDay, formatTime } = useDateFormatter()
   const formatDuration = useDurationFormatter()
+  const placeName = usePlaceName(item.placeId)
   const phase = useJobProgress(item.id)?.phase
   const date = new Date(item.createdAt)
   const hasWordCount = item.kind === 'dictation' && item.status === 'done'
@@ -28,6 +30,7 @@ export function useItemDetails(
     item.actionItemCount > 0 &&
       t('meetings:list.actionCount', { count: item.actionItemCount }),
     item.sourceApp,
+    placeName,
   ]
     .filter(Boolean)
     .join(' · ')

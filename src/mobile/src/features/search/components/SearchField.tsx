@@ -6,12 +6,14 @@ import { TextField } from '@/components/TextField'
 import { MAX_QUERY_LENGTH } from '../searchQuery'
 
 interface SearchFieldProps {
+  label: string
   query: string
   onChange(query: string): void
-  ref: Ref<TextInput>
+  ref?: Ref<TextInput>
 }
 
 export function SearchField({
+  label,
   query,
   onChange,
   ref,
@@ -21,8 +23,8 @@ export function SearchField({
     <TextField
       ref={ref}
       isLabelHidden
-      label={t('search.label')}
-      placeholder={t('search.label')}
+      label={label}
+      placeholder={label}
       role="searchbox"
       icon="search"
       autoCapitalize="none"
