@@ -9,6 +9,7 @@ import { GAP } from '@/components/metrics'
 import { DownloadStatus } from '@/features/downloads/components/DownloadStatus'
 import { getTotalBytes } from '@/features/downloads/createDownloader'
 import { useByteFormatter } from '@/features/downloads/hooks/useByteFormatter'
+import { useRequireEntitlement } from '@/features/subscription/hooks/useRequireEntitlement'
 import { useLanguageNames } from '@/i18n/useLanguageNames'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import type { PackItem } from '../listPackItems'
@@ -21,7 +22,9 @@ export function PackRow({ item }: { item: PackItem }): ReactElement {
   const name = useLanguageNames()(pack.code)
   const totalBytes = getTotalBytes(listPackFiles(download?.entry ?? pack))
   const size = useByteFormatter()(totalBytes)
-  const downloadPack = (): void => void packLibrary.installEntry(pack)
+  const requireEntitlement = useRequireEntitlement()
+  const downloadPack = (): void =>
+    requireEntitlement('translation', () => void packLibrary.installEntry(pack))
 
   return (
     <View role="group" aria-label={name} style={styles.row}>

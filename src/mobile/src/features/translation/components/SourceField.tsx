@@ -47,7 +47,7 @@ export function SourceField({
         error={
           length > MAX_TEXT_LENGTH ? t('source.tooLong', lengths) : undefined
         }
-        style={styles.input}
+        style={[styles.input, form.isSubmitted && styles.submittedInput]}
       />
       <View style={styles.actions}>
         {onDictate && (
@@ -82,8 +82,9 @@ export function SourceField({
 
 const styles = StyleSheet.create({
   field: { gap: 4 },
-  // The limit keeps the translation of a long text in view.
-  input: { minHeight: 132, maxHeight: 200, fontSize: 17, lineHeight: 24 },
+  input: { maxHeight: 200, fontSize: 17, lineHeight: 24 },
+  // Keeps the progress and the translation of a long text in view.
+  submittedInput: { maxHeight: 120 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   clear: { marginLeft: 'auto' },
 })

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
-import { EmptyState } from '@/components/EmptyState'
+import { Row } from '@/components/Row'
+import { RowGroup } from '@/components/RowGroup'
 import { Screen } from '@/components/Screen'
 import type { TranslationForm } from '../hooks/useTranslationForm'
 import { DownloadPrompt } from './DownloadPrompt'
@@ -61,14 +62,16 @@ export function TranslationView({
   return (
     <Screen header={header} footer={renderMainAction()}>
       <LanguageBar form={form} />
-      <SourceField form={form} onDictate={onDictate} />
       {!form.hasPacks && <DownloadPrompt form={form} />}
+      <SourceField form={form} onDictate={onDictate} />
       {form.hasPacks && form.text === '' && (
-        <EmptyState
-          icon="shield-check"
-          title={t('empty.title')}
-          message={t('empty.message')}
-        />
+        <RowGroup>
+          <Row
+            icon="shield-check"
+            title={t('empty.title')}
+            subtitle={t('empty.message')}
+          />
+        </RowGroup>
       )}
       {run.status === 'failed' && (
         <Banner
