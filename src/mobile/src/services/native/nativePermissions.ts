@@ -5,6 +5,7 @@ import type {
   Permissions,
   PermissionStatus,
 } from '../Permissions'
+import { waitUntilActive } from './waitUntilActive'
 
 const { ANDROID, IOS } = SystemPermissions.PERMISSIONS
 
@@ -44,6 +45,8 @@ export const nativePermissions: Permissions = {
     const statuses = await SystemPermissions.requestMultiple(
       SYSTEM_PERMISSIONS[name]
     )
+    // iOS starts a recording only for an active app. A link or a prompt's answer arrives earlier.
+    if (Platform.OS === 'ios') await waitUntilActive()
     return STATUSES[statuses[SYSTEM_PERMISSIONS[name][0]]]
   },
   openSettings: () => SystemPermissions.openSettings(),
