@@ -33,6 +33,16 @@ it('leaves secure deletion on for later records', async () => {
   ).toEqual([{ v: 1 }])
 })
 
+it('keeps the counter that detects a later bulk deletion', async () => {
+  const database = await createTestDatabase()
+
+  await deleteAllRows(database)
+
+  expect(await database.execute('SELECT * FROM search_deletions')).toHaveLength(
+    1
+  )
+})
+
 it('leaves no text in the database file, search index included', async () => {
   const { database, hasText } = await createFileDatabase()
   await database.executeTransaction([

@@ -1,30 +1,27 @@
-import type { Database } from '@/services/Database'
+import type { Database, SqlStatement } from '@/services/Database'
 
-/** Empties every table in one transaction. It reads the schema, so a new table cannot be missed. */
-export async function deleteAllRows(database: Database): Promise<void> {
-  const tables = await database.execute<{ name: string; type: string }>(
-    `SELECT name, type FROM pragma_table_list WHERE schema = 'main' AND name NOT GLOB 'sqlite_*'`
-  )
-  const listNames = (expectedType: string): string[] =>
-    tables
-      .filter(({ type }) => type === expectedType)
-      .map(({ name }) => `"${name}"`)
-  const createIndexCommands = (
-    command: string,
-    argument: number | null = null
-  ): string[] =>
-    listNames('virtual').map(
-      (name) =>
-        `INSERT INTO ${name} (${name}, rank) VALUES ('${command}', ${argument})`
-    )
+// search_deletions is a one-row counter that the search triggers update. It holds no user data.
+const SELECT_TABLE_NAMES = `SELECT name FROM pragma_table_list
+  WHERE schema = 'main' AND type = 'table' AND name NOT GLOB 'sqlite_*' AND name <> 'search_deletions'`
 
-  const statements = [
+/**
+ * Empties every table, then runs `followingStatements`, all in one transaction. It reads the
+ * schema, so a new table cannot be missed.
+ */
+export async function deleteAllRows(
+  database: Database,
+  followingStatements: SqlStatement[] = []
+): Promise<void> {
+  const tables = await database.execute<{ name: string }>(SELECT_TABLE_NAMES)
+  const deletions = [
     'PRAGMA defer_foreign_keys = ON',
-    // FTS5's secure-delete rewrites the index for each row. One merge at the end drops the same terms.
-    ...createIndexCommands('secure-delete', 0),
-    ...listNames('table').map((name) => `DELETE FROM ${name}`),
-    ...createIndexCommands('optimize'),
-    ...createIndexCommands('secure-delete', 1),
+    // The index and its documents go first, which leaves the triggers no words to erase one by one.
+    `INSERT INTO search_index (search_index) VALUES ('delete-all')`,
+    'DELETE FROM search_documents',
+    ...tables.map(({ name }) => `DELETE FROM "${name}"`),
   ]
-  await database.executeTransaction(statements.map((sql) => ({ sql })))
+  await database.executeTransaction([
+    ...deletions.map((sql) => ({ sql })),
+    ...followingStatements,
+  ])
 }
