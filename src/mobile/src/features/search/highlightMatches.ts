@@ -89,25 +89,19 @@ export function highlightMatches(text: string, phrases: string[]): TextSpan[] {
   return startIndex > 0 ? [{ text: '…', isMatch: false }, ...spans] : spans
 }
 
-/** Returns the index of the first normalized line with the most phrases, or -1 if none has any. */
+/** Returns the index of the first line with every phrase, or else with the longest one, or else -1. */
 export function findBestLineIndex(
   normalizedLines: string[],
   phrases: string[]
 ): number {
-  let bestIndex = -1
-  let bestCount = 0
-  for (
-    let index = 0;
-    index < normalizedLines.length && bestCount < phrases.length;
-    index++
-  ) {
-    const matchCount = phrases.filter((phrase) =>
-      normalizedLines[index].includes(phrase)
-    ).length
-    if (matchCount > bestCount) {
-      bestIndex = index
-      bestCount = matchCount
-    }
-  }
-  return bestIndex
+  if (phrases.length === 0) return -1
+  // A longer phrase tends to be rarer, so it rules a line out sooner.
+  const sortedPhrases = [...phrases].sort(
+    (left, right) => right.length - left.length
+  )
+  const lineIndex = normalizedLines.findIndex((line) =>
+    sortedPhrases.every((phrase) => line.includes(phrase))
+  )
+  if (lineIndex !== -1) return lineIndex
+  return normalizedLines.findIndex((line) => line.includes(sortedPhrases[0]))
 }

@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { AppPressable } from '@/components/AppPressable'
 import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { useColors } from '@/components/colors'
 import { IconTile } from '@/components/IconTile'
+import { GAP } from '@/components/metrics'
 import { useJobProgress } from '@/features/meetings/hooks/useJobProgress'
 import { HighlightedText } from '@/features/search/components/HighlightedText'
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useItemDetails } from '../hooks/useItemDetails'
 import type { HistoryItem } from '../types'
-import { RowPressable } from './RowPressable'
 
 const STATUS_TILES = {
   done: { icon: 'mic', tone: 'primary' },
@@ -57,10 +58,13 @@ export function HistoryRow({
         { backgroundColor: useColors().surface },
       ]}
     >
-      <RowPressable
+      <AppPressable
+        accessibilityActions={
+          onDelete && [{ name: 'delete', label: t('delete') }]
+        }
+        onAccessibilityAction={onDelete}
         onPress={openItem}
-        onDelete={onDelete}
-        style={!isCompact && styles.fill}
+        style={[styles.content, !isCompact && styles.fill]}
       >
         {!isCompact && (
           <IconTile
@@ -69,7 +73,7 @@ export function HistoryRow({
           />
         )}
         <ItemTexts item={item} shouldShowDay={shouldShowDay} />
-      </RowPressable>
+      </AppPressable>
       {item.status !== 'done' && !isProcessing && (
         <Button
           variant="secondary"
@@ -121,6 +125,13 @@ function ItemTexts({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+  },
   texts: { gap: 2 },
   buttonBeside: { marginLeft: -6, marginRight: 14 },
   buttonBelow: { marginHorizontal: 14, marginBottom: 12 },

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef } from 'react'
+import { useLayoutEffect, useRef, useState } from 'react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -24,6 +24,7 @@ export function SwipeableRow({
   onDelete,
 }: SwipeableRowProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null)
+  const [isDragging, setIsDragging] = useState(false)
   // FlashList reuses the open row of a deleted item for another item.
   useLayoutEffect(() => swipeableRef.current?.reset(), [item.id])
   return (
@@ -32,9 +33,17 @@ export function SwipeableRow({
       rightThreshold={DELETE_DISTANCE}
       overshootRight={false}
       renderRightActions={() => <DeleteIndicator />}
-      onSwipeableWillOpen={() => onDelete(item)}
+      onSwipeableOpenStartDrag={() => setIsDragging(true)}
+      onSwipeableWillClose={() => setIsDragging(false)}
+      onSwipeableWillOpen={() => {
+        setIsDragging(false)
+        onDelete(item)
+      }}
     >
-      <HistoryRow item={item} onDelete={() => onDelete(item)} />
+      {/* The release that ends a drag must not press the row. */}
+      <View collapsable={false} style={isDragging && styles.inert}>
+        <HistoryRow item={item} onDelete={() => onDelete(item)} />
+      </View>
     </ReanimatedSwipeable>
   )
 }
@@ -55,6 +64,7 @@ function DeleteIndicator(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  inert: { pointerEvents: 'none' },
   indicator: {
     flex: 1,
     flexDirection: 'row',
