@@ -1,7 +1,7 @@
 import { isThisYear } from 'date-fns/isThisYear'
 import { isToday } from 'date-fns/isToday'
 import { isYesterday } from 'date-fns/isYesterday'
-import { useMemo } from 'react'
+import { useMemo, useSyncExternalStore } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useServices } from '@/runtime/RuntimeContext'
 
@@ -16,7 +16,12 @@ export interface DateFormatter {
 
 export function useDateFormatter(): DateFormatter {
   const { t, i18n } = useTranslation()
-  const { uses24HourClock } = useServices().device
+  const { device, lifecycle } = useServices()
+  const { uses24HourClock } = device
+  // Renders the caller again when the day has changed in the background.
+  useSyncExternalStore(lifecycle.subscribeToForeground, () =>
+    new Date().toDateString()
+  )
 
   return useMemo(() => {
     function formatRelativeDay(
