@@ -5,7 +5,7 @@ import { createMeeting } from '../src/mobile/test/meetings/createMeeting'
 import { installModel } from './support/installModel'
 import { expect, openPhone } from './support/openPhone'
 import type { Phone } from './support/openPhone'
-import { seedMeetings } from './support/seedMeetings'
+import { seedRecords } from './support/seedRecords'
 
 const EXPECTED_SECTIONS = {
   Transcript: /payment page/i,
@@ -32,7 +32,7 @@ async function startMeeting(phone: Phone) {
 
 async function openReadyMeeting(overrides: Partial<Meeting> = {}) {
   const phone = await openPhone({ subscription: 'active' })
-  await seedMeetings(phone, [createMeeting(overrides)])
+  await seedRecords(phone, { meetings: [createMeeting(overrides)] })
   await phone.openTab('Meetings')
   await phone.pressButton(/^Launch planning/)
   return phone
