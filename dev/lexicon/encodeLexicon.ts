@@ -10,15 +10,11 @@ import {
   computeSampledChecksum,
   type Lexicon,
 } from '@orbquill/keyboard/prediction/lexicon/lexiconFile'
-import { findWord, type Trie } from '@orbquill/keyboard/prediction/lexicon/trie'
-import {
-  ALSO_LOWER_CASE,
-  CASE_INDEX_BITS,
-  OFFENSIVE,
-  UNVERIFIED,
-} from '@orbquill/keyboard/prediction/lexicon/wordAttributes'
+import { type Trie } from '@orbquill/keyboard/prediction/lexicon/trie'
 import { buildCharacterModel } from './buildCharacterModel'
+import { encodeAttributes } from './encodeAttributes'
 import { encodeNgrams } from './encodeNgrams'
+import { encodeWordClasses } from './encodeWordClasses'
 import type { LexiconContent, LexiconWord } from './types'
 
 /** For the header, and for the last n-gram, which may cross its budget. */
@@ -33,6 +29,7 @@ export function encodeLexicon(
   const wordSections = {
     ...trie,
     ...encodeAttributes(content, trie),
+    ...encodeWordClasses(content.trigramModel, trie),
     characterCosts: buildCharacterModel(
       content.words.map(({ spelling }) => normalizeWord(spelling))
     ),
@@ -92,50 +89,6 @@ function buildTrie(words: LexiconWord[]): Trie {
     wordCosts: trie.wordCosts.slice(0, nodeCount),
     bestCosts: trie.bestCosts.slice(0, nodeCount),
   }
-}
-
-function encodeAttributes(
-  { words, offensiveWords }: LexiconContent,
-  trie: Trie
-): Pick<Lexicon, 'attributes' | 'caseMasks'> {
-  const caseMasks = selectCaseMasks(words)
-  const attributes = new Uint8Array(trie.symbols.length)
-  for (const { spelling, isAlsoLowerCase, isVerified } of words) {
-    const word = normalizeWord(spelling)
-    const caseMask = getCaseMask(spelling)
-    attributes[findWord(trie, word)] =
-      caseMasks.indexOf(
-        caseMasks.includes(caseMask) ? caseMask : caseMask & 1
-      ) |
-      (isAlsoLowerCase ? ALSO_LOWER_CASE : 0) |
-      (isVerified ? 0 : UNVERIFIED) |
-      (offensiveWords.has(word) ? OFFENSIVE : 0)
-  }
-  return { attributes, caseMasks: Uint32Array.from(caseMasks) }
-}
-
-function getCaseMask(spelling: string): number {
-  return [...spelling].reduce(
-    (mask, character, index) =>
-      character === character.toLowerCase() ? mask : mask | (1 << index),
-    0
-  )
-}
-
-/** The most used patterns of capitals. A word with another pattern keeps only its first capital. */
-function selectCaseMasks(words: LexiconWord[]): number[] {
-  const weights = new Map([
-    [0, 2],
-    [1, 1],
-  ])
-  for (const { spelling, probability } of words) {
-    const caseMask = getCaseMask(spelling)
-    weights.set(caseMask, (weights.get(caseMask) ?? 0) + probability)
-  }
-  return [...weights]
-    .sort(([, first], [, second]) => second - first)
-    .slice(0, CASE_INDEX_BITS + 1)
-    .map(([caseMask]) => caseMask)
 }
 
 function serializeLexicon(lexicon: Lexicon): Uint8Array {

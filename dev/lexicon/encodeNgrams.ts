@@ -122,7 +122,11 @@ function selectNgrams(
   return { bigrams, trigrams }
 }
 
-function findModelWord(model: TrigramModel, trie: Trie, word: number): number {
+export function findModelWord(
+  model: TrigramModel,
+  trie: Trie,
+  word: number
+): number {
   if (model.words[word] === SENTENCE_START_WORD) return SENTENCE_START
   const node = findWord(trie, model.words[word])
   const minimumProbability =

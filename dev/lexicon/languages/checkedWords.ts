@@ -1,6 +1,13 @@
-import { capitalizeWord } from '@orbquill/keyboard/utils/letterCase'
+import {
+  capitalizeWord,
+  removeAccents,
+} from '@orbquill/keyboard/utils/letterCase'
 import { filterCorrectSpellings } from '../sources/hunspell'
 import type { LexiconWord } from '../types'
+import { discountBareForms } from './discountBareForms'
+
+/** An estimate for informal text, where "tambien" often stands for "también". */
+const ACCENT_OMISSION_RATE = 0.1
 
 /** The words of `frequencies` that the spelling list accepts, with the fewest capitals that it allows. */
 export function listCheckedWords(
@@ -11,7 +18,9 @@ export function listCheckedWords(
     language,
     [...frequencies.keys()].flatMap(listCases)
   )
-  return [...frequencies].flatMap(([word, probability]) => {
+  return [
+    ...discountBareForms(frequencies, removeAccents, ACCENT_OMISSION_RATE),
+  ].flatMap(([word, probability]) => {
     const spelling = listCases(word).find((candidate) =>
       correctSpellings.has(candidate)
     )

@@ -1,6 +1,7 @@
 import { isInAlphabet } from '@orbquill/keyboard/prediction/lexicon/alphabet'
 import { readScowl } from '../sources/scowl'
 import type { LexiconWord, TrigramModel } from '../types'
+import { discountBareForms } from './discountBareForms'
 import { MAXIMUM_VERIFIED_LEVEL, chooseEnglishCase } from './englishCase'
 import { createTypoDetector } from './typos'
 
@@ -15,8 +16,6 @@ const MAXIMUM_DICTIONARY_LEVEL = 80
 const LISTED_NAME = /^[A-Z][a-z]{3}/
 /** Web text has "dont" once for every 30 "don't". This also covers sloppier contractions. */
 const APOSTROPHE_OMISSION_RATE = 0.06
-/** The share of its probability that a real word keeps when omissions explain all of it. */
-const MINIMUM_RETAINED_SHARE = 0.02
 /** "a lot" is 80 times as frequent as "alot"; real compounds are closer to their two words. */
 const MISSED_SPACE_RATIO = 8
 
@@ -25,15 +24,13 @@ export function listEnglishWords(
   model: TrigramModel
 ): LexiconWord[] {
   const scowl = readScowl()
-  const frequencies = mixFrequencies(writtenFrequencies, model)
-  discountOmittedApostrophes(frequencies)
+  const frequencies = discountBareForms(
+    mixFrequencies(writtenFrequencies, model),
+    (word) => word.replace("'", ''),
+    APOSTROPHE_OMISSION_RATE
+  )
   const isProbableTypo = createTypoDetector(frequencies)
   const identifiers = new Map(model.words.map((word, index) => [word, index]))
-
-  const isMisspelled = (word: string, probability: number): boolean =>
-    isProbableTypo(word) ||
-    getSplitProbability(word, model, identifiers) >
-      MISSED_SPACE_RATIO * probability
 
   const words: LexiconWord[] = []
   for (const word of new Set([...frequencies.keys(), ...scowl.keys()])) {
@@ -45,11 +42,18 @@ export function listEnglishWords(
     if (probability < getMinimumProbability(word, level)) continue
     const isListed =
       level <= MAXIMUM_DICTIONARY_LEVEL || LISTED_NAME.test(spelling)
-    if (!isListed && isMisspelled(word, probability)) continue
+    if (!isListed && isProbableTypo(word)) continue
+    const isVerified = level <= MAXIMUM_VERIFIED_LEVEL
+    const isMissedSpace =
+      !isVerified &&
+      !LISTED_NAME.test(spelling) &&
+      getSplitProbability(word, model, identifiers) >
+        MISSED_SPACE_RATIO * probability
+    if (isMissedSpace) continue
     words.push({
       ...chooseEnglishCase(word, probability, scowl),
       probability,
-      isVerified: level <= MAXIMUM_VERIFIED_LEVEL,
+      isVerified,
     })
   }
   return words
@@ -80,22 +84,6 @@ function mixFrequencies(
     )
   })
   return frequencies
-}
-
-/** Takes from "cant" and "im" the occurrences that stand for "can't" and "I'm". */
-function discountOmittedApostrophes(frequencies: Map<string, number>): void {
-  for (const [word, probability] of frequencies) {
-    const bareWord = word.replace("'", '')
-    const bareProbability = frequencies.get(bareWord)
-    if (bareWord === word || bareProbability === undefined) continue
-    frequencies.set(
-      bareWord,
-      Math.max(
-        bareProbability - APOSTROPHE_OMISSION_RATE * probability,
-        MINIMUM_RETAINED_SHARE * bareProbability
-      )
-    )
-  }
 }
 
 /** The probability of the likeliest two words that spell `word` when joined. */

@@ -46,21 +46,25 @@ export function listGermanWords(
     dictionary,
     frequencies
   )
+  const infinitives = new Set(verbLemmas.map(([lemma]) => foldWord(lemma)))
 
   const words: LexiconWord[] = []
   for (const [word, probability] of frequencies) {
+    const lowerCase = spellLowerCaseWord(word, dictionary)
     // "Schule" is also a form of "schulen", but more frequent than that verb's other forms together.
     const verbFrequency =
       verbFrequencies.get(word) ?? verbFrequencies.get(`${word}e`) ?? 0
+    // Any adjective or infinitive can be a noun, but seldom is.
     const isNoun =
-      !dictionary.adjectives.has(word) && probability > verbFrequency
+      probability > verbFrequency &&
+      !dictionary.adjectives.has(word) &&
+      !infinitives.has(word)
     const noun = isNoun ? dictionary.nouns.get(word) : undefined
-    const spelling =
-      noun ??
-      spellLowerCaseWord(word, dictionary) ??
-      spellDerivedNoun(word, dictionary)
+    const spelling = noun ?? lowerCase ?? spellDerivedNoun(word, dictionary)
     const isCertainNoun =
-      noun !== undefined && probability > CERTAIN_NOUN_RATIO * verbFrequency
+      noun !== undefined &&
+      !isComparison(word, dictionary) &&
+      probability > CERTAIN_NOUN_RATIO * verbFrequency
     if (spelling)
       words.push({
         spelling,
@@ -106,21 +110,24 @@ function sumUnambiguousForms(
   return sums
 }
 
+function isComparison(word: string, { adjectives }: Dictionary): boolean {
+  const stem = word.replace(COMPARISON_ENDING, '')
+  return (
+    stem !== word &&
+    (adjectives.has(stem) || adjectives.has(removeAccents(stem)))
+  )
+}
+
 /** The dictionaries lack comparisons ("größer") and shortened verb forms ("komm"). */
 function spellLowerCaseWord(
   word: string,
-  { verbs, adjectives }: Dictionary
+  dictionary: Dictionary
 ): string | undefined {
-  const stem = word.replace(COMPARISON_ENDING, '')
-  const isComparison =
-    adjectives.has(stem) || adjectives.has(removeAccents(stem))
-  return (
-    verbs.get(word) ??
-    adjectives.get(word) ??
-    (stem !== word && isComparison
-      ? word.replace(FOLDED_SHARP_S, 'ß')
-      : verbs.get(`${word}e`)?.slice(0, -1))
-  )
+  const listed = dictionary.verbs.get(word) ?? dictionary.adjectives.get(word)
+  if (listed) return listed
+  return isComparison(word, dictionary)
+    ? word.replace(FOLDED_SHARP_S, 'ß')
+    : dictionary.verbs.get(`${word}e`)?.slice(0, -1)
 }
 
 /** A genitive, or a compound that ends in a noun. */

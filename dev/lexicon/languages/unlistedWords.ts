@@ -16,6 +16,22 @@ function simplifyWord(word: string): string {
     .replace(/[^a-z]/g, '')
 }
 
+/** Whether the word is rarer than its two halves would be side by side by chance: "porfavor". */
+function isMissedSpace(
+  word: string,
+  frequencies: Map<string, number>
+): boolean {
+  const getProbability = (text: string): number => frequencies.get(text) ?? 0
+  for (let index = 3; index <= word.length - 3; index++) {
+    if (
+      getProbability(word.slice(0, index)) * getProbability(word.slice(index)) >
+      getProbability(word)
+    )
+      return true
+  }
+  return false
+}
+
 /** The frequent names, loanwords and slang that `listedWords` lacks. */
 export function listUnlistedWords(
   frequencies: Map<string, number>,
@@ -37,7 +53,8 @@ export function listUnlistedWords(
         probability >= MINIMUM_PROBABILITY &&
         word.length > 1 &&
         !listedForms.has(simplifyWord(word)) &&
-        !isProbableTypo(word)
+        !isProbableTypo(word) &&
+        !isMissedSpace(word, frequencies)
     )
     .map(([word, probability]) => ({
       // Most names have the same capitals in every language.

@@ -6,6 +6,8 @@ export interface LanguageRules {
   respellings: readonly Respelling[]
   /** A prefix or suffix that attaches to more words than a lexicon can list. */
   affix: RegExp
+  /** Chat spellings, which are typed on purpose in any context, however rare they are in text. */
+  shorthand: readonly string[]
   hasCompoundNouns: boolean
 }
 
@@ -17,6 +19,7 @@ export const LANGUAGE_RULES: Record<KeyboardLanguage, LanguageRules> = {
     respellings: parseRespellings(
       'f>ph ph>f f>gh ff>gh k>ch k>que kw>qu sh>ti sh>ci sh>ssi sh>si ch>t x>cc x>ct x>cs ks>x cs>x gs>x u>oo oo>u ite>ight ys>ies'
     ),
+    shorthand: 'u ur r k ya yo nah bc ty np rn fr bae'.split(' '),
     affix: /'(?:s|ll|d)$/,
     hasCompoundNouns: false,
   },
@@ -24,16 +27,19 @@ export const LANGUAGE_RULES: Record<KeyboardLanguage, LanguageRules> = {
     respellings: parseRespellings(
       'oe>œ ae>æ o>au o>eau f>ph k>qu ss>ç é>ai è>ai'
     ),
+    shorthand: 'c g t pk pr ds tt'.split(' '),
     affix: /^(?:[cdjlmnst]|\w*qu)'/,
     hasCompoundNouns: false,
   },
   de: {
     respellings: parseRespellings('ae>ä oe>ö ue>ü ss>ß ß>ss f>ph kw>qu x>chs'),
+    shorthand: 'n ne nen nich is'.split(' '),
     affix: /'s$|in(?:nen)?$|chen$/,
     hasCompoundNouns: true,
   },
   es: {
     respellings: parseRespellings('y>ll ll>y k>qu x>cc ni>ñ ny>ñ'),
+    shorthand: 'q k x d xq pq tb pa'.split(' '),
     affix: /(?:me|te|se|nos|l[aeo]s?|mente)$/,
     hasCompoundNouns: false,
   },

@@ -7,9 +7,9 @@ import { LOOKAHEAD_WEIGHT, type WordSource } from '../wordSource'
 import { GlideModel, type KeyVisit } from './GlideModel'
 import { samplePath } from './glidePath'
 
-/** A beam four times as wide decodes no more words correctly. */
-const BEAM_WIDTH = 32
-const BEAM_MARGIN = 14
+/** A beam four times as wide decodes one more word in a thousand. */
+const BEAM_WIDTH = 40
+const BEAM_MARGIN = 15
 const CANDIDATE_COUNT = 8
 
 /** A reading of the path up to `visit` as the prefix at `node`. */

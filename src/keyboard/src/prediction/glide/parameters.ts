@@ -12,35 +12,37 @@ export interface AimModel {
 }
 
 /** A finger lands more precisely than it turns or lifts. */
-export const FIRST_LETTER_AIM: AimModel = { weight: 5.9, scale: 0.46 }
-export const INNER_LETTER_AIM: AimModel = { weight: 3.7, scale: 0.76 }
-export const LAST_LETTER_AIM: AimModel = { weight: 4.4, scale: 0.7 }
+export const FIRST_LETTER_AIM: AimModel = { weight: 5.9, scale: 0.41 }
+export const INNER_LETTER_AIM: AimModel = { weight: 3.1, scale: 0.53 }
+export const LAST_LETTER_AIM: AimModel = { weight: 4.8, scale: 0.7 }
 
 export const GLIDE_GEOMETRY = {
   /** One row, in key widths. */
-  rowPitch: 1.64,
+  rowPitch: 1.8,
   /** The pad of a finger lies below its tip, in rows. */
-  offsetY: 0.04,
+  offsetY: 0.044,
   /** Paths fall short of the outer keys, by this share of their distance from the middle. */
-  inwardPull: 0.02,
+  inwardPull: 0.022,
 }
 
 /** For the part of the path between two letters, which is ideally straight and fast. */
 export const STROKE_COSTS = {
   /** Per key width by which the stroke is longer than a straight one. */
-  detour: 1.9,
+  detour: 2.1,
   /** Per key width between the stroke's middle and the line through the two keys. */
-  bulge: 0.75,
+  bulge: 1.1,
   /** For a stroke at a right angle to that line. */
-  direction: 1,
+  direction: 1.1,
   /** Per key width by which the stroke is shorter than the distance between the keys. */
-  shortfall: 0.3,
+  shortfall: 0.61,
+  /** Per key width by which the finger lifts before the last key. It usually lifts beyond it. */
+  earlyLift: 0.47,
   /** Per unit of `PathSample.slowness` above `cruisingSlowness`: a pause suggests a letter. */
-  pause: 0.85,
-  cruisingSlowness: -0.7,
+  pause: 0.67,
+  cruisingSlowness: -0.88,
   /** Per key width between two letters that share one point of the path. */
-  sharedPoint: 1,
-  doubledLetter: 0.7,
+  sharedPoint: 0.97,
+  doubledLetter: 0.61,
   /** An apostrophe or a hyphen, which a glide does not visit. */
-  keylessCharacter: 1,
+  keylessCharacter: 1.5,
 }

@@ -39,7 +39,7 @@ export class LexiconSource implements WordSource {
   constructor(
     readonly language: ActiveLanguage,
     secondLastNode: number,
-    private readonly lastNode: number,
+    lastNode: number,
     followers: string[]
   ) {
     this.trie = language.lexicon
@@ -54,7 +54,7 @@ export class LexiconSource implements WordSource {
   getCost(node: number): number {
     const { trie } = this
     const unigramWeight =
-      this.lastNode === SENTENCE_START
+      this.context.lastNode === SENTENCE_START
         ? LANGUAGE_MODEL.unigramWeightAtSentenceStart
         : LANGUAGE_MODEL.unigramWeight
     const probability =
@@ -88,7 +88,7 @@ export class LexiconSource implements WordSource {
     if (hasAttribute(this.trie, node, OFFENSIVE | UNVERIFIED)) return null
     return new LexiconSource(
       { ...this.language, probability: 1 },
-      this.lastNode,
+      this.context.lastNode,
       node,
       []
     )

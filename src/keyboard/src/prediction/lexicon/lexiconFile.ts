@@ -8,6 +8,10 @@ export interface Lexicon extends Trie {
   caseMasks: Uint32Array
   /** Quantized costs of a character given the two before it. */
   characterCosts: Uint8Array
+  /** Per node. Empty, like the sections below, in a language without n-grams. */
+  wordClasses: Uint8Array
+  /** Quantized costs by pair of classes. */
+  classCosts: Uint8Array
   /** Packed (node of the previous word, backoff cost), ascending. */
   bigramContexts: Uint32Array
   /** Where each context's entries start in `bigrams`, and where the last one ends. */
@@ -40,6 +44,8 @@ const UINT8_SECTIONS = [
   'bestCosts',
   'attributes',
   'characterCosts',
+  'wordClasses',
+  'classCosts',
 ] as const
 export const SECTIONS = [...UINT32_SECTIONS, ...UINT8_SECTIONS]
 

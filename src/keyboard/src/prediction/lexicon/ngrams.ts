@@ -1,5 +1,6 @@
 import type { Lexicon } from './lexiconFile'
 import { COST_STEP, ROOT } from './trie'
+import { getClassCost } from './wordClasses'
 
 /** Stands for the start of a sentence in an n-gram. No word ends at the root. */
 export const SENTENCE_START = ROOT
@@ -17,6 +18,7 @@ export interface Successors {
 }
 
 export interface NgramContext {
+  lastNode: number
   bigrams: Successors
   trigrams: Successors
 }
@@ -81,20 +83,20 @@ export function findNgramContext(
     secondLastNode
   )
   const pairIndex = findEntry(pairs.entries, lastNode)
-  if (pairIndex < 0) return { bigrams, trigrams: NO_SUCCESSORS }
+  if (pairIndex < 0) return { lastNode, bigrams, trigrams: NO_SUCCESSORS }
   const trigrams = findSuccessors(
     lexicon.trigramContexts,
     lexicon.trigramOffsets,
     lexicon.trigrams,
     pairs.offset + pairIndex
   )
-  return { bigrams, trigrams }
+  return { lastNode, bigrams, trigrams }
 }
 
 /** The cost of the word at `node` after `context`, in a backoff trigram model. */
 export function getNgramCost(
   lexicon: Lexicon,
-  { bigrams, trigrams }: NgramContext,
+  { lastNode, bigrams, trigrams }: NgramContext,
   node: number
 ): number {
   const trigramIndex = findEntry(trigrams.entries, node)
@@ -105,6 +107,7 @@ export function getNgramCost(
   return (
     trigrams.backoffCost +
     bigrams.backoffCost +
+    getClassCost(lexicon, lastNode, node) +
     lexicon.wordCosts[node] * COST_STEP
   )
 }

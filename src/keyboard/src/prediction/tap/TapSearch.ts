@@ -9,11 +9,11 @@ import {
 import { LOOKAHEAD_WEIGHT, type WordSource } from '../wordSource'
 import { getOmissionCosts } from './editCosts'
 import { EDIT_COSTS } from './parameters'
-import type { Tap } from './touchModel'
+import { getTapCost, type Tap } from './touchModel'
 
-/** A beam twice as wide corrects no more words. */
-const BEAM_WIDTH = 56
-export const BEAM_MARGIN = 13
+/** A beam twice as wide corrects hardly any more words. */
+const BEAM_WIDTH = 44
+export const BEAM_MARGIN = 12
 /** How many of the best hypotheses may end their word at a missed space. */
 const SPLIT_COUNT = 2
 
@@ -54,13 +54,20 @@ export class TapSearch {
   /** `taps` spell `typedWord`, and the first `unchangedCount` are those of the previous call. */
   setTaps(taps: Tap[], typedWord: string, unchangedCount: number): void {
     const { steps } = this
+    const { symbols } = this.source.trie
     steps.length = unchangedCount + 1
     for (let index = unchangedCount; index < taps.length; index++) {
       const tap = taps[index]
       this.beam = new Beam(BEAM_MARGIN)
       for (const { node, segment, cost } of steps[index]) {
         this.addHypothesis(node, segment, cost + tap.extraCost)
-        this.matchChildren(node, segment, cost, tap.costs)
+        this.matchChildren(
+          node,
+          segment,
+          cost,
+          tap,
+          taps[index - 1]?.errors[symbols[node]]
+        )
       }
       if (index > 0) {
         this.swapTaps(steps[index - 1], taps[index - 1], tap)
@@ -88,10 +95,12 @@ export class TapSearch {
     node: number,
     segment: Segment,
     cost: number,
-    tapCosts: number[]
+    tap: Tap,
+    previousError = 0
   ): void {
     const { symbols, descendantCounts, bestCosts } = this.source.trie
     const { beam } = this
+    const tapCosts = tap.costs
     const omissionCosts = getOmissionCosts(symbols[node])
     const last = node + descendantCounts[node]
     for (
@@ -103,14 +112,20 @@ export class TapSearch {
         beam.scoreLimit - cost - bestCosts[child] * LOOKAHEAD_WEIGHT
       if (remainingCost <= 0) break
       const symbol = symbols[child]
-      if (tapCosts[symbol] < remainingCost)
-        this.addHypothesis(child, segment, cost + tapCosts[symbol])
+      if (tapCosts[symbol] < remainingCost) {
+        this.addHypothesis(
+          child,
+          segment,
+          cost + getTapCost(tap, symbol, previousError)
+        )
+      }
       if (omissionCosts[symbol] < remainingCost) {
         this.matchChildren(
           child,
           segment,
           cost + omissionCosts[symbol],
-          tapCosts
+          tap,
+          previousError
         )
       }
     }
@@ -133,7 +148,7 @@ export class TapSearch {
             child,
             segment,
             cost + EDIT_COSTS.swap + tapCost,
-            first.costs
+            first
           )
       }
     }
@@ -188,7 +203,7 @@ export class TapSearch {
         ROOT,
         secondSegment,
         firstWordCost + EDIT_COSTS.omittedSpace,
-        tap.costs
+        tap
       )
     }
   }

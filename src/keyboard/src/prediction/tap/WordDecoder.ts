@@ -7,7 +7,7 @@ import { getCaseCost, getCompletionCaseCost } from './caseCosts'
 import { collectCompletions, collectWholeWords } from './collectCandidates'
 import { getKeepCost } from './keepCost'
 import { TapSearch } from './TapSearch'
-import { interpretTap, type Tap } from './touchModel'
+import { getTapCost, interpretTap, type Tap } from './touchModel'
 
 export interface DecodedWord {
   /** As typed. */
@@ -78,10 +78,7 @@ export class WordDecoder {
           )
     return {
       text,
-      keepCost: taps.reduce(
-        (sum, { costs, symbol }) => sum + costs[symbol],
-        getKeepCost(text, position)
-      ),
+      keepCost: getLiteralTouchCost(taps) + getKeepCost(text, position),
       wholeWords: rankWithCase(wholeWords, getCaseCost),
       completions: rankWithCase(
         searches.flatMap(collectCompletions),
@@ -89,6 +86,17 @@ export class WordDecoder {
       ),
     }
   }
+}
+
+/** The cost of each touch being meant for the key that it hit. */
+function getLiteralTouchCost(taps: Tap[]): number {
+  let cost = 0
+  let previousError = 0
+  for (const tap of taps) {
+    cost += getTapCost(tap, tap.symbol, previousError)
+    previousError = tap.errors[tap.symbol]
+  }
+  return cost
 }
 
 function countCommonPrefix(

@@ -10,6 +10,8 @@ import type { Tap } from './touchModel'
 
 /** From each source. Case costs reorder them, so this is more than the bar shows. */
 const CANDIDATE_COUNT = 8
+/** A word that costs this much more than the best one is no useful suggestion. */
+const WORD_MARGIN = 8
 /** Only the best few readings of a prefix have a completion that can reach the bar. */
 const PREFIX_COUNT = 4
 const PREFIX_MARGIN = 5
@@ -27,16 +29,17 @@ export function collectWholeWords(
 ): Candidate[] {
   const { symbols, descendantCounts, wordCosts, bestCosts } = search.source.trie
   const hypotheses = search.getHypotheses()
-  const scoreLimit = hypotheses[0].score + BEAM_MARGIN
-  const words = new Beam<ScoredWord>(Infinity)
+  const words = new Beam<ScoredWord>(WORD_MARGIN)
+  let scoreLimit = Infinity
 
   function visitNode(node: number, segment: Segment, cost: number): void {
-    if (wordCosts[node] !== NO_WORD) {
-      const endCost =
-        EDIT_COSTS.wrongLastLetter *
-        getMismatchDegree(lastTap.costs[symbols[node]])
-      addWord(words, node, segment, cost + endCost)
-    }
+    const score = cost + bestCosts[node] * LOOKAHEAD_WEIGHT
+    if (score >= scoreLimit) return
+    if (
+      wordCosts[node] !== NO_WORD &&
+      cost + wordCosts[node] * LOOKAHEAD_WEIGHT < scoreLimit
+    )
+      addWord(words, node, segment, cost)
     const omissionCosts = getOmissionCosts(symbols[node])
     const last = node + descendantCounts[node]
     for (
@@ -44,14 +47,19 @@ export function collectWholeWords(
       child <= last;
       child += descendantCounts[child] + 1
     ) {
-      const childCost = cost + omissionCosts[symbols[child]]
-      if (childCost + bestCosts[child] * LOOKAHEAD_WEIGHT < scoreLimit)
-        visitNode(child, segment, childCost)
+      const omissionCost = omissionCosts[symbols[child]]
+      if (score + omissionCost < scoreLimit)
+        visitNode(child, segment, cost + omissionCost)
     }
   }
 
-  for (const { node, segment, cost } of hypotheses)
-    visitNode(node, segment, cost)
+  for (const { node, segment, cost } of hypotheses) {
+    scoreLimit = Math.min(words.scoreLimit, hypotheses[0].score + BEAM_MARGIN)
+    const endCost =
+      EDIT_COSTS.wrongLastLetter *
+      getMismatchDegree(lastTap.costs[symbols[node]])
+    visitNode(node, segment, cost + endCost)
+  }
   return spellWords(search, words)
 }
 

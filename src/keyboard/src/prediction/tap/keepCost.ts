@@ -23,8 +23,10 @@ export function getKeepCost(
 }
 
 function getWordCost(source: LexiconSource, word: string): number {
-  const { affix, hasCompoundNouns } = source.language.rules
+  const { affix, shorthand, hasCompoundNouns } = source.language.rules
   const knownCost = getKnownWordCost(source, word)
+  if (shorthand.includes(word))
+    return Math.min(knownCost, source.languageCost + KEEP_COSTS.shorthand)
   if (knownCost < Infinity)
     return Math.min(knownCost, getUnknownWordCost(source, word))
   const partCost = Math.min(

@@ -17,8 +17,8 @@ const ECHO_DISTANCE = 3
 /** One typed character, as evidence for each thing that the user may have meant by it. */
 export interface Tap {
   symbol: number
-  /** From the center of the key that was hit. */
-  offsetX: number
+  /** By intended symbol: how far to the right of its key the touch landed, in deviations. */
+  errors: number[]
   /** By intended symbol. The likeliest costs 0. */
   costs: number[]
   /** The cost of the tap being no part of the word. */
@@ -38,26 +38,48 @@ export function interpretTap(
   const center = keyMap.centers[symbol]
   if (!center) {
     const costs = convertToCosts(getSubstitutionProbabilities(symbol), isFirst)
-    return { symbol, offsetX: 0, costs, extraCost, spaceCost: Infinity }
+    return {
+      symbol,
+      errors: costs.map(() => 0),
+      costs,
+      extraCost,
+      spaceCost: Infinity,
+    }
   }
 
-  const { x, y } = touch ?? center
-  const drift = isFirst
-    ? 0
-    : TOUCH_MODEL.driftShare * previousTaps[previousTaps.length - 1].offsetX
-  const probabilities = getSymbolProbabilities(
-    symbol,
-    center,
-    { x: x - drift, y },
-    keyMap
-  )
+  const point = touch ?? center
   return {
     symbol,
-    offsetX: x - center.x,
-    costs: convertToCosts(probabilities, isFirst),
+    // A distant key was not missed: the user aimed at the typed one.
+    errors: keyMap.centers.map(
+      (intended) =>
+        (point.x -
+          (intended && isWithinReach(point, intended) ? intended : center).x) /
+        TOUCH_MODEL.deviationX
+    ),
+    costs: convertToCosts(
+      getSymbolProbabilities(symbol, center, point, keyMap),
+      isFirst
+    ),
     extraCost,
-    spaceCost: getSpaceCost({ x, y }, keyMap),
+    spaceCost: getSpaceCost(point, keyMap),
   }
+}
+
+/** The cost of `tap` being meant for `symbol`. A hand tends to repeat its previous error. */
+export function getTapCost(
+  tap: Tap,
+  symbol: number,
+  previousError: number
+): number {
+  return (
+    tap.costs[symbol] -
+    TOUCH_MODEL.errorCorrelation * previousError * tap.errors[symbol]
+  )
+}
+
+function isWithinReach(point: KeyPoint, center: KeyPoint): boolean {
+  return Math.abs(point.x - center.x) < 1 && Math.abs(point.y - center.y) < 1
 }
 
 /** A narrow Gaussian for aimed touches plus a wide one for slips. Not normalized. */
@@ -66,11 +88,11 @@ function getTouchDensity(
   center: KeyPoint,
   middleX: number
 ): number {
-  const { deviationX, deviationY, offsetY, inwardPull, slipCost, slipScale } =
+  const { deviationX, deviationY, inwardPull, slipCost, slipScale } =
     TOUCH_MODEL
   const x =
     (point.x - center.x + inwardPull * (center.x - middleX)) / deviationX
-  const y = (point.y - center.y - offsetY) / deviationY
+  const y = (point.y - center.y) / deviationY
   const cost = (x * x + y * y) / 2
   return (
     Math.exp(-cost) +

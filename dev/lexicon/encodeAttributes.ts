@@ -1,0 +1,54 @@
+import { normalizeWord } from '@orbquill/keyboard/prediction/lexicon/alphabet'
+import type { Lexicon } from '@orbquill/keyboard/prediction/lexicon/lexiconFile'
+import { findWord, type Trie } from '@orbquill/keyboard/prediction/lexicon/trie'
+import {
+  ALSO_LOWER_CASE,
+  CASE_INDEX_BITS,
+  OFFENSIVE,
+  UNVERIFIED,
+} from '@orbquill/keyboard/prediction/lexicon/wordAttributes'
+import type { LexiconContent, LexiconWord } from './types'
+
+export function encodeAttributes(
+  { words, offensiveWords }: LexiconContent,
+  trie: Trie
+): Pick<Lexicon, 'attributes' | 'caseMasks'> {
+  const caseMasks = selectCaseMasks(words)
+  const attributes = new Uint8Array(trie.symbols.length)
+  for (const { spelling, isAlsoLowerCase, isVerified } of words) {
+    const word = normalizeWord(spelling)
+    const caseMask = getCaseMask(spelling)
+    attributes[findWord(trie, word)] =
+      caseMasks.indexOf(
+        caseMasks.includes(caseMask) ? caseMask : caseMask & 1
+      ) |
+      (isAlsoLowerCase ? ALSO_LOWER_CASE : 0) |
+      (isVerified ? 0 : UNVERIFIED) |
+      (offensiveWords.has(word) ? OFFENSIVE : 0)
+  }
+  return { attributes, caseMasks: Uint32Array.from(caseMasks) }
+}
+
+function getCaseMask(spelling: string): number {
+  return [...spelling].reduce(
+    (mask, character, index) =>
+      character === character.toLowerCase() ? mask : mask | (1 << index),
+    0
+  )
+}
+
+/** The most used patterns of capitals. A word with another pattern keeps only its first capital. */
+function selectCaseMasks(words: LexiconWord[]): number[] {
+  const weights = new Map([
+    [0, 2],
+    [1, 1],
+  ])
+  for (const { spelling, probability } of words) {
+    const caseMask = getCaseMask(spelling)
+    weights.set(caseMask, (weights.get(caseMask) ?? 0) + probability)
+  }
+  return [...weights]
+    .sort(([, first], [, second]) => second - first)
+    .slice(0, CASE_INDEX_BITS + 1)
+    .map(([caseMask]) => caseMask)
+}
