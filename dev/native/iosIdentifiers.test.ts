@@ -21,6 +21,8 @@ import {
 
 const DOCUMENTS_DIRECTORY = 'OrbquillKit/Sources/SharedDocuments'
 const MESSAGES_DIRECTORY = 'OrbquillKit/Sources/KeyboardHost/Messages'
+const WHISPER_METAL_PATH =
+  '../../../node_modules/whisper.rn/cpp/ggml-metal/ggml-metal.cpp'
 const ANDROID_ONLY_NAMES = ['android', 'codeUnitCount']
 
 function readSwiftIdentifier(name: string) {
@@ -84,6 +86,15 @@ describe('the app', () => {
     expect(readIosFile('Orbquill/AppDelegate.swift')).toContain(
       `withModuleName: "${appName}"`
     )
+  })
+
+  it('sets the environment variable that disables Metal in whisper.rn', () => {
+    const [name] = searchIosFiles(
+      ['Orbquill/AppDelegate.swift'],
+      /setenv\("(\w+)"/g
+    )
+
+    expect(readIosFile(WHISPER_METAL_PATH)).toContain(`getenv("${name}")`)
   })
 })
 
