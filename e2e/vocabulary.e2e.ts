@@ -24,34 +24,30 @@ async function addTerm(phone: Phone, phrase: string, replacement = '') {
   await expect(phone.app.getByLabel('Word or phrase')).toBeHidden()
 }
 
-async function dictateCallKwan(phone: Phone) {
-  await phone.pressButton('Back')
-  await phone.openTab('Home')
-  await installModel(phone)
-  await dictateClip(phone, 'call-kwan.wav')
-}
-
 it('Vocabulary replacement', async () => {
   const phone = await openVocabulary()
   await addTerm(phone, 'kwan', 'Quan')
+  await phone.pressButton('Back')
+  await phone.openTab('Home')
+  await installModel(phone)
 
-  await dictateCallKwan(phone)
+  await dictateClip(phone, 'call-kwan.wav')
 
   await expect(getLatestResult(phone)).toHaveValue(/^[Cc]all Quan\.?$/)
 })
 
-it('applies a correction that was accepted on Home to the next dictation', async () => {
+it('offers a correction that is saved on Home as a term', async () => {
   const phone = await openPhone({ subscription: 'active' })
   await installModel(phone)
   await dictateClip(phone, 'call-kwan.wav')
   await getLatestResult(phone).fill('Call Quan')
   await phone.pressButton('Save')
+
   await phone.pressButton('Add Quan to Vocabulary')
-  await phone.pressButton('Delete')
 
-  await dictateClip(phone, 'call-kwan.wav')
-
-  await expect(getLatestResult(phone)).toHaveValue(/Quan/)
+  await phone.openTab('Settings')
+  await phone.pressButton('Vocabulary')
+  await expect(phone.getText('Replaces “Kwan”')).toBeVisible()
 })
 
 it('has the keyboard suggest an imported contact', async () => {

@@ -1,23 +1,30 @@
-import { normalizeText } from '@/features/search/tokenizeText'
+import { foldText } from '@/features/formatting/tokens'
 import type { Term } from './termSchema'
 
-/** Normalizing costs far more than matching, so only the first keystroke pays for it. */
-const searchTexts = new WeakMap<Term, string>()
+/** Folding costs more than matching, so only the first keystroke pays for it. */
+const searchTextsByList = new WeakMap<Term[], string[]>()
 
-function getSearchText(term: Term): string {
-  const searchText =
-    searchTexts.get(term) ??
-    normalizeText(`${term.phrase} ${term.replacement ?? ''}`)
-  searchTexts.set(term, searchText)
-  return searchText
+function foldAccents(text: string): string {
+  return foldText(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
 }
 
-/** Keeps the terms in which every word of `query` starts a word, ignoring case and accents. */
+/** Folds all terms at once, because Hermes normalizes through a platform call. A term has no line break. */
+function createSearchTexts(terms: Term[]): string[] {
+  const lines = terms.map(
+    ({ phrase, replacement }) => `${phrase} ${replacement ?? ''}`
+  )
+  return foldAccents(lines.join('\n')).split('\n')
+}
+
+/** Keeps the terms that contain every word of `query`, ignoring case and accents. */
 export function filterTerms(terms: Term[], query: string): Term[] {
-  const prefixes = normalizeText(query).match(/ \S+/g)
-  if (prefixes === null) return terms
-  return terms.filter((term) => {
-    const searchText = getSearchText(term)
-    return prefixes.every((prefix) => searchText.includes(prefix))
-  })
+  const words = foldAccents(query).match(/\S+/g)
+  if (words === null) return terms
+  const searchTexts = searchTextsByList.get(terms) ?? createSearchTexts(terms)
+  searchTextsByList.set(terms, searchTexts)
+  return terms.filter((_, index) =>
+    words.every((word) => searchTexts[index].includes(word))
+  )
 }

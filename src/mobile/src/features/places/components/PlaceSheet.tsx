@@ -22,7 +22,7 @@ import type { PlaceDraft } from '../placeSchema'
 
 /** Covers a building plus the error of two indoor fixes. */
 const DEFAULT_RADIUS_M = 150
-const RADIUS_PRESETS_M = [MIN_RADIUS_M, DEFAULT_RADIUS_M, 500, MAX_RADIUS_M]
+const RADIUS_PRESETS_M = [MIN_RADIUS_M, DEFAULT_RADIUS_M, 500]
 
 interface PlaceSheetProps {
   title: string

@@ -17,6 +17,7 @@ const RESPELLINGS = [
   ["Le vélo d'Ane", "Le vélo d'Anne", 'Ane', 'Anne'],
   ['Take metphormin daily', 'Take metformin daily', 'metphormin', 'metformin'],
   ['Run cube control now', 'Run kubectl now', 'cube control', 'kubectl'],
+  ['Meet Mr. win', 'Meet Mr. Nguyen', 'win', 'Nguyen'],
   ['My iphone broke', 'My iPhone broke', 'iPhone', null],
   ['Позвони Алене', 'Позвони Алёне', 'Алене', 'Алёне'],
   ['请联系章伟明。', '请联系张玮明。', '章伟', '张玮'],
@@ -68,6 +69,8 @@ it.each([
   ['a rhyme at a sentence start', 'Could you come', 'Would you come'],
   ['a French agreement', 'Elle est parti', 'Elle est partie'],
   ['a contraction', 'Yes I am late', "Yes I'm late"],
+  ['an expanded contraction', "So it's fine", 'So it is fine'],
+  ['a name for a pronoun', 'Call him', 'Call Jim'],
   ['a rewritten clause', 'I think we should leave now', 'Let us head out soon'],
 ])('ignores %s', (_, previousText, editedText) => {
   expect(findCorrections(previousText, editedText)).toEqual([])
@@ -85,6 +88,12 @@ it.each([
     ])
   }
 )
+
+it('offers the names of a list separately', () => {
+  expect(findCorrections('Ask kwan, shivon', 'Ask Quan, Siobhán')).toHaveLength(
+    2
+  )
+})
 
 it('offers a repeated correction once', () => {
   expect(

@@ -10,7 +10,7 @@ const MAX_WORD_COUNT = 4
 /** Han characters hide their sound, so any such change counts. A single one is part of many words. */
 const IDEOGRAPHIC_NAME = /^\p{Script=Han}{2,}$/u
 
-/** Every run of consecutive words within one sentence. */
+/** Every run of consecutive words within one clause. */
 function listPhrases(words: Word[]): Word[][] {
   return words
     .flatMap((_, startIndex) =>
@@ -20,18 +20,19 @@ function listPhrases(words: Word[]): Word[][] {
           words.slice(startIndex, startIndex + offset + 1)
         )
     )
-    .filter((phrase) => !phrase.slice(1).some((word) => word.isSentenceStart))
+    .filter(
+      (phrase) =>
+        !phrase
+          .slice(1)
+          .some((word) => word.isSentenceStart || /[,;]/.test(word.separator))
+    )
     .filter((phrase) => joinWords(phrase).length <= MAX_TERM_LENGTH)
 }
 
 /** The best-matching part, which leaves out a rewrite beside it: "kwan tomorrow" to "Quan today". */
-function findRespelling(substitution: Substitution): Substitution | null {
-  const sides = [substitution.previousWords, substitution.editedWords]
-  if (sides.some((words) => words.length > MAX_WORD_COUNT)) return null
-  if (sides.every((words) => IDEOGRAPHIC_NAME.test(joinWords(words))))
-    return substitution
-
-  const [previousPhrases, editedPhrases] = sides.map(listPhrases)
+function findBestMatch(substitution: Substitution): Substitution | null {
+  const previousPhrases = listPhrases(substitution.previousWords)
+  const editedPhrases = listPhrases(substitution.editedWords)
   let bestMatch: Substitution | null = null
   let bestScore = -Infinity
   for (const previousWords of previousPhrases) {
@@ -44,6 +45,22 @@ function findRespelling(substitution: Substitution): Substitution | null {
     }
   }
   return bestMatch
+}
+
+function findRespellings(substitution: Substitution): Substitution[] {
+  const sides = [substitution.previousWords, substitution.editedWords]
+  if (sides.some(({ length }) => length === 0 || length > MAX_WORD_COUNT))
+    return []
+  if (sides.every((words) => IDEOGRAPHIC_NAME.test(joinWords(words))))
+    return [substitution]
+
+  const match = findBestMatch(substitution)
+  if (match === null) return []
+  const matchedWords = [...match.previousWords, ...match.editedWords]
+  const [previousWords, editedWords] = sides.map((words) =>
+    words.filter((word) => !matchedWords.includes(word))
+  )
+  return [match, ...findRespellings({ previousWords, editedWords })]
 }
 
 function convertToInput({
@@ -59,14 +76,14 @@ function convertToInput({
   }
 }
 
-/** The terms that would have produced the respelled words of an edit, in reading order. */
+/** The terms that would have produced the respelled words of an edit. */
 export function findCorrections(
   previousText: string,
   editedText: string
 ): TermDraft[] {
   return parseTermDrafts(
     findSubstitutions(previousText, editedText)
-      .flatMap((substitution) => findRespelling(substitution) ?? [])
+      .flatMap(findRespellings)
       .map(convertToInput)
   )
 }

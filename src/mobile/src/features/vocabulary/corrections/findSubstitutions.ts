@@ -19,10 +19,19 @@ export interface Substitution {
 /** The diff takes quadratic time in this count, and a larger edit is a rewrite. */
 const MAX_CHANGED_WORD_COUNT = 200
 const QUOTATION_START = /[:“„«]|"$/
+const TITLE = /^(dr|mrs?|ms|prof|sra?|st)$/
 const WORD_JOINER = /^['’.@-]$/
 /** A term also matches beside these, so they stay out of it: "d'Anne", "Kwan's". */
 const ELIDED_WORD = /^([cdjlmnst]|qu)$/
 const POSSESSIVE_ENDING = 's'
+
+function startsSentence(tokens: Token[], index: number): boolean {
+  if (index > 0 && TITLE.test(tokens[index - 1].key)) return false
+  return (
+    isSentenceStart(tokens, index) ||
+    QUOTATION_START.test(tokens[index].separator)
+  )
+}
 
 /** Keeps "O'Brien" and "Jean-Luc" whole, and splits Chinese and Japanese text by character. */
 function splitWords(text: string): Word[] {
@@ -41,9 +50,7 @@ function splitWords(text: string): Word[] {
     } else {
       words.push({
         ...token,
-        isSentenceStart:
-          isSentenceStart(tokens, index) ||
-          QUOTATION_START.test(token.separator),
+        isSentenceStart: startsSentence(tokens, index),
       })
     }
   })

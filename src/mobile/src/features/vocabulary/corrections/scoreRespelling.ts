@@ -5,16 +5,18 @@ import type { Substitution } from './findSubstitutions'
 
 /** Consonants that a speech engine confuses. Vowels, h, w and y carry too little to compare. */
 const CONSONANT_CLASSES = ['bfpv', 'cgjkqsxz', 'dt', 'l', 'mn', 'r']
-/** Accepts one different consonant in four. */
-const MIN_SOUND_SIMILARITY = 0.75
-/** Accepts one different letter in three. */
-const MIN_LETTER_SIMILARITY = 0.65
+/** Accepts one different letter or consonant in three. */
+const MIN_SIMILARITY = 0.65
+/** An ordinary word that becomes a name is seldom a rewrite: "win" to "Nguyen". */
+const MIN_MISSED_NAME_SIMILARITY = 0.5
+/** Outweighs a letter that a neighboring word shares by chance. */
+const SOUND_DIFFERENCE_COST = 3
 
 /** Homophones, function words and dates. The right one depends on the sentence, so a term would do harm. */
 const CONTEXTUAL_WORDS = new Set(
   `their there theyre your youre its to too two then than were where whose whos affect effect
   accept except lose loose know no now new knew right write hear here weather whether for four
-  the this that these those they them she he her his has had was and an our are off of not
+  the this that these those they them she is he her him his has had was and an our are off of not
   monday tuesday wednesday thursday friday saturday sunday june july september november december
   ces ses cest sest son sont ont est et ou la le les des du une un sa ca ce se mais mes peu peut
   lundi mardi mercredi jeudi vendredi samedi dimanche
@@ -24,7 +26,7 @@ const CONTEXTUAL_WORDS = new Set(
 )
 
 /** Endings that a grammar fix adds, removes or swaps in English, French, German and Spanish. */
-const INFLECTION = /(?:ing|ed|ly|ies|aient|ent|ai[st]|e*[smnrz]?|nt|[aoy]s?)$/
+const INFLECTION = /(?:ings?|ed|ly|ies|aient|ent|ai[st]|e*[smnrz]?|nt|[aoy]s?)$/
 
 const CONTRACTION = /['’](?:m|re|ve|ll|d|t)$/
 
@@ -42,18 +44,18 @@ function getSoundKey(letters: string): string {
     .replace(/(.)\1+/g, '$1')
 }
 
-/** The length of the longest common subsequence. */
-function countCommonLetters(first: string, second: string): number {
+/** Counts the characters of both strings that are outside their longest common subsequence. */
+function countDifferences(first: string, second: string): number {
   return diffChars(first, second)
-    .filter(({ added, removed }) => !added && !removed)
-    .reduce((length, { value }) => length + value.length, 0)
+    .filter(({ added, removed }) => added || removed)
+    .reduce((count, { value }) => count + value.length, 0)
 }
 
 function computeSimilarity(first: string, second: string): number {
-  return (
-    (2 * countCommonLetters(first, second)) /
-    Math.max(1, first.length + second.length)
-  )
+  const totalLength = first.length + second.length
+  return totalLength === 0
+    ? 0
+    : 1 - countDifferences(first, second) / totalLength
 }
 
 /** Whether the change is right only in its own sentence. */
@@ -66,7 +68,7 @@ function isContextualChange(previous: string, edited: string): boolean {
     (/\d/.test(previous) && !isEqualAfterReplacing(/\D/g)) ||
     !/\p{L}./u.test(edited) ||
     CONTRACTION.test(edited) ||
-    CONTEXTUAL_WORDS.has(foldLetters(edited))
+    [previous, edited].some((text) => CONTEXTUAL_WORDS.has(foldLetters(text)))
   )
 }
 
@@ -81,11 +83,15 @@ function isSameSpeech(
     getSoundKey(previous),
     getSoundKey(edited)
   )
-  const hasSimilarSound = soundSimilarity >= MIN_SOUND_SIMILARITY
+  const hasSimilarSound = soundSimilarity >= MIN_SIMILARITY
   const hasSimilarLetters =
-    computeSimilarity(previous, edited) >= MIN_LETTER_SIMILARITY
-  if (editedWords.some(hasOwnCapital))
-    return hasSimilarSound || hasSimilarLetters
+    computeSimilarity(previous, edited) >= MIN_SIMILARITY
+  if (editedWords.some(hasOwnCapital)) {
+    const isMissedName =
+      previousWords.every(({ text }) => text === text.toLowerCase()) &&
+      soundSimilarity >= MIN_MISSED_NAME_SIMILARITY
+    return hasSimilarSound || hasSimilarLetters || isMissedName
+  }
   if (editedWords.length < previousWords.length)
     return hasSimilarSound && hasSimilarLetters
 
@@ -102,7 +108,7 @@ function isSameSpeech(
 
 /**
  * Null when the edit says something else than the previous words did. Otherwise the score
- * rises with each letter that both sides share, and falls with each other letter.
+ * rises with each letter that both sides share, and falls with each other letter or sound.
  */
 export function scoreRespelling(substitution: Substitution): number | null {
   const previousText = joinWords(substitution.previousWords)
@@ -112,7 +118,13 @@ export function scoreRespelling(substitution: Substitution): number | null {
   const previous = foldLetters(previousText)
   const edited = foldLetters(editedText)
   if (!isSameSpeech(previous, edited, substitution)) return null
-  const sharedCount = 2 * countCommonLetters(previous, edited)
-  const unsharedCount = previous.length + edited.length - sharedCount
-  return sharedCount - unsharedCount
+  const differenceCount = countDifferences(previous, edited)
+  const sharedCount = previous.length + edited.length - differenceCount
+  const soundDifferenceCount = countDifferences(
+    getSoundKey(previous),
+    getSoundKey(edited)
+  )
+  return (
+    sharedCount - differenceCount - SOUND_DIFFERENCE_COST * soundDifferenceCount
+  )
 }
