@@ -3,9 +3,8 @@ import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { DISABLED_OPACITY, GAP, SCREEN_PADDING } from '@/components/metrics'
+import { DISABLED_OPACITY } from '@/components/metrics'
 import { SegmentedControl } from '@/components/SegmentedControl'
-import { StackHeader } from '@/components/StackHeader'
 import { ExportStep } from '@/features/backup/components/ExportStep'
 import { RestoreFlow } from '@/features/backup/components/RestoreFlow'
 import { useBackupTask } from '@/features/backup/hooks/useBackupTask'
@@ -26,27 +25,23 @@ export function BackupScreen(): ReactElement {
     setSelectedTab(tab)
   }
 
-  const header = (
-    <>
-      <StackHeader title={t('title')} />
-      <View style={[styles.tabs, task.isRunning && styles.disabled]}>
-        <SegmentedControl
-          label={t('title')}
-          options={TABS.map((tab) => ({ value: tab, label: t(`${tab}.tab`) }))}
-          value={selectedTab}
-          onChange={selectTab}
-        />
-      </View>
-    </>
+  const tabs = (
+    <View style={task.isRunning && styles.disabled}>
+      <SegmentedControl
+        label={t('title')}
+        options={TABS.map((tab) => ({ value: tab, label: t(`${tab}.tab`) }))}
+        value={selectedTab}
+        onChange={selectTab}
+      />
+    </View>
   )
   return selectedTab === 'export' ? (
-    <ExportStep header={header} task={task} />
+    <ExportStep tabs={tabs} task={task} />
   ) : (
-    <RestoreFlow header={header} task={task} />
+    <RestoreFlow tabs={tabs} task={task} />
   )
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: SCREEN_PADDING, paddingBottom: GAP },
   disabled: { opacity: DISABLED_OPACITY },
 })

@@ -5,14 +5,19 @@ import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
 import { FormTextField } from '@/components/FormTextField'
 import { useRuntime } from '@/runtime/RuntimeContext'
+import type { BackupTask } from '../hooks/useBackupTask'
 import { useLocalCounts } from '../hooks/useLocalCounts'
 import { usePasswordVisibility } from '../hooks/usePasswordVisibility'
 import { MIN_PASSWORD_LENGTH, newPasswordSchema } from '../passwordSchema'
 import { ContentsCard } from './ContentsCard'
 import { StepLayout } from './StepLayout'
-import type { StepProps } from './StepLayout'
 
-export function ExportStep({ header, task }: StepProps): ReactElement {
+interface ExportStepProps {
+  tabs: ReactElement
+  task: BackupTask
+}
+
+export function ExportStep({ tabs, task }: ExportStepProps): ReactElement {
   const { t } = useTranslation('backup')
   const { backups, toasts } = useRuntime()
   const { data: counts } = useLocalCounts()
@@ -36,10 +41,11 @@ export function ExportStep({ header, task }: StepProps): ReactElement {
 
   return (
     <StepLayout
-      header={header}
       task={task}
       action={{ label: t('export.action'), onPress: submitPassword }}
     >
+      {tabs}
+      <Banner icon="key-round" message={t('password.warning')} />
       <FormTextField
         {...inputProps}
         form={form}
@@ -63,7 +69,6 @@ export function ExportStep({ header, task }: StepProps): ReactElement {
         enterKeyHint="done"
         onSubmitEditing={() => submitPassword()}
       />
-      <Banner icon="key-round" message={t('password.warning')} />
       {counts && (
         <ContentsCard
           title={t('export.contents')}

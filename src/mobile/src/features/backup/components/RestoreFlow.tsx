@@ -6,10 +6,10 @@ import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import type { BackupContents } from '../backupSchema'
 import type { BackupFile } from '../file/readBackupFile'
+import type { BackupTask } from '../hooks/useBackupTask'
 import type { RestoreMode } from '../types'
 import { ReviewStep } from './ReviewStep'
 import { StepLayout } from './StepLayout'
-import type { StepProps } from './StepLayout'
 import { UnlockStep } from './UnlockStep'
 
 type RestoreState =
@@ -18,14 +18,20 @@ type RestoreState =
   | { step: 'review'; contents: BackupContents }
   | { step: 'done'; mode: RestoreMode }
 
-export function RestoreFlow(stepProps: StepProps): ReactElement {
+interface RestoreFlowProps {
+  /** Shown until a file is picked. */
+  tabs: ReactElement
+  task: BackupTask
+}
+
+export function RestoreFlow({ tabs, task }: RestoreFlowProps): ReactElement {
   const { t } = useTranslation(['backup', 'common'])
   const { backups } = useRuntime()
   const navigation = useAppNavigation()
   const [state, setState] = useState<RestoreState>({ step: 'pick' })
 
   function pickFile(): void {
-    stepProps.task.runStep(async (reportProgress) => {
+    task.runStep(async (reportProgress) => {
       const file = await backups.pickBackup(reportProgress)
       setState({ step: 'unlock', file })
     })
@@ -35,9 +41,10 @@ export function RestoreFlow(stepProps: StepProps): ReactElement {
     case 'pick':
       return (
         <StepLayout
-          {...stepProps}
+          task={task}
           action={{ label: t('restore.pick'), onPress: pickFile }}
         >
+          {tabs}
           <EmptyState
             icon="archive-restore"
             title={t('restore.title')}
@@ -48,7 +55,7 @@ export function RestoreFlow(stepProps: StepProps): ReactElement {
     case 'unlock':
       return (
         <UnlockStep
-          {...stepProps}
+          task={task}
           file={state.file}
           onChangeFile={pickFile}
           onUnlocked={(contents) => setState({ step: 'review', contents })}
@@ -57,7 +64,7 @@ export function RestoreFlow(stepProps: StepProps): ReactElement {
     case 'review':
       return (
         <ReviewStep
-          {...stepProps}
+          task={task}
           contents={state.contents}
           onRestored={(mode) => setState({ step: 'done', mode })}
         />
@@ -65,7 +72,7 @@ export function RestoreFlow(stepProps: StepProps): ReactElement {
     case 'done':
       return (
         <StepLayout
-          {...stepProps}
+          task={task}
           action={{ label: t('common:done'), onPress: navigation.goBack }}
         >
           <EmptyState

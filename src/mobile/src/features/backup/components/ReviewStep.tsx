@@ -8,20 +8,20 @@ import { useDateFormatter } from '@/i18n/useDateFormatter'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { countRecords } from '../backupSchema'
 import type { BackupContents } from '../backupSchema'
+import type { BackupTask } from '../hooks/useBackupTask'
 import { countUnfinishedRecordings } from '../storage/readRecords'
 import { RESTORE_MODES } from '../types'
 import type { RestoreMode } from '../types'
 import { ContentsCard } from './ContentsCard'
 import { StepLayout } from './StepLayout'
-import type { StepProps } from './StepLayout'
 
-interface ReviewStepProps extends StepProps {
+interface ReviewStepProps {
+  task: BackupTask
   contents: BackupContents
   onRestored(mode: RestoreMode): void
 }
 
 export function ReviewStep({
-  header,
   task,
   contents,
   onRestored,
@@ -54,7 +54,6 @@ export function ReviewStep({
 
   return (
     <StepLayout
-      header={header}
       task={task}
       action={{ label: t('restore.action'), onPress: restoreContents }}
     >

@@ -1,30 +1,26 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { GAP } from '@/components/metrics'
 import { ProgressBar } from '@/components/ProgressBar'
 import { Screen } from '@/components/Screen'
+import { StackHeader } from '@/components/StackHeader'
 import type { Action } from '@/components/types'
 import { useByteFormatter } from '@/features/downloads/hooks/useByteFormatter'
 import { MAX_FILE_BYTES } from '../file/header'
 import type { BackupTask } from '../hooks/useBackupTask'
 
-export interface StepProps {
-  header: ReactNode
+interface StepLayoutProps {
   task: BackupTask
-}
-
-interface StepLayoutProps extends StepProps {
   action: Action & { isDisabled?: boolean }
   children: ReactNode
 }
 
 /** Its footer holds the step's main action, or its progress, below any failure. */
 export function StepLayout({
-  header,
   task,
   action,
   children,
@@ -36,19 +32,21 @@ export function StepLayout({
     <>
       {/* A wrong password is shown beside its field. */}
       {failureCode && failureCode !== 'wrongPassword' && (
-        <Banner
-          icon="triangle-alert"
-          tone="danger"
-          message={t(`errors.${failureCode}`, {
-            maxSize: formatBytes(MAX_FILE_BYTES),
-          })}
-        />
+        <ScrollView style={styles.failure}>
+          <Banner
+            icon="triangle-alert"
+            tone="danger"
+            message={t(`errors.${failureCode}`, {
+              maxSize: formatBytes(MAX_FILE_BYTES),
+            })}
+          />
+        </ScrollView>
       )}
       <MainAction task={task} action={action} />
     </>
   )
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={<StackHeader title={t('title')} />} footer={footer}>
       {children}
     </Screen>
   )
@@ -84,6 +82,8 @@ function MainAction({
 }
 
 const styles = StyleSheet.create({
+  // At the largest text size, a long message would push the action off a small screen.
+  failure: { maxHeight: 280 },
   progress: {
     flexDirection: 'row',
     flexWrap: 'wrap',

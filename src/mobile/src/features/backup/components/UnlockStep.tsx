@@ -9,18 +9,18 @@ import { useByteFormatter } from '@/features/downloads/hooks/useByteFormatter'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import type { BackupContents } from '../backupSchema'
 import type { BackupFile } from '../file/readBackupFile'
+import type { BackupTask } from '../hooks/useBackupTask'
 import { usePasswordVisibility } from '../hooks/usePasswordVisibility'
 import { StepLayout } from './StepLayout'
-import type { StepProps } from './StepLayout'
 
-interface UnlockStepProps extends StepProps {
+interface UnlockStepProps {
+  task: BackupTask
   file: BackupFile
   onChangeFile(): void
   onUnlocked(contents: BackupContents): void
 }
 
 export function UnlockStep({
-  header,
   task,
   file,
   onChangeFile,
@@ -46,7 +46,6 @@ export function UnlockStep({
 
   return (
     <StepLayout
-      header={header}
       task={task}
       action={{
         label: t('restore.unlock'),

@@ -3,8 +3,8 @@ import * as z from 'zod/mini'
 import type { Cipher, CipherOptions } from '@/services/Cipher'
 import { BackupError } from '../BackupError'
 
-/** A restore holds several times the file's size in memory. This fits about 200,000 records. */
-export const MAX_FILE_BYTES = 150_000_000
+/** A restore holds about seven times the file's size in memory. This fits about 150,000 records. */
+export const MAX_FILE_BYTES = 100_000_000
 
 /** Leaves room for the longer header of a later version, which must be recognized as such. */
 export const MAX_PREAMBLE_BYTES = 4_096

@@ -3,7 +3,8 @@ import { createMeetingInsertStatement } from '@/features/meetings/storage/meetin
 import { createPlaceInsertStatement } from '@/features/places/storage/placeRows'
 import { createTermMergeStatement } from '@/features/vocabulary/storage/termRows'
 import type { Database, SqlStatement } from '@/services/Database'
-import type { BackupRecords } from '../backupSchema'
+import { RECORD_KINDS } from '../backupSchema'
+import type { BackupRecords, RecordKind } from '../backupSchema'
 import type { ProgressReporter } from '../createProgressReporter'
 import { BATCH_SIZES } from './batchSizes'
 
@@ -54,33 +55,49 @@ function createWordCountStatement({
 /** Of two records with one id, the statements keep the newer, or the stored one in a tie. */
 export async function createMergeStatements(
   database: Database,
-  { places, terms, wordCounts, dictations, meetings }: BackupRecords,
+  records: BackupRecords,
   reportProgress: ProgressReporter
 ): Promise<SqlStatement[]> {
-  const statements = [
-    ...terms.map(createTermMergeStatement),
-    ...wordCounts.map(createWordCountStatement),
-  ]
-  const totalRowCount = places.length + dictations.length + meetings.length
-  let rowCount = 0
+  const statements: SqlStatement[] = []
+  const totalCount = RECORD_KINDS.reduce(
+    (sum, kind) => sum + records[kind].length,
+    0
+  )
+  let preparedCount = 0
 
-  async function addUpserts<Entity>(
-    table: 'places' | 'dictations' | 'meetings',
-    records: Entity[],
-    createInsert: (record: Entity) => SqlStatement
+  async function addStatements<Kind extends RecordKind>(
+    kind: Kind,
+    convertBatch: (batch: BackupRecords[Kind][number][]) => SqlStatement[]
   ): Promise<void> {
-    const conflictClause = await createConflictClause(database, table)
-    for (let index = 0; index < records.length; index += BATCH_SIZES[table]) {
-      await reportProgress('preparing', rowCount / totalRowCount)
-      const batch = records.slice(index, index + BATCH_SIZES[table])
-      statements.push(combineInserts(batch.map(createInsert), conflictClause))
-      rowCount += batch.length
+    for (
+      let index = 0;
+      index < records[kind].length;
+      index += BATCH_SIZES[kind]
+    ) {
+      await reportProgress('preparing', preparedCount / totalCount)
+      const batch = records[kind].slice(index, index + BATCH_SIZES[kind])
+      statements.push(...convertBatch(batch))
+      preparedCount += batch.length
     }
   }
 
-  // Places come first, because a trigger clears a reference to a place that does not exist.
-  await addUpserts('places', places, createPlaceInsertStatement)
-  await addUpserts('dictations', dictations, (dictation) =>
+  async function addUpserts<Table extends 'places' | 'dictations' | 'meetings'>(
+    table: Table,
+    createInsert: (record: BackupRecords[Table][number]) => SqlStatement
+  ): Promise<void> {
+    const conflictClause = await createConflictClause(database, table)
+    await addStatements(table, (batch) => [
+      combineInserts(batch.map(createInsert), conflictClause),
+    ])
+  }
+
+  await addStatements('terms', (batch) => batch.map(createTermMergeStatement))
+  await addStatements('wordCounts', (batch) =>
+    batch.map(createWordCountStatement)
+  )
+  // Places precede the recordings, because a trigger clears a reference to an absent place.
+  await addUpserts('places', createPlaceInsertStatement)
+  await addUpserts('dictations', (dictation) =>
     createInsertStatement({
       ...dictation,
       status: 'done',
@@ -88,7 +105,7 @@ export async function createMergeStatements(
       isSaved: true,
     })
   )
-  await addUpserts('meetings', meetings, (meeting) =>
+  await addUpserts('meetings', (meeting) =>
     createMeetingInsertStatement({
       ...meeting,
       status: 'ready',
