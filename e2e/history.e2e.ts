@@ -36,13 +36,21 @@ function getRow(phone: Phone, text: string) {
   return getRows(phone).filter({ hasText: text })
 }
 
-async function swipeRow(phone: Phone, text: string) {
+/** Moves the pressed pointer left to each distance from its start, then releases it. */
+async function dragRow(phone: Phone, text: string, distances: number[]) {
   await getRow(phone, text).hover()
   const { x, y, width, height } = (await getRow(phone, text).boundingBox())!
-  await phone.page.mouse.move(x + width - 20, y + height / 2)
+  const startX = x + width - 20
+  await phone.page.mouse.move(startX, y + height / 2)
   await phone.page.mouse.down()
-  await phone.page.mouse.move(x + 40, y + height / 2, { steps: 8 })
+  for (const distance of distances) {
+    await phone.page.mouse.move(startX - distance, y + height / 2, { steps: 8 })
+  }
   await phone.page.mouse.up()
+}
+
+async function swipeRow(phone: Phone, text: string) {
+  await dragRow(phone, text, [280])
   await expect(getRow(phone, text)).toHaveCount(0)
 }
 
@@ -155,6 +163,15 @@ it('restores a swiped row on Undo', async () => {
   await expect(phone.app.getByLabel('Dictation text')).toHaveValue(
     'Buy oat milk.'
   )
+})
+
+it('neither opens nor deletes a row whose swipe is taken back', async () => {
+  const phone = await openHistory()
+
+  await dragRow(phone, 'Launch planning', [100, 20])
+  await phone.pressButton('Meetings')
+
+  await expect(getRows(phone)).toHaveText([/Launch planning/])
 })
 
 it('shows a saved edit in the list', async () => {

@@ -12,7 +12,7 @@ export function useLeaveOnOutcome(
   params: RootStackParamList['Dictation']
 ): void {
   const { t } = useTranslation('dictation')
-  const { services, toasts } = useRuntime()
+  const { accessStore, services, toasts } = useRuntime()
   const navigation = useAppNavigation()
   const isFocused = useIsFocused()
 
@@ -22,13 +22,16 @@ export function useLeaveOnOutcome(
     if (result.status === 'noSpeech')
       toasts.showToast({ message: t('noSpeech') })
 
-    const isNewResult = isDone && params?.resumedDictationId === undefined
+    // A subscriber finds a resumed result in the list that they came from. A free user cannot.
+    const isListed =
+      params?.resumedDictationId !== undefined &&
+      accessStore.getState().isEntitled
     if (isDone && params?.destination === 'Translate') {
       navigation.popTo('Tabs', {
         screen: 'Translate',
         params: { text: result.text },
       })
-    } else if (isNewResult || !navigation.canGoBack()) {
+    } else if ((isDone && !isListed) || !navigation.canGoBack()) {
       navigation.popTo('Tabs', { screen: 'Home' })
     } else {
       navigation.goBack()

@@ -24,6 +24,8 @@ interface HistoryRowProps {
   item: HistoryItem
   /** For a list without day headings. */
   shouldShowDay?: boolean
+  /** The release that ends a drag must not open the item. */
+  isDragging?: boolean
   /** Offered to screen readers, which cannot swipe. */
   onDelete?(): void
 }
@@ -31,6 +33,7 @@ interface HistoryRowProps {
 export function HistoryRow({
   item,
   shouldShowDay = false,
+  isDragging = false,
   onDelete,
 }: HistoryRowProps): ReactElement {
   const { t } = useTranslation(['common', 'dictation'])
@@ -63,7 +66,7 @@ export function HistoryRow({
           onDelete && [{ name: 'delete', label: t('delete') }]
         }
         onAccessibilityAction={onDelete}
-        onPress={openItem}
+        onPress={isDragging ? undefined : openItem}
         style={[styles.content, !isCompact && styles.fill]}
       >
         {!isCompact && (

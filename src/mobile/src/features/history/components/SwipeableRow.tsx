@@ -34,16 +34,17 @@ export function SwipeableRow({
       overshootRight={false}
       renderRightActions={() => <DeleteIndicator />}
       onSwipeableOpenStartDrag={() => setIsDragging(true)}
-      onSwipeableWillClose={() => setIsDragging(false)}
+      onSwipeableClose={() => setIsDragging(false)}
       onSwipeableWillOpen={() => {
         setIsDragging(false)
         onDelete(item)
       }}
     >
-      {/* The release that ends a drag must not press the row. */}
-      <View collapsable={false} style={isDragging && styles.inert}>
-        <HistoryRow item={item} onDelete={() => onDelete(item)} />
-      </View>
+      <HistoryRow
+        item={item}
+        isDragging={isDragging}
+        onDelete={() => onDelete(item)}
+      />
     </ReanimatedSwipeable>
   )
 }
@@ -64,7 +65,6 @@ function DeleteIndicator(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  inert: { pointerEvents: 'none' },
   indicator: {
     flex: 1,
     flexDirection: 'row',
