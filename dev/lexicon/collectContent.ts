@@ -8,24 +8,17 @@ import { listEnglishWords } from './languages/english'
 import { listFrenchWords } from './languages/french'
 import { listGermanWords } from './languages/german'
 import { listSpanishWords } from './languages/spanish'
-import { findOffensiveWords } from './offensiveWords'
+import { readOffensiveWords } from './offensiveWords'
 import { readWordList } from './sources/readWordList'
 import { readSphinxModel } from './sources/sphinxModel'
 import { foldWord, readWordFrequencies } from './sources/wordFrequencies'
-import type { LexiconContent, LexiconWord, TrigramModel } from './types'
+import { EMPTY_MODEL, type LexiconContent, type LexiconWord } from './types'
 
 const WORD_LISTERS = {
   en: listEnglishWords,
   fr: listFrenchWords,
   de: listGermanWords,
   es: listSpanishWords,
-}
-
-export const EMPTY_MODEL: TrigramModel = {
-  words: [],
-  unigramProbabilities: [],
-  bigrams: [],
-  trigrams: [],
 }
 
 /** An addition is everyday language, however rare or new it is in the sources. */
@@ -61,18 +54,34 @@ export function collectContent(
     })
   }
 
-  const entries = [...wordsByKey]
+  const words = [...wordsByKey]
     .filter(([key]) => isInAlphabet(key) && key.length <= MAXIMUM_WORD_LENGTH)
-    .sort(([, first], [, second]) => second.probability - first.probability)
+    .map(([, word]) => word)
+    .sort((first, second) => second.probability - first.probability)
     .slice(0, maximumWordCount)
+  const offensiveWords = readOffensiveWords(language)
   return {
-    words: entries.map(([, word]) => word),
-    offensiveWords: findOffensiveWords(
-      language,
-      entries.map(([key]) => key)
-    ),
+    words: [...words, ...listMissingWords(offensiveWords.words, words)],
+    isOffensive: offensiveWords.isOffensive,
     trigramModel,
   }
+}
+
+/** An offensive word must be in the lexicon to be left alone, however rare it is. */
+function listMissingWords(
+  requiredWords: string[],
+  words: LexiconWord[]
+): LexiconWord[] {
+  const keys = new Set(words.map(({ spelling }) => normalizeWord(spelling)))
+  const { probability } = words[words.length - 1]
+  return requiredWords
+    .filter((word) => !keys.has(word))
+    .map((spelling) => ({
+      spelling,
+      probability,
+      isAlsoLowerCase: true,
+      isVerified: false,
+    }))
 }
 
 function estimateProbability(

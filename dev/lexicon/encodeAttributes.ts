@@ -10,7 +10,7 @@ import {
 import type { LexiconContent, LexiconWord } from './types'
 
 export function encodeAttributes(
-  { words, offensiveWords }: LexiconContent,
+  { words, isOffensive }: LexiconContent,
   trie: Trie
 ): Pick<Lexicon, 'attributes' | 'caseMasks'> {
   const caseMasks = selectCaseMasks(words)
@@ -24,7 +24,7 @@ export function encodeAttributes(
       ) |
       (isAlsoLowerCase ? ALSO_LOWER_CASE : 0) |
       (isVerified ? 0 : UNVERIFIED) |
-      (offensiveWords.has(word) ? OFFENSIVE : 0)
+      (isOffensive(word) ? OFFENSIVE : 0)
   }
   return { attributes, caseMasks: Uint32Array.from(caseMasks) }
 }

@@ -28,11 +28,18 @@ const INFLECTIONS: Record<KeyboardLanguage, [RegExp, string][]> = {
   ],
 }
 
-/** Those of `normalizedWords` that the keyboard never suggests. */
-export function findOffensiveWords(
-  language: KeyboardLanguage,
-  normalizedWords: string[]
-): Set<string> {
+const ELIDED_WORD = /^.'/
+
+export interface OffensiveWordList {
+  /** The listed words themselves, normalized. */
+  words: string[]
+  /** Also true for their inflections, and for words that contain a listed fragment. */
+  isOffensive(normalizedWord: string): boolean
+}
+
+export function readOffensiveWords(
+  language: KeyboardLanguage
+): OffensiveWordList {
   const published: string[] = JSON.parse(
     readFileSync(
       resolvePackageFile('naughty-words', `${language}.json`),
@@ -43,22 +50,22 @@ export function findOffensiveWords(
     [...published, ...readWordList(`${language}.offensive`)].map(normalizeWord)
   )
   const isOrdinary = (word: string): boolean => entries.has(`-${word}`)
+  const words = [...entries].filter(
+    (entry) => /^\p{L}+$/u.test(entry) && !isOrdinary(entry)
+  )
+  const forms = new Set(
+    words.flatMap((word) => listInflections(language, word))
+  )
   const fragments = [...entries]
     .filter((entry) => entry.startsWith('*'))
     .map((entry) => entry.slice(1, -1))
-  const forms = new Set(
-    [...entries]
-      .filter((entry) => !isOrdinary(entry))
-      .flatMap((word) => listInflections(language, word))
-  )
-  return new Set(
-    normalizedWords.filter(
-      (word) =>
-        !isOrdinary(word) &&
-        (forms.has(word) ||
-          fragments.some((fragment) => word.includes(fragment)))
-    )
-  )
+  return {
+    words,
+    isOffensive: (word) =>
+      !isOrdinary(word) &&
+      (forms.has(word.replace(ELIDED_WORD, '')) ||
+        fragments.some((fragment) => word.includes(fragment))),
+  }
 }
 
 function listInflections(language: KeyboardLanguage, word: string): string[] {

@@ -25,9 +25,15 @@ export interface TrigramModel {
   trigrams: Map<number, Distribution>[]
 }
 
+export const EMPTY_MODEL: TrigramModel = {
+  words: [],
+  unigramProbabilities: [],
+  bigrams: [],
+  trigrams: [],
+}
+
 export interface LexiconContent {
   words: LexiconWord[]
-  /** Normalized words. */
-  offensiveWords: Set<string>
+  isOffensive(normalizedWord: string): boolean
   trigramModel: TrigramModel
 }

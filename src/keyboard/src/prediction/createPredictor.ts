@@ -119,7 +119,9 @@ class LexiconPredictor implements Predictor {
     )
     const spelling =
       this.dictionary.getSpelling(normalizedWord) ??
-      findEntries(lexiconSources, normalizedWord)[0]?.spelling
+      findEntries(lexiconSources, normalizedWord).find(
+        ({ isVerified }) => isVerified
+      )?.spelling
     return spelling !== undefined && !hasCapital(spelling)
   }
 

@@ -1,6 +1,6 @@
-export function capitalizeWord(word: string): string {
-  return word.charAt(0).toUpperCase() + word.slice(1)
-}
+import { capitalizeWord, convertToUpperCase } from '../utils/letterCase'
+
+export { capitalizeWord }
 
 export function hasCapital(text: string): boolean {
   return text !== text.toLowerCase()
@@ -12,7 +12,7 @@ export function isAllCapitals(word: string): boolean {
 
 /** Adds to `spelling` the capitals that the user typed: the first, or all. */
 export function applyTypedCase(spelling: string, typedText: string): string {
-  if (isAllCapitals(typedText)) return spelling.toUpperCase()
+  if (isAllCapitals(typedText)) return convertToUpperCase(spelling)
   // "iPhone" keeps its own capitals at the start of a sentence.
   const [firstWord] = spelling.split(' ', 1)
   return hasCapital(typedText.charAt(0)) && !hasCapital(firstWord)

@@ -7,6 +7,8 @@ export interface TextContext {
   /** The last few words, normalized, the nearest first. Never empty. */
   words: string[]
   isSentenceStart: boolean
+  /** With no space in between. */
+  isAfterPunctuation: boolean
   /** Whether the word continues an address, a path, a tag or a number. */
   isInsideToken: boolean
 }
@@ -31,6 +33,7 @@ export function parseTextContext(textBefore: string): TextContext {
   return {
     words: [...words.reverse(), PHRASE_START],
     isSentenceStart: SENTENCE_START.test(text),
+    isAfterPunctuation: tokenStart < text.length,
     isInsideToken: TOKEN_CONTINUATION.test(text.slice(tokenStart)),
   }
 }

@@ -1,10 +1,9 @@
 import { NO_NODE, findWord, type Trie } from '../lexicon/trie'
 
-/**
- * The weight of the general model, in observations: a pair that was typed once gets a
- * probability of 1 in 9, and one that was typed the last eight times gets half.
- */
-const PRIOR_COUNT = 8
+/** The weight of the general model, in observations. */
+const PRIOR_COUNT = 6
+/** Most pairs that are typed once are never typed again, so a first use counts for less. */
+const FIRST_USE_COUNT = 0.3
 
 /** The probabilities of the words in `trie` that the user has typed after the previous word. */
 export class FollowerModel {
@@ -17,9 +16,10 @@ export class FollowerModel {
     for (const follower of followers) {
       const node = findWord(trie, follower)
       if (node === NO_NODE) continue
+      const count = this.probabilities.has(node) ? 1 : FIRST_USE_COUNT
       this.probabilities.set(
         node,
-        this.getProbability(node) + 1 / (followers.length + PRIOR_COUNT)
+        this.getProbability(node) + count / (followers.length + PRIOR_COUNT)
       )
     }
   }

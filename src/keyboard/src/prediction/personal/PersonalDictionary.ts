@@ -2,6 +2,8 @@ import { normalizeWord } from '../lexicon/alphabet'
 import { LearningStore } from './LearningStore'
 import { PersonalIndex } from './PersonalIndex'
 
+const WORD_SEPARATOR = /[\s,./()-]+/
+
 /** The user's own words: those learned from typing, and the phrases of the app's vocabulary. */
 export class PersonalDictionary {
   readonly store: LearningStore
@@ -24,11 +26,10 @@ export class PersonalDictionary {
   setVocabulary(phrases: string[]): void {
     this.vocabulary.clear()
     for (const phrase of phrases) {
-      const spellings = phrase.includes(' ')
-        ? [phrase, ...phrase.split(' ')]
-        : [phrase]
-      for (const spelling of spellings)
-        this.vocabulary.set(normalizeWord(spelling), spelling)
+      for (const spelling of [phrase, ...phrase.split(WORD_SEPARATOR)]) {
+        if (spelling !== '')
+          this.vocabulary.set(normalizeWord(spelling), spelling)
+      }
     }
     this.index = this.createIndex()
   }

@@ -1,5 +1,8 @@
+import { removeAccents } from '../../utils/letterCase'
 import {
+  ALPHABET,
   MAXIMUM_WORD_LENGTH,
+  getSymbol,
   isInAlphabet,
   normalizeWord,
 } from '../lexicon/alphabet'
@@ -12,7 +15,7 @@ import { FollowerModel } from './FollowerModel'
 /** That of the 2,000th most frequent English word. */
 const WORD_PROBABILITY = 4e-5
 /** One batch takes about 2 ms in an interpreter. Indexing everything at once would delay the start. */
-const BATCH_SIZE = 100
+const BATCH_SIZE = 64
 const SEARCH_SHARE = 0.2
 
 type PendingEntry = [normalizedWord: string, spelling: string]
@@ -29,27 +32,31 @@ export class PersonalIndex {
     this.pendingEntries.push([normalizeWord(spelling), spelling])
   }
 
-  /**
-   * Indexes some of the pending words that start with `normalizedPrefix`, the last first.
-   * Returns whether there were any, which invalidates the index's earlier sources.
-   */
-  indexNextBatch(normalizedPrefix: string): boolean {
-    const batch = new Set(
-      this.pendingEntries
-        .filter((entry) => entry[0].startsWith(normalizedPrefix))
-        .slice(-BATCH_SIZE)
-    )
-    if (batch.size === 0) return false
-    this.pendingEntries = this.pendingEntries.filter(
-      (entry) => !batch.has(entry)
-    )
+  /** Returns whether anything was indexed, which invalidates the index's earlier sources. */
+  indexNextBatch(typedPrefix: string): boolean {
+    const batch = this.takeBatch(typedPrefix)
     for (const [word, spelling] of batch) {
       const key = getTrieKey(word)
-      if (key === '') continue
       insertWord(this.trie, key, -Math.log(WORD_PROBABILITY))
       this.spellings.set(key, spelling)
     }
-    return true
+    return batch.length > 0
+  }
+
+  /** While more than a batch is pending, the newest of the words that are being typed come first. */
+  private takeBatch(typedPrefix: string): PendingEntry[] {
+    if (typedPrefix === '' || this.pendingEntries.length <= BATCH_SIZE)
+      return this.pendingEntries.splice(-BATCH_SIZE)
+    const batch = []
+    for (
+      let index = this.pendingEntries.length - 1;
+      index >= 0 && batch.length < BATCH_SIZE;
+      index--
+    ) {
+      if (this.pendingEntries[index][0].startsWith(typedPrefix))
+        batch.unshift(...this.pendingEntries.splice(index, 1))
+    }
+    return batch
   }
 
   createSource(followers: string[]): WordSource {
@@ -73,13 +80,21 @@ export class PersonalIndex {
   }
 }
 
-/** The letters that a trie can hold: "dvorak" for "dvořak", "newyork" for "new york". */
+const STROKED_LETTERS: Record<string, string> = {
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ı: 'i',
+}
+
+/** The word in the trie's alphabet: "dvorak" for "dvořak". Anything but a letter becomes a space. */
 function getTrieKey(normalizedWord: string): string {
   const word = normalizedWord.slice(0, MAXIMUM_WORD_LENGTH)
   if (isInAlphabet(word)) return word
-  return Array.from(word, (character) =>
-    isInAlphabet(character) ? character : character.normalize('NFD')[0]
-  )
-    .filter(isInAlphabet)
-    .join('')
+  return Array.from(word, (character) => {
+    const symbol =
+      getSymbol(character) ||
+      getSymbol(STROKED_LETTERS[character] ?? removeAccents(character))
+    return ALPHABET[symbol]
+  }).join('')
 }

@@ -1,11 +1,5 @@
 import { Beam } from '../Beam'
-import {
-  COST_STEP,
-  NO_NODE,
-  NO_WORD,
-  ROOT,
-  findDescendant,
-} from '../lexicon/trie'
+import { NO_NODE, NO_WORD, ROOT, findDescendant } from '../lexicon/trie'
 import { LOOKAHEAD_WEIGHT, type WordSource } from '../wordSource'
 import { getOmissionCosts } from './editCosts'
 import { EDIT_COSTS } from './parameters'
@@ -47,35 +41,37 @@ export class TapSearch {
     this.steps = [[{ node: ROOT, segment, cost: 0, score: 0 }]]
   }
 
-  getHypotheses(): Hypothesis[] {
-    return this.steps[this.steps.length - 1]
+  /** For all taps but the last `excludedTapCount`. */
+  getHypotheses(excludedTapCount = 0): Hypothesis[] {
+    return this.steps[this.steps.length - 1 - excludedTapCount]
   }
 
   /** `taps` spell `typedWord`, and the first `unchangedCount` are those of the previous call. */
   setTaps(taps: Tap[], typedWord: string, unchangedCount: number): void {
-    const { steps } = this
-    const { symbols } = this.source.trie
-    steps.length = unchangedCount + 1
+    this.steps.length = unchangedCount + 1
     for (let index = unchangedCount; index < taps.length; index++) {
-      const tap = taps[index]
-      this.beam = new Beam(BEAM_MARGIN)
-      for (const { node, segment, cost } of steps[index]) {
-        this.addHypothesis(node, segment, cost + tap.extraCost)
-        this.matchChildren(
-          node,
-          segment,
-          cost,
-          tap,
-          taps[index - 1]?.errors[symbols[node]]
-        )
-      }
-      if (index > 0) {
-        this.swapTaps(steps[index - 1], taps[index - 1], tap)
-        this.startSecondWords(steps[index], tap)
-      }
-      this.applyRewrites(typedWord.slice(0, index + 1))
-      steps.push(this.beam.getBestEntries(BEAM_WIDTH * this.source.searchShare))
+      this.addStep(taps[index], taps[index - 1], typedWord.slice(0, index + 1))
     }
+  }
+
+  private addStep(
+    tap: Tap,
+    previousTap: Tap | undefined,
+    typedPrefix: string
+  ): void {
+    const { trie, searchShare } = this.source
+    this.beam = new Beam(BEAM_MARGIN)
+    for (const { node, segment, cost } of this.getHypotheses()) {
+      const previousError = previousTap?.errors[trie.symbols[node]]
+      this.addHypothesis(node, segment, cost + tap.extraCost)
+      this.matchChildren(node, segment, cost, tap, previousError)
+    }
+    if (previousTap) {
+      this.swapTaps(previousTap, tap)
+      this.startSecondWords(tap)
+    }
+    this.applyRewrites(typedPrefix)
+    this.steps.push(this.beam.getBestEntries(BEAM_WIDTH * searchShare))
   }
 
   private addHypothesis(node: number, segment: Segment, cost: number): void {
@@ -131,9 +127,9 @@ export class TapSearch {
     }
   }
 
-  private swapTaps(hypotheses: Hypothesis[], first: Tap, second: Tap): void {
+  private swapTaps(first: Tap, second: Tap): void {
     const { symbols, descendantCounts } = this.source.trie
-    for (const { node, segment, cost, score } of hypotheses) {
+    for (const { node, segment, cost, score } of this.getHypotheses(1)) {
       const remainingCost = this.beam.scoreLimit - score - EDIT_COSTS.swap
       if (remainingCost <= 0) break
       const last = node + descendantCounts[node]
@@ -174,9 +170,8 @@ export class TapSearch {
     intended: string,
     editCost: number
   ): void {
-    for (const { node, segment, cost, score } of this.steps[
-      this.steps.length - tapCount
-    ]) {
+    const hypotheses = this.getHypotheses(tapCount - 1)
+    for (const { node, segment, cost, score } of hypotheses) {
       if (score + editCost >= this.beam.scoreLimit) break
       const descendant = findDescendant(this.source.trie, node, intended)
       if (descendant !== NO_NODE)
@@ -185,9 +180,10 @@ export class TapSearch {
   }
 
   /** Reads the tap as a missed space bar, or as the first letter after an omitted space. */
-  private startSecondWords(hypotheses: Hypothesis[], tap: Tap): void {
+  private startSecondWords(tap: Tap): void {
+    const hypotheses = this.getHypotheses().slice(0, SPLIT_COUNT)
     const { wordCosts } = this.source.trie
-    for (const { node, segment, cost } of hypotheses.slice(0, SPLIT_COUNT)) {
+    for (const { node, segment, cost } of hypotheses) {
       if (segment.firstWordNode !== NO_NODE || wordCosts[node] === NO_WORD)
         continue
       const source = this.source.getSourceAfter(node)

@@ -76,10 +76,20 @@ export class WordDecoder {
         : searches.flatMap((search) =>
             collectWholeWords(search, taps[taps.length - 1])
           )
+    // A mistyped offensive word stays as typed, and is not turned into its innocent neighbor.
+    const offensiveCosts = wholeWords
+      .filter(({ isOffensive }) => isOffensive)
+      .map(({ cost }) => cost)
     return {
       text,
-      keepCost: getLiteralTouchCost(taps) + getKeepCost(text, position),
-      wholeWords: rankWithCase(wholeWords, getCaseCost),
+      keepCost: Math.min(
+        getLiteralTouchCost(taps) + getKeepCost(text, position),
+        ...offensiveCosts
+      ),
+      wholeWords: rankWithCase(
+        wholeWords.filter(({ isOffensive }) => !isOffensive),
+        getCaseCost
+      ),
       completions: rankWithCase(
         searches.flatMap(collectCompletions),
         getCompletionCaseCost

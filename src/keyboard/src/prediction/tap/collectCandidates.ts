@@ -16,6 +16,10 @@ const WORD_MARGIN = 8
 const PREFIX_COUNT = 4
 const PREFIX_MARGIN = 5
 
+export interface Reading extends Candidate {
+  isOffensive: boolean
+}
+
 interface ScoredWord {
   node: number
   segment: Segment
@@ -23,10 +27,7 @@ interface ScoredWord {
 }
 
 /** The words that the taps may spell in full, perhaps with their last letters omitted. */
-export function collectWholeWords(
-  search: TapSearch,
-  lastTap: Tap
-): Candidate[] {
+export function collectWholeWords(search: TapSearch, lastTap: Tap): Reading[] {
   const { symbols, descendantCounts, wordCosts, bestCosts } = search.source.trie
   const hypotheses = search.getHypotheses()
   const words = new Beam<ScoredWord>(WORD_MARGIN)
@@ -72,7 +73,8 @@ export function collectCompletions(search: TapSearch): Candidate[] {
     const ignoresEveryTap = node === ROOT && cost > 0
     if (ignoresEveryTap || segment.firstWordNode !== NO_NODE) continue
     for (const completion of new Set(segment.source.findCompletions(node))) {
-      addWord(words, completion, segment, cost)
+      if (!segment.source.isOffensive(completion))
+        addWord(words, completion, segment, cost)
     }
   }
   return spellWords(search, words)
@@ -84,7 +86,6 @@ function addWord(
   segment: Segment,
   cost: number
 ): void {
-  if (segment.source.isOffensive(node)) return
   words.addEntry(segment.stateOffset + node, {
     node,
     segment,
@@ -92,23 +93,20 @@ function addWord(
   })
 }
 
-function spellWords(
-  { source }: TapSearch,
-  words: Beam<ScoredWord>
-): Candidate[] {
+function spellWords({ source }: TapSearch, words: Beam<ScoredWord>): Reading[] {
   return words
     .getBestEntries(CANDIDATE_COUNT)
     .map(({ node, segment: { firstWordNode }, score }) => {
-      const spelling = source.getSpelling(node)
-      if (firstWordNode === NO_NODE) return { spelling, cost: score }
-      return {
-        spelling: joinWords(
-          source.getSpelling(firstWordNode),
-          spelling,
-          source.hasCompoundNouns
-        ),
-        cost: score,
-      }
+      const lastWord = source.getSpelling(node)
+      const spelling =
+        firstWordNode === NO_NODE
+          ? lastWord
+          : joinWords(
+              source.getSpelling(firstWordNode),
+              lastWord,
+              source.hasCompoundNouns
+            )
+      return { spelling, cost: score, isOffensive: source.isOffensive(node) }
     })
 }
 

@@ -14,26 +14,30 @@ export function isSpaceLikelier(
   const touch = characters[characters.length - 1]?.touch
   if (!touch) return false
 
-  const { neutralDistance, costPerRow, maximumTextEvidence } = SPACE_BAR_EDGE
-  const spaceCost = getWordEndCost(characters.slice(0, -1), decoder)
+  const { neutralDistance, costPerRow, letterPreference, maximumTextEvidence } =
+    SPACE_BAR_EDGE
+  const touchEvidence = (touch.y - spaceBar.y + neutralDistance) * costPerRow
+  const { context, lexiconSources } = decoder.position
+  if (lexiconSources.length === 0) return touchEvidence > 0
+  if (characters.length === 1)
+    return (
+      touchEvidence >
+      (context.isAfterPunctuation ? 0 : SPACE_BAR_EDGE.secondSpaceCost)
+    )
+
+  const shorterWord = decoder.decodeWord(characters.slice(0, -1))
+  const spaceCost = sumCandidates(shorterWord.wholeWords, shorterWord.keepCost)
   const { keepCost, wholeWords, completions } = decoder.decodeWord(characters)
   const letterCost = sumCandidates([...wholeWords, ...completions], keepCost)
-  // Without a lexicon the touch alone decides.
-  const textEvidence = keepCost === Infinity ? 0 : spaceCost - letterCost
-  const touchEvidence = (touch.y - spaceBar.y + neutralDistance) * costPerRow
+  const textEvidence = letterCost - spaceCost - letterPreference
   return (
-    touchEvidence >
-    Math.min(Math.max(textEvidence, -maximumTextEvidence), maximumTextEvidence)
+    touchEvidence +
+      Math.min(
+        Math.max(textEvidence, -maximumTextEvidence),
+        maximumTextEvidence
+      ) >
+    0
   )
-}
-
-function getWordEndCost(
-  characters: TypedCharacter[],
-  decoder: WordDecoder
-): number {
-  if (characters.length === 0) return SPACE_BAR_EDGE.emptyWordCost
-  const { keepCost, wholeWords } = decoder.decodeWord(characters)
-  return sumCandidates(wholeWords, keepCost)
 }
 
 function sumCandidates(candidates: Candidate[], keepCost: number): number {

@@ -8,7 +8,7 @@ import {
 } from '../lexicon/alphabet'
 import type { KeyPoint, TypedCharacter } from '../types'
 import { getMismatchDegree, getSubstitutionProbabilities } from './editCosts'
-import { EDIT_COSTS, TOUCH_MODEL } from './parameters'
+import { EDIT_COSTS, SPACE_BAR_EDGE, TOUCH_MODEL } from './parameters'
 
 const LIKELY_EXTRA_SYMBOLS = [getSymbol('e'), APOSTROPHE]
 /** How many taps back a letter may be echoed from. */
@@ -152,12 +152,15 @@ function getExtraCost(symbol: number, previousTaps: Tap[]): number {
   return isLikely ? EDIT_COSTS.extraLikelyLetter : EDIT_COSTS.extraLetter
 }
 
+/** Free on the space bar's edge, and as costly as a slip from the middle of the row above it. */
 function getSpaceCost({ x, y }: KeyPoint, { spaceBar }: KeyMap): number {
   const distance = Math.hypot(
     Math.max(spaceBar.left - x, x - spaceBar.right, 0),
     spaceBar.y - y
   )
-  return (
+  const { neutralDistance, costPerRow } = SPACE_BAR_EDGE
+  return Math.min(
+    Math.max(distance - neutralDistance, 0) * costPerRow,
     EDIT_COSTS.letterForSpace + (distance / TOUCH_MODEL.spaceDeviation) ** 2 / 2
   )
 }
