@@ -1,4 +1,4 @@
-const EMOJI = String.raw`[#*\d]\uFE0F?\u20E3|[\p{Extended_Pictographic}\p{Regional_Indicator}\p{Emoji_Modifier}\u200D\uFE0F\u{E0020}-\u{E007F}]`
+const EMOJI = String.raw`[#*\d]\uFE0F?\u20E3|[\p{Extended_Pictographic}\p{Regional_Indicator}\p{Emoji_Modifier}\u{E0020}-\u{E007F}]|\u200D|\uFE0F`
 const LETTER = String.raw`[\p{L}\p{M}]`
 const LIST_MARKER = String.raw`(?:[-–—*•>☐]|#{1,6}|\d{1,3}[.)]|\[[ x]\]|\[[\d:]+\])\s`
 const LEADING_DECORATION = new RegExp(`^(?:\\s|${EMOJI}|${LIST_MARKER})*`, 'u')
