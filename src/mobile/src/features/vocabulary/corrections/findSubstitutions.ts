@@ -10,7 +10,7 @@ export interface Word extends Token {
   isSentenceStart: boolean
 }
 
-/** Consecutive words, and the words that an edit put in their position. Neither is empty. */
+/** Consecutive words, and the words that an edit put in their position. */
 export interface Substitution {
   previousWords: Word[]
   editedWords: Word[]
