@@ -2,7 +2,7 @@ import type { i18n as I18n } from 'i18next'
 import { createI18n } from '@/i18n/createI18n'
 import type { AppServices } from '@/services/AppServices'
 import type { AppRuntime } from './AppRuntime'
-import { createAppRuntime } from './createAppRuntime'
+import { createRuntimeStarter } from './createRuntimeStarter'
 
 export interface AppLoader {
   services: AppServices
@@ -15,12 +15,13 @@ export interface AppLoader {
 /** Starts the one runtime that every screen host shares. */
 export function createAppLoader(services: AppServices): AppLoader {
   const i18n = createI18n(services.device.languageTags)
+  const startRuntime = createRuntimeStarter(services, i18n)
   let hasFailed = false
-  let runtime = startRuntime()
+  let runtime = attemptStart()
 
-  function startRuntime(): Promise<AppRuntime> {
+  function attemptStart(): Promise<AppRuntime> {
     hasFailed = false
-    const startingRuntime = createAppRuntime(services, i18n)
+    const startingRuntime = startRuntime()
     startingRuntime.catch(() => (hasFailed = true))
     return startingRuntime
   }
@@ -30,7 +31,7 @@ export function createAppLoader(services: AppServices): AppLoader {
     i18n,
     getRuntime: () => runtime,
     retryStart() {
-      if (hasFailed) runtime = startRuntime()
+      if (hasFailed) runtime = attemptStart()
     },
   }
 }

@@ -16,6 +16,7 @@ import type { AppServices } from '@/services/AppServices'
 import { createEmitter } from '@/utils/createEmitter'
 import type { Emitter } from '@/utils/createEmitter'
 import { createPersistedStore } from '@/utils/createPersistedStore'
+import { catchWriteErrors } from './catchWriteErrors'
 
 /** What every feature can depend on. */
 export interface CoreRuntime {
@@ -31,26 +32,36 @@ export interface CoreRuntime {
 }
 
 export async function createCoreRuntime(
-  services: AppServices,
+  hostServices: AppServices,
   i18n: I18n
 ): Promise<CoreRuntime> {
   const toasts = createToasts()
-  const queryClient = createQueryClient((error) => {
-    services.errorReporter.reportError(error)
+
+  function handleActionError(error: unknown): void {
+    hostServices.errorReporter.reportError(error)
     toasts.showToast({ message: i18n.t('errors.action') })
-  })
+  }
+
+  const services: AppServices = {
+    ...hostServices,
+    keyValueStorage: catchWriteErrors(
+      hostServices.keyValueStorage,
+      handleActionError
+    ),
+  }
+  const queryClient = createQueryClient(handleActionError)
   const recordChanges = createEmitter()
   recordChanges.subscribe(
     () => void queryClient.invalidateQueries({ queryKey: [RECORDS_QUERY_KEY] })
   )
 
-  const subscription = await createSubscription(services)
   const appearanceStore = await createPersistedStore({
     storage: services.keyValueStorage,
     key: 'appearance',
     schema: appearanceSchema,
     defaultState: DEFAULT_APPEARANCE,
   })
+  const subscription = await createSubscription(services)
 
   return {
     services,

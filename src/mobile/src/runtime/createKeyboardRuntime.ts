@@ -21,17 +21,19 @@ export async function createKeyboardRuntime(
   { translateSelection }: Translation
 ): Promise<KeyboardRuntime> {
   const dependencies = { ...core.services, ...core, ...recording }
+  // This can reject, so it precedes the server, which cannot be stopped.
+  const keyboardSettings = await createKeyboardSettings({
+    ...dependencies,
+    getTerms: recording.vocabulary.getTerms,
+  })
   const keyboardMode = createKeyboardMode(dependencies)
   return {
+    keyboardSettings,
     keyboardMode,
     handoffServer: startHandoffServer({
       ...dependencies,
       keyboardMode,
       translateSelection,
-    }),
-    keyboardSettings: await createKeyboardSettings({
-      ...dependencies,
-      getTerms: recording.vocabulary.getTerms,
     }),
   }
 }

@@ -9,7 +9,6 @@ import { createDictationRepository } from '@/features/dictation/storage/createDi
 import type { DictationRepository } from '@/features/dictation/storage/createDictationRepository'
 import { createMeetings } from '@/features/meetings/createMeetings'
 import type { Meetings } from '@/features/meetings/createMeetings'
-import { createModelLibrary } from '@/features/models/createModelLibrary'
 import type { ModelLibrary } from '@/features/models/createModelLibrary'
 import { createPlaces } from '@/features/places/createPlaces'
 import type { Places } from '@/features/places/createPlaces'
@@ -30,14 +29,11 @@ export interface RecordingRuntime {
 }
 
 /** Dictation and meetings, which share one microphone and one speech pipeline. */
-export async function createRecordingRuntime({
-  services,
-  i18n,
-  recordChanges,
-  accessStore,
-}: CoreRuntime): Promise<RecordingRuntime> {
+export async function createRecordingRuntime(
+  { services, i18n, recordChanges, accessStore }: CoreRuntime,
+  modelLibrary: ModelLibrary
+): Promise<RecordingRuntime> {
   const baseDependencies = { ...services, i18n, recordChanges, accessStore }
-  const modelLibrary = await createModelLibrary({ services, accessStore })
   const audioCapture = createAudioCapture(baseDependencies)
   const vocabulary = createVocabulary(baseDependencies)
   const places = createPlaces(baseDependencies)

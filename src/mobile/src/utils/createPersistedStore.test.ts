@@ -42,3 +42,10 @@ it.each([
 
   expect(store.getState()).toEqual(defaultState)
 })
+
+it('rejects when the storage cannot be read', async () => {
+  const options = createOptions()
+  options.storage.getItem = () => Promise.reject(new Error('disk I/O error'))
+
+  await expect(createPersistedStore(options)).rejects.toThrow('disk I/O error')
+})

@@ -15,6 +15,7 @@ interface PersistedStoreOptions<State> {
 /**
  * Resolves with a hydrated store that saves every change. A field that the stored
  * state lacks takes its default, and a state that fails `schema` is ignored.
+ * Rejects when `storage` cannot be read.
  */
 export async function createPersistedStore<State extends object>({
   storage,
@@ -22,11 +23,17 @@ export async function createPersistedStore<State extends object>({
   schema,
   defaultState,
 }: PersistedStoreOptions<State>): Promise<StoreApi<State>> {
+  // zustand ignores a failed read, and its next write would replace the state with defaults.
+  const storedValue = await storage.getItem(key)
   const store = createStore<State>()(
     persist(() => defaultState, {
       name: key,
       version: 1,
-      storage: createJSONStorage(() => storage),
+      storage: createJSONStorage(() => ({
+        getItem: () => storedValue,
+        setItem: (name, value) => storage.setItem(name, value),
+        removeItem: (name) => storage.removeItem(name),
+      })),
       skipHydration: true,
       merge: (storedState) =>
         safeParse(schema, { ...defaultState, ...(storedState as object) })

@@ -60,17 +60,18 @@ export async function createModelLibrary({
   services,
   accessStore,
 }: ModelLibraryOptions): Promise<ModelLibrary> {
-  const installer = await createInstaller({
-    services,
-    rootDirectory: 'models',
-    entrySchema: speechModelSchema,
-    getFiles: getModelFiles,
-  })
   const savedStore = await createPersistedStore({
     storage: services.keyValueStorage,
     key: 'models',
     schema: savedStateSchema,
     defaultState: { catalog: [], chosenModelId: null },
+  })
+  // Nothing may reject after this resumes downloads: a retry would start them twice.
+  const installer = await createInstaller({
+    services,
+    rootDirectory: 'models',
+    entrySchema: speechModelSchema,
+    getFiles: getModelFiles,
   })
 
   function listUnlockedModels(): SpeechModel[] {

@@ -1,0 +1,89 @@
+import type { AxiosInstance } from 'axios'
+import { vi } from 'vitest'
+import { createHttpClient } from '@/api/createHttpClient'
+import type { AppServices } from '@/services/AppServices'
+import { verifyCannedToken } from '../../backend/dev/verifyCannedToken'
+import { nodeCipher } from '../dev/node/nodeCipher'
+import { openNodeDatabase } from '../dev/node/openNodeDatabase'
+import { createFakeDocumentPicker } from './backup/createFakeDocumentPicker'
+import { createFakeShareSheet } from './backup/createFakeShareSheet'
+import { createFakeDevice } from './createFakeDevice'
+import { createFakeFileStore } from './createFakeFileStore'
+import { createFakeKeyValueStorage } from './createFakeKeyValueStorage'
+import { createFakeLifecycle } from './createFakeLifecycle'
+import { createFakeMicrophone } from './createFakeMicrophone'
+import { createFakeMicrophoneService } from './createFakeMicrophoneService'
+import { createFakeNetwork } from './createFakeNetwork'
+import { createFakePermissions } from './createFakePermissions'
+import { createFakeSharedContainer } from './createFakeSharedContainer'
+import { createFakeRefiner } from './meetings/createFakeRefiner'
+import { createSpeechModel } from './models/createSpeechModel'
+import { createFakeTranscriber } from './speech/createFakeTranscriber'
+import { createFakeBilling } from './subscription/createFakeBilling'
+import { createFakeTranslator } from './translation/createFakeTranslator'
+import { createLanguagePack } from './translation/createLanguagePack'
+
+const BACKEND_ROUTES: Record<string, (requestBody: string) => unknown> = {
+  '/catalog': () => ({
+    models: [
+      createSpeechModel(),
+      createSpeechModel({ id: 'max', name: 'Max', tier: 'premium' }),
+    ],
+  }),
+  '/language-packs': () => ({ packs: [createLanguagePack()] }),
+  '/entitlement': (requestBody) =>
+    verifyCannedToken(JSON.parse(requestBody).token),
+}
+
+function createFakeHttpClient(): AxiosInstance {
+  const httpClient = createHttpClient('https://backend.test')
+  httpClient.defaults.adapter = async (config) => {
+    const data = await BACKEND_ROUTES[config.url!](config.data)
+    return { data, status: 200, statusText: 'OK', headers: {}, config }
+  }
+  return httpClient
+}
+
+/** A new installation on an online phone, with every permission granted and no purchase. */
+export function createFakeServices() {
+  const fileStore = createFakeFileStore()
+  return {
+    billing: createFakeBilling(),
+    biometrics: { authenticateOwner: async () => 'confirmed' as const },
+    cipher: nodeCipher,
+    clipboard: { readText: async () => '', writeText: async () => {} },
+    contactPicker: { pickContactNames: async () => [] },
+    database: openNodeDatabase(':memory:'),
+    device: createFakeDevice(),
+    dialogs: { requestConfirmation: vi.fn(async () => true) },
+    documentPicker: createFakeDocumentPicker(fileStore),
+    errorReporter: { reportError: vi.fn() },
+    fileStore,
+    geolocation: { requestFix: async () => null },
+    haptics: { play() {} },
+    httpClient: createFakeHttpClient(),
+    keepAwake: { setEnabled() {} },
+    keyValueStorage: createFakeKeyValueStorage(),
+    lifecycle: createFakeLifecycle(),
+    links: {
+      getInitialUrl: async () => null,
+      subscribe: () => () => {},
+      openUrl: async () => {},
+    },
+    microphone: createFakeMicrophone(),
+    microphoneService: createFakeMicrophoneService(),
+    network: createFakeNetwork(),
+    pdfRenderer: { renderPdf: async () => new Uint8Array() },
+    permissions: createFakePermissions(),
+    refiner: createFakeRefiner(),
+    sharedContainer: createFakeSharedContainer(),
+    shareSheet: createFakeShareSheet(fileStore),
+    systemKeyboard: {
+      getStatus: async () => ({ isEnabled: false, isSelected: false }),
+      openSettings() {},
+      showPicker() {},
+    },
+    transcriber: createFakeTranscriber(),
+    translator: createFakeTranslator(),
+  } satisfies AppServices
+}
