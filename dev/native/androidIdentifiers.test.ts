@@ -21,8 +21,6 @@ import {
   searchAndroidFiles,
 } from './androidProject'
 
-const SYSTEM_SPEC_PATH = '../specs/NativeOrbquillSystem.ts'
-
 function searchAppFile(path: string, pattern: RegExp) {
   return searchAndroidFiles([`${APP_SOURCE_DIRECTORY}/${path}`], pattern)
 }
@@ -38,13 +36,13 @@ describe('the Android app', () => {
     ])
   })
 
-  it('hosts the text selection component that the spec names', () => {
+  it('hosts the text selection component that JavaScript registers', () => {
     const [name] = searchAppFile(
       'TextSelectionActivity.kt',
       /String = "(\w+)"/g
     )
 
-    expect(readAndroidFile(SYSTEM_SPEC_PATH)).toContain(`\`${name}\` component`)
+    expect(readAndroidFile('../index.js')).toContain(`'${name}'`)
   })
 
   it('starts the headless task that JavaScript registers', () => {

@@ -41,7 +41,7 @@ describe('the manifest', () => {
     expectSubset(
       searchAndroidFiles(
         APP_PATHS,
-        /^class (\w+) :\s+\w+(?:Activity|Service|Widget)\(/gm
+        /^class (\w+) :\s+\w*(?:Activity|Service|Widget)\(/gm
       ),
       classNames.map((name) => name.slice(name.lastIndexOf('.') + 1))
     )

@@ -41,6 +41,11 @@
         <!-- PDF export uses a web view, which would otherwise send usage metrics to Google. -->
         <meta-data android:name="android.webkit.WebView.MetricsOptOut" android:value="true" />
 
+        <!-- Play Billing uploads usage events through the backend that this service declares. -->
+        <service
+            android:name="com.google.android.datatransport.runtime.backends.TransportBackendDiscovery"
+            tools:node="remove" />
+
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
@@ -60,12 +65,14 @@
             </intent-filter>
         </activity>
 
+        <!-- noHistory: a hidden instance would receive the back presses of MainActivity. -->
         <activity
             android:name=".TextSelectionActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:excludeFromRecents="true"
             android:exported="true"
             android:label="@string/text_selection_label"
+            android:noHistory="true"
             android:taskAffinity=""
             android:windowSoftInputMode="adjustResize">
             <intent-filter>
@@ -93,6 +100,8 @@
             android:name=".microphone.MicrophoneService"
             android:exported="false"
             android:foregroundServiceType="microphone" />
+
+        <service android:name=".BackgroundTaskService" android:exported="false" />
 
         <service
             android:name=".tile.KeyboardModeTileService"
