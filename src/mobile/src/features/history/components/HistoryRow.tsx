@@ -24,8 +24,8 @@ interface HistoryRowProps {
   item: HistoryItem
   /** For a list without day headings. */
   shouldShowDay?: boolean
-  /** The release that ends a drag must not open the item. */
-  isDragging?: boolean
+  onPressIn?(): void
+  shouldIgnorePress?(): boolean
   /** Offered to screen readers, which cannot swipe. */
   onDelete?(): void
 }
@@ -33,7 +33,8 @@ interface HistoryRowProps {
 export function HistoryRow({
   item,
   shouldShowDay = false,
-  isDragging = false,
+  onPressIn,
+  shouldIgnorePress,
   onDelete,
 }: HistoryRowProps): ReactElement {
   const { t } = useTranslation(['common', 'dictation'])
@@ -66,7 +67,10 @@ export function HistoryRow({
           onDelete && [{ name: 'delete', label: t('delete') }]
         }
         onAccessibilityAction={onDelete}
-        onPress={isDragging ? undefined : openItem}
+        onPressIn={onPressIn}
+        onPress={() => {
+          if (!shouldIgnorePress?.()) openItem()
+        }}
         style={[styles.content, !isCompact && styles.fill]}
       >
         {!isCompact && (

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState } from 'react'
+import { useLayoutEffect, useRef } from 'react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -24,7 +24,8 @@ export function SwipeableRow({
   onDelete,
 }: SwipeableRowProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null)
-  const [isDragging, setIsDragging] = useState(false)
+  // The release that ends a drag must not open the item.
+  const hasDraggedRef = useRef(false)
   // FlashList reuses the open row of a deleted item for another item.
   useLayoutEffect(() => swipeableRef.current?.reset(), [item.id])
   return (
@@ -33,16 +34,13 @@ export function SwipeableRow({
       rightThreshold={DELETE_DISTANCE}
       overshootRight={false}
       renderRightActions={() => <DeleteIndicator />}
-      onSwipeableOpenStartDrag={() => setIsDragging(true)}
-      onSwipeableClose={() => setIsDragging(false)}
-      onSwipeableWillOpen={() => {
-        setIsDragging(false)
-        onDelete(item)
-      }}
+      onSwipeableOpenStartDrag={() => (hasDraggedRef.current = true)}
+      onSwipeableWillOpen={() => onDelete(item)}
     >
       <HistoryRow
         item={item}
-        isDragging={isDragging}
+        onPressIn={() => (hasDraggedRef.current = false)}
+        shouldIgnorePress={() => hasDraggedRef.current}
         onDelete={() => onDelete(item)}
       />
     </ReanimatedSwipeable>
