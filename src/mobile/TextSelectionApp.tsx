@@ -1,6 +1,11 @@
-import { NavigationContainer } from '@react-navigation/native'
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useEffect } from 'react'
 import type { ReactElement } from 'react'
+import { BackHandler } from 'react-native'
 import { createPaidLayout } from '@/navigation/createPaidLayout'
 import type { RootStackParamList } from '@/navigation/types'
 import { useNavigationTheme } from '@/navigation/useNavigationTheme'
@@ -20,8 +25,23 @@ const Stack = createNativeStackNavigator<SelectionParamList>()
 const PAID_LAYOUT = createPaidLayout('translation')
 
 function SelectionNavigator(selection: TextSelection): ReactElement {
+  const navigationRef = useNavigationContainerRef()
+
+  // An unhandled press would reach the main app, whose screens stay mounted while hidden.
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        navigationRef.goBack()
+        return true
+      }
+    )
+    return () => subscription.remove()
+  }, [navigationRef])
+
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={useNavigationTheme()}
       // Closing the Paywall goes back from the first screen, which means back to the other app.
       onUnhandledAction={({ type }) => {

@@ -38,7 +38,7 @@ function matchEnding(source: string, translation: string): string {
     : openTranslation + (ending[1] ?? '')
 }
 
-/** Null when the model does not finish, or loses a clause, a span or a number. */
+/** Null when the model does not finish, or loses a clause or a span. */
 async function attemptTranslation(
   translator: SentenceTranslator,
   parts: SentenceParts
@@ -46,7 +46,7 @@ async function attemptTranslation(
   if (!hasWords(parts)) return parts.join('')
   const source = straightenQuotes(maskSpans(parts))
   const translation = await translator.translateSentence(source)
-  if (!translation || !keepsNumbers(source, translation)) return null
+  if (!translation) return null
   const isTruncated =
     source.length >= FULL_SENTENCE_LENGTH &&
     translation.length < MIN_LENGTH_RATIO * source.length
@@ -94,16 +94,15 @@ async function translateSentence(
   // Numbers stay visible at first, because plurals and dates depend on them.
   const parts = splitProtectedSpans(sentence, patterns)
   const translation = await attemptTranslation(translator, parts)
-  if (translation !== null) return translation
+  if (translation && keepsNumbers(sentence, translation)) return translation
 
   const strictParts = splitProtectedSpans(sentence, [
     ...patterns,
     NUMBER_PATTERN,
   ])
-  const hasNumbers = maskSpans(strictParts) !== maskSpans(parts)
-  const strictTranslation = hasNumbers
-    ? await attemptTranslation(translator, strictParts)
-    : null
+  // Masking the numbers helps only when they were the sole fault.
+  const strictTranslation =
+    translation && (await attemptTranslation(translator, strictParts))
   return strictTranslation ?? translateInPieces(translator, strictParts)
 }
 
