@@ -66,7 +66,7 @@ export function createNativeServices({
     network: createNativeNetwork(),
     permissions: nativePermissions,
     sharedContainer: nativeSharedContainer,
-    shareSheet: createNativeShareSheet(fileStore),
+    shareSheet: createNativeShareSheet(fileStore, errorReporter),
     systemKeyboard: {
       getStatus: () => NativeSystem.getKeyboardStatus(),
       openSettings: () => NativeSystem.openKeyboardSettings(),

@@ -2,6 +2,7 @@ import { Platform } from 'react-native'
 import RNFS from 'react-native-fs'
 import Share from 'react-native-share'
 import { createId } from '@/utils/createId'
+import type { ErrorReporter } from '../ErrorReporter'
 import type { FileStore } from '../FileStore'
 import type { ShareSheet } from '../ShareSheet'
 
@@ -11,11 +12,18 @@ const OUTPUT_DIRECTORY = `${RNFS.CachesDirectoryPath}/shared`
 // Android reports the chosen app before that app has read the file.
 const DELETION_DELAY_MS = Platform.OS === 'android' ? 5 * 60_000 : 0
 
-async function deleteDirectory(directory: string): Promise<void> {
-  if (await RNFS.exists(directory)) await RNFS.unlink(directory)
-}
+export function createNativeShareSheet(
+  fileStore: FileStore,
+  errorReporter: ErrorReporter
+): ShareSheet {
+  async function deleteDirectory(directory: string): Promise<void> {
+    try {
+      if (await RNFS.exists(directory)) await RNFS.unlink(directory)
+    } catch (error) {
+      errorReporter.reportError(error)
+    }
+  }
 
-export function createNativeShareSheet(fileStore: FileStore): ShareSheet {
   const launchCleanup = deleteDirectory(OUTPUT_DIRECTORY)
   return {
     async shareText(text) {
