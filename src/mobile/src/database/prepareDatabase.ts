@@ -7,6 +7,8 @@ const CONNECTION_SETTINGS = [
   // Deleted text must leave the disk. A write-ahead log would keep old pages.
   'PRAGMA journal_mode = TRUNCATE',
   'PRAGMA secure_delete = ON',
+  // On Android, op-sqlite configures no directory for large sorts and statement journals.
+  'PRAGMA temp_store = MEMORY',
 ]
 
 /** Configures the connection and applies each pending migration in its own transaction. */
