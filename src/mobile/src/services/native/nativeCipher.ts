@@ -1,12 +1,31 @@
 import { fromByteArray, toByteArray } from 'react-native-quick-base64'
-import QuickCrypto, {
+import {
   bufferToString,
+  createCipheriv,
+  createDecipheriv,
+  pbkdf2,
+  randomBytes,
   toArrayBuffer,
 } from 'react-native-quick-crypto'
+import type { Cipher } from '../Cipher'
 import { createCipher } from '../crypto/createCipher'
 
-export const nativeCipher = createCipher(QuickCrypto, {
-  encodeBase64: fromByteArray,
-  decodeBase64: toByteArray,
-  decodeUtf8: (bytes) => bufferToString(toArrayBuffer(bytes), 'utf8'),
-})
+export function decodeUtf8(bytes: Uint8Array): string {
+  return bufferToString(toArrayBuffer(bytes), 'utf8')
+}
+
+/** Metro loads a named import where it is first read, which keeps OpenSSL out of the launch. */
+function loadCipher(): Cipher {
+  return createCipher(
+    { createCipheriv, createDecipheriv, pbkdf2, randomBytes },
+    { encodeBase64: fromByteArray, decodeBase64: toByteArray, decodeUtf8 }
+  )
+}
+
+export const nativeCipher: Cipher = {
+  decodeUtf8,
+  generateRandomBase64: (byteCount) =>
+    loadCipher().generateRandomBase64(byteCount),
+  createEncryptor: (options) => loadCipher().createEncryptor(options),
+  createDecryptor: (options) => loadCipher().createDecryptor(options),
+}
