@@ -12,6 +12,7 @@ export function createFakeDevice(overrides: Partial<Device> = {}): Device {
     getFreeStorageBytes: async () => 32e9,
     getProcessCpuSeconds: async () => 0,
     createSecureToken: randomUUID,
+    setTheme() {},
     ...overrides,
   }
 }

@@ -45,6 +45,7 @@ export async function createPreviewServices(): Promise<AppServices> {
       getFreeStorageBytes: () => host.getFreeStorageBytes(),
       getProcessCpuSeconds: () => host.getProcessCpuSeconds(),
       createSecureToken: () => crypto.randomUUID(),
+      setTheme() {},
     },
     dialogs: {
       requestConfirmation: async ({

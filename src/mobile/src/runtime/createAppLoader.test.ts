@@ -96,3 +96,13 @@ it('tells the user when a setting cannot be saved', async () => {
 
   expect(toasts.store.getState().toast?.message).toContain('free storage')
 })
+
+it('passes the chosen theme to the system', async () => {
+  const services = createFakeServices()
+  const setTheme = vi.spyOn(services.device, 'setTheme')
+  const { appearanceStore } = await createAppLoader(services).getRuntime()
+
+  appearanceStore.setState({ theme: 'dark' })
+
+  expect(setTheme.mock.calls).toEqual([['system'], ['dark']])
+})

@@ -62,6 +62,8 @@ export async function createCoreRuntime(
     defaultState: DEFAULT_APPEARANCE,
   })
   const subscription = await createSubscription(services)
+  services.device.setTheme(appearanceStore.getState().theme)
+  appearanceStore.subscribe(({ theme }) => services.device.setTheme(theme))
 
   return {
     services,

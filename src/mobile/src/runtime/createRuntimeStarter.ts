@@ -16,6 +16,7 @@ import { createKeyboardRuntime } from './createKeyboardRuntime'
 import type { KeyboardRuntime } from './createKeyboardRuntime'
 import { createRecordingRuntime } from './createRecordingRuntime'
 import type { RecordingRuntime } from './createRecordingRuntime'
+import { createWakeLockFactory, keepAwakeDuringActivity } from './keepAwake'
 
 /**
  * Returns a function that starts the runtime. After a rejection, the next call keeps the
@@ -25,6 +26,7 @@ export function createRuntimeStarter(
   services: AppServices,
   i18n: I18n
 ): () => Promise<AppRuntime> {
+  const createWakeLock = createWakeLockFactory(services.keepAwake)
   let core: CoreRuntime | undefined
   let modelLibrary: ModelLibrary | undefined
   let recording: RecordingRuntime | undefined
@@ -33,7 +35,10 @@ export function createRuntimeStarter(
 
   return async () => {
     await prepareDatabase(services.database)
-    core ??= await createCoreRuntime(services, i18n)
+    core ??= await createCoreRuntime(
+      { ...services, keepAwake: createWakeLock() },
+      i18n
+    )
     modelLibrary ??= await createModelLibrary(core)
     recording ??= await createRecordingRuntime(core, modelLibrary)
     translation ??= await createTranslation(core)
@@ -42,6 +47,11 @@ export function createRuntimeStarter(
       core.services.keyValueStorage
     )
 
+    keepAwakeDuringActivity(createWakeLock(), {
+      network: services.network,
+      dictationStore: recording.dictationController.store,
+      installStores: [modelLibrary.store, translation.packLibrary.store],
+    })
     const dependencies = { ...core.services, ...core, ...recording }
     return {
       ...core,

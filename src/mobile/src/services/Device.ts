@@ -1,3 +1,5 @@
+import type { Appearance } from '@orbquill/contracts/appearance'
+
 export interface Device {
   platform: 'ios' | 'android'
   appVersion: string
@@ -11,4 +13,6 @@ export interface Device {
   getProcessCpuSeconds(): Promise<number>
   /** A UUID from the secure random source, for values that another app must not guess. */
   createSecureToken(): string
+  /** Applies `theme` to what the system draws for the app, such as alerts and text menus. */
+  setTheme(theme: Appearance['theme']): void
 }

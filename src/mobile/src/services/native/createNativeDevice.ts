@@ -1,4 +1,4 @@
-import { Platform } from 'react-native'
+import { Appearance, Platform } from 'react-native'
 import {
   getFreeDiskStorage,
   getTotalMemorySync,
@@ -21,5 +21,7 @@ export function createNativeDevice(): Device {
     getFreeStorageBytes: () => getFreeDiskStorage('important'),
     getProcessCpuSeconds: async () => NativeSystem.getProcessCpuSeconds(),
     createSecureToken: () => randomUUID(),
+    setTheme: (theme) =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   }
 }
