@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppPressable } from '@/components/AppPressable'
 import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { useColors } from '@/components/colors'
 import { IconTile } from '@/components/IconTile'
-import { GAP } from '@/components/metrics'
 import { useJobProgress } from '@/features/meetings/hooks/useJobProgress'
 import { HighlightedText } from '@/features/search/components/HighlightedText'
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useItemDetails } from '../hooks/useItemDetails'
 import type { HistoryItem } from '../types'
+import { RowPressable } from './RowPressable'
 
 const STATUS_TILES = {
   done: { icon: 'mic', tone: 'primary' },
@@ -24,8 +23,6 @@ interface HistoryRowProps {
   item: HistoryItem
   /** For a list without day headings. */
   shouldShowDay?: boolean
-  onPressIn?(): void
-  shouldIgnorePress?(): boolean
   /** Offered to screen readers, which cannot swipe. */
   onDelete?(): void
 }
@@ -33,8 +30,6 @@ interface HistoryRowProps {
 export function HistoryRow({
   item,
   shouldShowDay = false,
-  onPressIn,
-  shouldIgnorePress,
   onDelete,
 }: HistoryRowProps): ReactElement {
   const { t } = useTranslation(['common', 'dictation'])
@@ -62,16 +57,10 @@ export function HistoryRow({
         { backgroundColor: useColors().surface },
       ]}
     >
-      <AppPressable
-        accessibilityActions={
-          onDelete && [{ name: 'delete', label: t('delete') }]
-        }
-        onAccessibilityAction={onDelete}
-        onPressIn={onPressIn}
-        onPress={() => {
-          if (!shouldIgnorePress?.()) openItem()
-        }}
-        style={[styles.content, !isCompact && styles.fill]}
+      <RowPressable
+        onPress={openItem}
+        onDelete={onDelete}
+        style={!isCompact && styles.fill}
       >
         {!isCompact && (
           <IconTile
@@ -80,7 +69,7 @@ export function HistoryRow({
           />
         )}
         <ItemTexts item={item} shouldShowDay={shouldShowDay} />
-      </AppPressable>
+      </RowPressable>
       {item.status !== 'done' && !isProcessing && (
         <Button
           variant="secondary"
@@ -132,13 +121,6 @@ function ItemTexts({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
-  content: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP,
-    paddingHorizontal: 14,
-    paddingVertical: 12,
-  },
   texts: { gap: 2 },
   buttonBeside: { marginLeft: -6, marginRight: 14 },
   buttonBelow: { marginHorizontal: 14, marginBottom: 12 },

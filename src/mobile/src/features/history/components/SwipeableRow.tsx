@@ -24,8 +24,6 @@ export function SwipeableRow({
   onDelete,
 }: SwipeableRowProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null)
-  // The release that ends a drag must not open the item.
-  const hasDraggedRef = useRef(false)
   // FlashList reuses the open row of a deleted item for another item.
   useLayoutEffect(() => swipeableRef.current?.reset(), [item.id])
   return (
@@ -34,15 +32,9 @@ export function SwipeableRow({
       rightThreshold={DELETE_DISTANCE}
       overshootRight={false}
       renderRightActions={() => <DeleteIndicator />}
-      onSwipeableOpenStartDrag={() => (hasDraggedRef.current = true)}
       onSwipeableWillOpen={() => onDelete(item)}
     >
-      <HistoryRow
-        item={item}
-        onPressIn={() => (hasDraggedRef.current = false)}
-        shouldIgnorePress={() => hasDraggedRef.current}
-        onDelete={() => onDelete(item)}
-      />
+      <HistoryRow item={item} onDelete={() => onDelete(item)} />
     </ReanimatedSwipeable>
   )
 }
