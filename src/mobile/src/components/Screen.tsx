@@ -9,6 +9,7 @@ import {
   View,
 } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll'
 import { useColors } from './colors'
 import { GAP, MAX_CONTENT_WIDTH, SCREEN_PADDING } from './metrics'
 import { ToastHost } from './ToastHost'
@@ -31,6 +32,7 @@ export function Screen({
   const colors = useColors()
   const insets = useSafeAreaInsets()
   const isFocused = useIsFocused()
+  const scrollProps = useFocusedInputScroll()
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined
   const safeAreaStyle = {
     backgroundColor: colors.background,
@@ -46,6 +48,7 @@ export function Screen({
         <View style={styles.fill}>
           {isScrollable ? (
             <ScrollView
+              {...scrollProps}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >

@@ -46,6 +46,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           style={StyleSheet.absoluteFill}
         />
         <View
+          accessibilityViewIsModal
+          onAccessibilityEscape={() => onClose()}
           style={[
             styles.sheet,
             { backgroundColor: colors.background, borderColor: colors.border },
