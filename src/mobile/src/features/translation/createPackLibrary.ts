@@ -26,20 +26,18 @@ export interface PackLibrary extends Installer<LanguagePack> {
 export async function createPackLibrary(
   services: InstallerServices
 ): Promise<PackLibrary> {
-  const [installer, catalogStore] = await Promise.all([
-    createInstaller<LanguagePack>({
-      services,
-      rootDirectory: 'languagePacks',
-      entrySchema: languagePackSchema,
-      getFiles: listPackFiles,
-    }),
-    createPersistedStore({
-      storage: services.keyValueStorage,
-      key: 'languagePacks',
-      schema: z.object({ packs: z.array(languagePackSchema) }),
-      defaultState: { packs: [] },
-    }),
-  ])
+  const catalogStore = await createPersistedStore({
+    storage: services.keyValueStorage,
+    key: 'languagePacks',
+    schema: z.object({ packs: z.array(languagePackSchema) }),
+    defaultState: { packs: [] },
+  })
+  const installer = await createInstaller<LanguagePack>({
+    services,
+    rootDirectory: 'languagePacks',
+    entrySchema: languagePackSchema,
+    getFiles: listPackFiles,
+  })
   return {
     ...installer,
     catalogStore,

@@ -25,17 +25,26 @@ function getDefaultPair(languageTags: string[]): LanguagePair {
   }
 }
 
-/** The last language pair. When packs change, it leaves a language that has none for the newest one. */
-export async function createPairStore(
-  { keyValueStorage, device }: Pick<AppServices, 'keyValueStorage' | 'device'>,
-  installStore: StoreApi<InstallState<LanguagePack>>
-): Promise<StoreApi<LanguagePair>> {
-  const pairStore = await createPersistedStore({
+/** The last language pair. */
+export function createPairStore({
+  keyValueStorage,
+  device,
+}: Pick<AppServices, 'keyValueStorage' | 'device'>): Promise<
+  StoreApi<LanguagePair>
+> {
+  return createPersistedStore({
     storage: keyValueStorage,
     key: 'languagePair',
     schema: languagePairSchema,
     defaultState: getDefaultPair(device.languageTags),
   })
+}
+
+/** When packs change, the pair leaves a language that has none for the newest one. */
+export function followInstalledPacks(
+  pairStore: StoreApi<LanguagePair>,
+  installStore: StoreApi<InstallState<LanguagePack>>
+): void {
   installStore.subscribe(({ installedEntries, downloads }) => {
     const packs = [...installedEntries, ...downloads.map(({ entry }) => entry)]
     const missingLanguages = listMissingLanguages(packs, pairStore.getState())
@@ -47,5 +56,4 @@ export async function createPairStore(
       })
     }
   })
-  return pairStore
 }

@@ -13,7 +13,7 @@ import { createModelRunner } from './createModelRunner'
 import type { ModelRunnerServices } from './createModelRunner'
 import { createPackLibrary } from './createPackLibrary'
 import type { PackLibrary } from './createPackLibrary'
-import { createPairStore } from './createPairStore'
+import { createPairStore, followInstalledPacks } from './createPairStore'
 import { findRoute } from './languagePairs'
 import type { RouteStep } from './languagePairs'
 import {
@@ -49,8 +49,10 @@ export async function createTranslation({
   services,
   accessStore,
 }: TranslationDependencies): Promise<Translation> {
+  const pairStore = await createPairStore(services)
+  // Last, because it resumes downloads: a later failure and its retry would run each twice.
   const packLibrary = await createPackLibrary(services)
-  const pairStore = await createPairStore(services, packLibrary.store)
+  followInstalledPacks(pairStore, packLibrary.store)
   const runWithModel = createModelRunner(services)
 
   function locateModel({ packId, model }: RouteStep): LocalTranslationModel {
