@@ -15,6 +15,8 @@ const SEED = 20_240_229
 /** In key widths and in rows. A little noisier than the VelociTap typists. */
 const DEVIATION_X = 0.33
 const DEVIATION_Y = 0.24
+/** Taps stay within these rows, so that none opens a panel. */
+const LETTER_ROW_COUNT = 3
 const TAP_INTERVAL_MS = 200
 
 type Random = () => number
@@ -95,7 +97,10 @@ function createTypist(
       .map(locateKey)
       .map(([x, y], index) => [
         x + DEVIATION_X * drawGaussian(random),
-        y + DEVIATION_Y * drawGaussian(random),
+        Math.min(
+          Math.max(y + DEVIATION_Y * drawGaussian(random), 0),
+          LETTER_ROW_COUNT
+        ),
         index * TAP_INTERVAL_MS,
       ])
 }

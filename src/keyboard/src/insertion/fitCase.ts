@@ -1,4 +1,4 @@
-import { capitalizeWord, hasCapital } from '../prediction/letterCase'
+import { capitalizeWord, hasCapital } from '../utils/letterCase'
 import { getSentencePosition } from './cursorContext'
 import { startsWithName } from './startsWithName'
 import type { DictationContext } from './types'
@@ -8,6 +8,8 @@ const FIRST_WORD = /^([¿¡("“„«\s]*)([\p{L}\p{M}][\p{L}\p{M}\d'’-]*)/u
 
 /** English "I", and the German forms that are nearly always the formal address. */
 const CAPITALIZED_PRONOUN = /^(I|I['’].*|Ihnen|Ihre[mnrs]?)$/
+/** "plan B". A single vowel is a word in one of the languages. */
+const LETTER_NAME = /^(?![AEOUY])[A-Z]$/
 
 function startsWithPhrase(text: string, phrase: string): boolean {
   return (
@@ -41,7 +43,8 @@ export function hasSentenceCapital(
   if (!word || !hasCapital(word[0])) return false
   return (
     !CAPITALIZED_PRONOUN.test(word) &&
-    !startsWithName(text.slice(marks.length), context.textBefore ?? '') &&
+    !LETTER_NAME.test(word) &&
+    !startsWithName(text.slice(marks.length), context) &&
     isCommonCompound(word, context)
   )
 }
@@ -65,9 +68,7 @@ export function fitCase(text: string, context: DictationContext): string {
   }
 
   const hasFixedCase =
-    hasCapital(word) ||
-    /^\S*(@|\.\w\w|:\/)/.test(body) ||
-    (isVocabulary && !context.isCommonWord(word))
+    hasCapital(word) || /^\S*(@|\.\w\w|:\/)/.test(body) || isVocabulary
   const needsCapital =
     position === 'start' && context.fieldType === 'text' && !hasFixedCase
   return needsCapital ? marks + capitalizeWord(body) : text

@@ -12,7 +12,7 @@ import type { ShiftState } from '../typing/createShift'
 import { getDistanceToFrame } from '../utils/geometry'
 import { memoizeLast } from '../utils/memoizeLast'
 import { createLayoutSelector } from './createLayoutSelector'
-import { findIntendedKey } from './findIntendedKey'
+import { findIntendedKey, isInBurst } from './findIntendedKey'
 import { longPressKey, pressKey } from './keyActions'
 import { renderKey } from './renderKey'
 import { startBackspaceGesture } from './startBackspaceGesture'
@@ -23,6 +23,8 @@ import type { KeysSession } from './types'
 
 /** Touches this many points into the bar or the one-handed gutter still belong to the keys. */
 const OVERSHOOT_MARGIN = 8
+/** Within a burst of typing, this much of the bar does. */
+const BURST_OVERSHOOT_MARGIN = 18
 
 export interface Keys extends Component {
   configurePredictor(): void
@@ -52,13 +54,16 @@ function startKeyGesture(
   }
 }
 
-function isOnKeys(context: EngineContext, point: TouchPoint): boolean {
-  const { keysFrame, gutterFrame } = context.getMetrics()
+function isOnKeys(session: KeysSession, point: TouchPoint): boolean {
+  const { keysFrame, gutterFrame } = session.context.getMetrics()
+  const barMargin = isInBurst(session, point)
+    ? BURST_OVERSHOOT_MARGIN
+    : OVERSHOOT_MARGIN
   const isInGutter =
     gutterFrame !== null && getDistanceToFrame(point, gutterFrame) === 0
   return isInGutter
     ? getDistanceToFrame(point, keysFrame) <= OVERSHOOT_MARGIN
-    : point.y >= keysFrame.y - OVERSHOOT_MARGIN
+    : point.y >= keysFrame.y - barMargin
 }
 
 export function createKeys(
@@ -102,7 +107,7 @@ export function createKeys(
       shift.setLocked(false)
     },
     startGesture(point) {
-      if (!isOnKeys(context, point)) return null
+      if (!isOnKeys(session, point)) return null
       return startKeyGesture(session, findIntendedKey(session, point), point)
     },
     activate(elementId, isLongPress) {

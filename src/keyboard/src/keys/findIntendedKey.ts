@@ -6,6 +6,7 @@ import {
   isTextKey,
 } from '../layout/hitTesting'
 import type { Key, Layout } from '../layout/types'
+import type { KeyPoint } from '../prediction/types'
 import { allowsSuggestions } from '../typing/fieldRules'
 import type { KeysSession } from './types'
 
@@ -15,17 +16,33 @@ import type { KeysSession } from './types'
  * stray letter but not a stray shift or backspace.
  */
 const LETTER_REACH = { x: 0.28, y: 0.22 }
+/** Within a burst, where shift and backspace are almost never meant. */
+const BURST_LETTER_REACH = { x: 0.45, y: 0.35 }
+/** Shorter than the time that it takes to notice a typo or to read a suggestion. */
+const BURST_INTERVAL_MS = 280
 /** Taps for letters and taps for the space bar overlap this many rows around its top edge. */
 const SPACE_OVERLAP = 0.35
 
+/** Whether the touch comes right after a letter. After a space, a quick shift is deliberate. */
+export function isInBurst(
+  { typing, lastTapTimeMs }: KeysSession,
+  point: TouchPoint
+): boolean {
+  return (
+    point.timeMs - lastTapTimeMs < BURST_INTERVAL_MS &&
+    Boolean(typing.getSuggestions().word?.text)
+  )
+}
+
 function findLetterInReach(
   layout: Layout,
-  { x, y }: TouchPoint
+  { x, y }: TouchPoint,
+  reach: KeyPoint
 ): Key | undefined {
-  const reachX = LETTER_REACH.x * layout.pitch.x
+  const reachX = reach.x * layout.pitch.x
   return [
     { x, y },
-    { x, y: y - LETTER_REACH.y * layout.pitch.y },
+    { x, y: y - reach.y * layout.pitch.y },
     { x: x - reachX, y },
     { x: x + reachX, y },
   ]
@@ -66,9 +83,13 @@ export function findIntendedKey(session: KeysSession, point: TouchPoint): Key {
     allowsSuggestions(state.field) &&
     preferences.get().typingOptions.autocorrect
   if (!hasAutocorrect) return nearestKey
+  const isUnlikelyKey =
+    ['shift', 'backspace'].includes(nearestKey.action.type) &&
+    isInBurst(session, point)
+  const reach = isUnlikelyKey ? BURST_LETTER_REACH : LETTER_REACH
   return (
     resolveSpaceOverlap(session, layout, point) ??
-    findLetterInReach(layout, point) ??
+    findLetterInReach(layout, point, reach) ??
     nearestKey
   )
 }

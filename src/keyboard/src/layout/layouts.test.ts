@@ -117,6 +117,34 @@ describe('hit testing', () => {
   })
 
   it.each([
+    ['backspace', [8.9, 2.5], 'A hm'],
+    ['the bar', [2.5, -0.25], 'A he'],
+  ])(
+    'gives a fast tap on the edge of %s to the nearest letter',
+    (_, [x, y], expected) => {
+      const keyboard = createTestKeyboard({ textBefore: 'A ' })
+
+      keyboard.playTaps([
+        [6, 1.5, 0],
+        [x, y, 200],
+      ])
+
+      expect(keyboard.getText()).toBe(expected)
+    }
+  )
+
+  it('gives a tap on the edge of backspace to it after a pause', () => {
+    const keyboard = createTestKeyboard({ textBefore: 'A ' })
+
+    keyboard.playTaps([
+      [6, 1.5, 0],
+      [8.9, 2.5, 500],
+    ])
+
+    expect(keyboard.getText()).toBe('A ')
+  })
+
+  it.each([
     ['thank you', 'Well thank you '],
     ['tha', 'Well than'],
   ])(

@@ -1,4 +1,4 @@
-import { isAllCapitals } from '../letterCase'
+import { isAllCapitals } from '../../utils/letterCase'
 import { MAXIMUM_WORD_LENGTH, normalizeWord } from '../lexicon/alphabet'
 import { findEntries } from '../lexicon/findEntries'
 import type { Position } from '../position'

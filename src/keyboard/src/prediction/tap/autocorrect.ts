@@ -1,4 +1,4 @@
-import { applyTypedCase, hasCapital } from '../letterCase'
+import { applyTypedCase, hasCapital } from '../../utils/letterCase'
 import { normalizeWord } from '../lexicon/alphabet'
 import { findEntries } from '../lexicon/findEntries'
 import type { Position } from '../position'

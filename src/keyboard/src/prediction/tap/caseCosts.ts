@@ -1,4 +1,4 @@
-import { hasCapital, isAllCapitals } from '../letterCase'
+import { hasCapital, isAllCapitals } from '../../utils/letterCase'
 import { CASE_COSTS } from './parameters'
 
 const FIRST_PERSON_PRONOUN = /^I(?:$|[' ])/

@@ -1,6 +1,6 @@
 import { Beam } from '../Beam'
 import type { Candidate } from '../candidates'
-import { hasCapital } from '../letterCase'
+import { hasCapital } from '../../utils/letterCase'
 import { NO_NODE, NO_WORD, ROOT } from '../lexicon/trie'
 import { LOOKAHEAD_WEIGHT } from '../wordSource'
 import { getMismatchDegree, getOmissionCosts } from './editCosts'

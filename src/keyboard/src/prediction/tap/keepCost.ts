@@ -1,5 +1,5 @@
 import { MINIMUM_COMPOUND_PART_LENGTH } from '../languageRules'
-import { hasCapital, isAllCapitals } from '../letterCase'
+import { hasCapital, isAllCapitals } from '../../utils/letterCase'
 import { normalizeWord } from '../lexicon/alphabet'
 import { getCharacterCost } from '../lexicon/characterModel'
 import type { LexiconSource } from '../lexicon/LexiconSource'

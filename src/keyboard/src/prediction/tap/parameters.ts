@@ -25,7 +25,7 @@ export const EDIT_COSTS = {
   wrongAccent: 4.5,
   /** Vowels that sound alike when unstressed: "seperate". */
   similarVowel: 4.9,
-  /** Any two vowels, or consonants that sound alike: "defence". */
+  /** Any two vowels, or consonants that sound alike: "sence". */
   similarLetter: 7.8,
   wrongLetter: 10.3,
   /** Added at most, since people rarely get either end of a word wrong. */
@@ -63,7 +63,7 @@ export const EDIT_COSTS = {
 /** What it costs to keep a word as typed. A correction must cost less. */
 export const KEEP_COSTS = {
   /** A lexicon word. The weight is under 1, so a rare word is not lost to a frequent neighbor. */
-  known: 0.61,
+  known: 0.6,
   knownWeight: 0.86,
   /** A clean touch keeps "u" even where "I" is likely, and a touch near their border does not. */
   shorthand: 7.5,
@@ -72,17 +72,17 @@ export const KEEP_COSTS = {
   derivedWeight: 0.4,
   /** Any other word. It costs more the longer and the less word-like it is. */
   unknown: 7.5,
-  perCharacter: 0.129,
+  perCharacter: 0.13,
   characterWeight: 0.74,
   /** An unknown word is less likely where the previous words leave little choice. */
-  backoffWeight: 0.256,
+  backoffWeight: 0.26,
 }
 
 export const CASE_COSTS = {
   /** Shift in the middle of a sentence speaks against a common word. */
   capitalizedCommonWord: 3.5,
   /** An automatic capital is no evidence of a name. */
-  nameAtSentenceStart: 0.215,
+  nameAtSentenceStart: 0.2,
   /** People who type a name without shift seldom look for it in the bar. */
   nameCompletion: 1.5,
   /** Taken off the cost of keeping a word typed with shift, which is usually a name. */
