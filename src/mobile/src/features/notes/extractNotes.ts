@@ -4,6 +4,7 @@ import { findActionCandidate } from './sections/actionItems'
 import { findDecisionCandidate } from './sections/decisions'
 import { findKeyPointCandidate } from './sections/keyPoints'
 import { findQuestionCandidate } from './sections/openQuestions'
+import { listReversedDecisions } from './sections/reversals'
 import { computeProbability } from './sections/scoring'
 import { omitCandidates, selectItems } from './sections/selectItems'
 import { selectKeyPoints } from './sections/selectKeyPoints'
@@ -52,11 +53,16 @@ export async function extractNotes(
   weights: SectionWeights = FITTED_WEIGHTS
 ): Promise<Notes> {
   const transcript = await analyzeTranscript(input)
-  const decisionCandidates = await scoreCandidates(
+  const spokenDecisions = await scoreCandidates(
     transcript,
     findDecisionCandidate,
     weights.decisions
   )
+  const reversedDecisions = await listReversedDecisions(
+    transcript,
+    spokenDecisions
+  )
+  const decisionCandidates = omitCandidates(spokenDecisions, reversedDecisions)
   const actionCandidates = await scoreCandidates(
     transcript,
     findActionCandidate,
@@ -69,7 +75,10 @@ export async function extractNotes(
   )
   const actionItems = selectItems(
     transcript,
-    omitCandidates(actionCandidates, explicitDecisions),
+    omitCandidates(actionCandidates, [
+      ...explicitDecisions,
+      ...reversedDecisions,
+    ]),
     MIN_ACTION_SCORE
   )
   const decisions = selectItems(
@@ -85,7 +94,14 @@ export async function extractNotes(
 
   const highlights = selectKeyPoints(
     transcript,
-    await scoreCandidates(transcript, findKeyPointCandidate, weights.keyPoints),
+    omitCandidates(
+      await scoreCandidates(
+        transcript,
+        findKeyPointCandidate,
+        weights.keyPoints
+      ),
+      reversedDecisions
+    ),
     [...decisions, ...actionItems, ...openQuestions]
   )
   const { summary, keyPoints } = splitHighlights(transcript, highlights)

@@ -38,18 +38,24 @@ const TASK_VERBS = `send, email, mail, call, phone, ring, text, contact, book, s
   follow up, set up, pick up, fill in|out, sort out, reach out, get back to, come back|by|over|round,
   come up with, take care, talk|speak to|with, drop off, think about, do it|that, ready, done, create, build, remove, rewrite, redo,
   revise, edit, translate, document, migrate, configure, measure, calculate, analyze, analyse, evaluate, estimate,
-  circulate, chase, ping, message, let you|them|him|her|everyone|@name know, put together, get a|the quote|estimate`
+  circulate, chase, ping, message, let you|them|him|her|everyone|@name know, put together, get a|the quote|estimate,
+  consult, produce, pack, clear out, clean, apply, avoid, ice, have a look, do some|the research`
+
+const TASK_GERUNDS =
+  'sending|writing|calling|booking|preparing|drafting|reviewing|checking|fixing|ordering|bringing|handling|working|looking|doing'
 
 const CUES: CueTable = {
   commitment: `i will|shall|must, i am going to, i need|have|plan|promise to, i have got to, i can, let me`,
   assignment: `${OWNERS} will|must|should, ${OWNERS} is|are going to, ${OWNERS} going to,
     ${OWNERS} needs|has|agreed|promised|offered|volunteered to, ${OWNERS} you will,
-    ${OWNERS} you are going to, ${OWNERS} you need|have to`,
+    ${OWNERS} you are going to, ${OWNERS} you need|have to,
+    @name is ${TASK_GERUNDS}, is|are|something for @name, like|ask|want @name to`,
   instruction: `he|she will, you will|must|should, you are going to, you need|have to, you two|guys|both will,
-    you two|guys are going to, someone|somebody should|must, someone|somebody needs|has to, if|maybe you can|could, you|guys|two get to, you have got to`,
+    you two|guys are going to, someone|somebody should|must, someone|somebody needs|has to, if|maybe you can|could, you|guys|two get to, you have got to,
+    you are ${TASK_GERUNDS}, you do the, for you the|it, your task|job|assignment is`,
   request: `can|could|would|will you, can|could someone|somebody, please, i want|need you to,
     i would like you to, i would like you guys|all|two to, make sure to|you, remember to, do not forget to, action item`,
-  plan: `we will|must, we are going to, we need|have|want to, we have got to, we are just going to`,
+  plan: `we will|must, we are going to, we need|have to, we have got to, we are just going to`,
   taskVerb: TASK_VERBS,
   finiteTaskVerb: `${TASK_VERBS}, take one|${NUMBERS}|@number, stop taking|using, turn|shut off the,
     is responsible for, is in charge of, is taking care of, i am taking care of`,
@@ -68,18 +74,29 @@ const CUES: CueTable = {
     decision is|was, final decision, made a|the decision, we|have settled on, we chose|picked|opted|approved,
     we have chosen|picked|selected|approved, is|are|was|been approved, it|that is settled, the consensus, the plan is to`,
   indecision: `be decided|agreed|approved, nothing, nobody, no one, no decision, whether, undecided, to decide|choose,
-    decision is pending|still|due|up|yours, once|until|before|when|after we, changed our mind|minds`,
+    decision is pending|still|due|up|yours, once|until|before|when|after we, changed our mind|minds,
+    can|should|will|us decide, being decided, make|take|reach|to a|some|the decision|decisions`,
   choice: `we go|went|stick|stay for|with, we are going|sticking|staying for|with, we are definitely|just going for|with,
-    we are using|keeping|dropping|postponing|cancelling|canceling|switching, just go|stick for|with|to, i will go for|with`,
+    we are using|keeping|dropping|postponing|cancelling|canceling|switching, just go|stick for|with|to, i will go for|with,
+    we use|keep|drop|skip|choose, we just|only|also use|keep|go, we are choosing`,
   choiceVerb: `go|going with|for|ahead, stick|stay with|to, use, keep, drop, skip, choose, pick, switch, move,
     postpone, delay, cancel, launch, ship, hire, adopt, include, incorporate, leave out, get rid, focus on, aim, target,
-    wait until|for, hold off, renew, buy, meet at|on`,
+    wait until|for, hold off, renew, buy, rent, scrap, meet at|on`,
   directive: 'let us',
   proposal: `we should|could|can, should|shall|could|can we, why do not we, how|what about, what if we,
     i suggest|propose|recommend, i would suggest|recommend|say|go, we might, my suggestion|proposal`,
   requirement: `has|have|needs|need|got to be|have, must, we have to, we have got to, should be|have|only|also, we need`,
   preference:
-    'we|they want, wants, we would like, think we should, we are going to, we are just going to, is better|best',
+    'we want|prefer, we also|just|do want, we would like, is better|best',
+  specification:
+    'will|to just|only|also be|have, will be|have, going to be|have',
+  exclusion: `we do not need, we do not really need, no need for, we are not going to, we will not, we are not using|doing|having`,
+  wish: `i|they|people|everyone|everybody want, wants, i|they|he|she would like|love|prefer, would really like|love, we would love,
+    i|we wish|hope, would|could|might be nice|great|cool|fun|lovely, ideally, hopefully, if only, someday`,
+  reversal: `instead, after all, change of plan|plans, changed my|our mind|minds, on second thought|thoughts, no longer, anymore, scratch that`,
+  retraction: 'forget|scrap|scratch the|about|our, never mind the',
+  cancellation:
+    'cancel, drop, skip, scrap, call off, leave out, get rid of, decided against',
   acknowledgement:
     'yes, yeah, yep, okay, ok, sure, right, alright, all right, fine, great, good, exactly, of course',
   agreement: `agreed, i|we agree, deal, good|great idea|plan|call, sounds good|great|fine|fair, that works,
@@ -115,7 +132,8 @@ const CUES: CueTable = {
     can you hear|see, can everyone hear|see, how can i help, on mute, take|have a seat, talk soon`,
   procedure: `slide, slides, next item|topic|point, move|moving on, get started, let us start|begin|see|talk|discuss|look|say|hear|continue|finish|stop|end|take|have|think,
     wrap up, wrap it|this|that up, go through|over|around|back, start with|by|off, hand over, my screen, show you, tell you|me|us,
-    talk about, walk you|me|us, explain, repeat, write that|it|this down, write down, anyway, ask you`,
+    talk about, walk you|me|us, explain, repeat, write that|it|this down, write down, anyway, ask you,
+    keep it|this quick|short|brief, to a|an close|end, inform you, close|finish|end the|this meeting`,
   overview: `agenda, purpose, goal, goals, objective, aim, we are here, this meeting, today we, calling about|because, want|wanted to talk about,
     discuss, discussed, present, presentation, presentations, to sum up, in summary, recap, overall, problem|issue is`,
   continuation: `which, by which, because, cause, although, whereas, so that, or, as well as, like, is, are, with, of, instead`,
@@ -148,6 +166,19 @@ export const ENGLISH_RULES: NoteRules = {
   danglingWords:
     parsePhrases(`the, a, an, and, or, but, because, cause, if, of, by, our, your, my, their, i, we,
     they, it's, that's, we're, you're, i'm, we'll, i'll, there's, very, than, which, gonna, whether`),
+  clauseOpeners: parsePhrases(
+    `i, we, they, he, she, let's, it's, it'll, that's, there's, you're, you'll, you've`
+  ),
+  auxiliaries:
+    parsePhrases(`am, is, are, was, were, will, would, can, could, should, must, might, have, has, had,
+    do, need, want, going, got, to, just, also, really, probably, us`),
+  coordinators: parsePhrases(
+    `and, but, so, or, then, because, cause, okay, well, now, think`
+  ),
+  subordinators:
+    parsePhrases(`if, unless, when, whenever, while, before, after, until, once, since, as, because, that,
+    what, whatever, which, who, where, why, how, like, maybe, think, thought, guess, suppose, believe, hope, wish,
+    promise, know, mean, say, says, said, sure, decided, agreed`),
   repeatableWords: parsePhrases('had, one, zero, oh'),
   maxVerbDistance: 3,
   leadingMarkerPattern:
@@ -156,5 +187,7 @@ export const ENGLISH_RULES: NoteRules = {
     /,? \b(?:mm-hmm|uh-huh|eh|ah|yeah|basically|sorta|kinda)\b,?|, (?:like|well|okay|sorry|mm),|,? (?:you know|I mean)\b(?<!\b(?:do|did|don't|if|as|let|what|sure|since) \w+ \w+)(?! (?:that|how|what|if|when|where|who|why|about)\b),?| (?=(?:sort|kind) of\b)(?<!\b(?:a|the|this|that|what|which|some|any|same|different|one|new|every|other|right|wrong) )\w+ of|,? (?:or (?:something|whatever)|and (?:stuff|things))(?: like that)?(?=[.,?])|, (?:okay|right|so|well)(?=\.?$)/gi,
   clauseBoundaryPattern:
     /[,;] (?=(?:and|but|so) )|,? (?=(?:and|but|so)(?: then)? (?:I|we|you|it|they|there)\b)|,(?<!\b[Ii]f [^,]*,) (?=(?:I|we|you|it's)\b)/g,
+  questionOpeningPattern:
+    /^(?:(?:who|what|when|where|why|how|which)(?:'s|(?: (?!i |we |you |it |they )\w+)? (?:is|are|was|do|does|did|will|would|can|should|about))|who \w+s|(?:is|are|was|does|did|has|will|would|can|could|should|shall) (?:i|we|you|he|she|they|it|that|there|the|my|your|our|anyone|someone)|(?:do|have) (?:i|we|you|they))\b/,
   cues: CUES,
 }

@@ -43,6 +43,12 @@ const CUES: CueTable = {
     et si on|nous, il faudrait, pourquoi ne pas`,
   requirement: 'doit|doivent|devra être|avoir',
   preference: 'on veut, nous voulons, il vaut mieux',
+  specification: 'sera, seront, aura, auront, va|vont être|avoir',
+  exclusion: `pas besoin de|d', on ne va pas, nous n' allons pas`,
+  wish: `aimerais, aimerait, aimerions, voudrais, voudrait, je veux|rêve|souhaite, serait bien|super|sympa|génial, idéalement, si seulement`,
+  reversal: `finalement, plutôt, à la place, au lieu, changé d' avis, changement de programme|plan, tout compte fait`,
+  retraction: `on oublie le|la|les|l', oublie|oubliez|oublions le|la|les|l', on laisse tomber`,
+  cancellation: inflectStems('annul abandonn supprim renonc', 'er e ons'),
   acknowledgement: 'oui, ouais, ok, bien, voilà, exactement, bien sûr',
   agreement: `d' accord, bonne|excellente idée, ça marche, ça me|nous va|convient, entendu, parfait, très bien, allons y,
     allez y, faisons ça, tout à fait, pas de problème|souci, volontiers`,
@@ -66,7 +72,8 @@ const CUES: CueTable = {
   smallTalk: `bonjour, bonsoir, salut, bienvenue, merci, au revoir, à bientôt, bonne journée|soirée, comment allez vous,
     comment ça va, c' est tout, vous m' entendez, asseyez vous`,
   procedure: `diapo, diapositive, point|sujet suivant, passons, passer|passe au|à, commençons, commencer, mon écran,
-    vous montrer|expliquer|présenter, parler de, répéter, bref, me dire`,
+    vous montrer|expliquer|présenter, parler de, répéter, bref, me dire,
+    faire vite|court`,
   overview: `ordre du jour, objectif, but, cette réunion, le point sur, appelle pour|parce|au, en résumé, le problème`,
   continuation: 'parce, car, ou, qui, dont, alors que',
   determiner: `le, la, les, l', un, une, des, du, notre, votre, nos, vos, mon, ma`,
@@ -89,13 +96,23 @@ export const FRENCH_RULES: NoteRules = {
   danglingWords: parsePhrases(
     'le, la, les, une, des, du, de, à, au, et, ou, mais, que, si, dans, sur, notre, votre, je, on'
   ),
+  clauseOpeners: parsePhrases(`je, j, tu, il, ils, on, c'est`),
+  auxiliaries:
+    parsePhrases(`ai, as, a, ont, suis, es, est, sont, vais, vas, va, vont, dois, doit, peux, peut,
+    pourrait, devrait, faut, faudrait, veux, veut`),
+  coordinators: parsePhrases('et, mais, donc, ou, alors, puis, bon'),
+  subordinators: parsePhrases(
+    'si, que, quand, comme, où, dont, lorsque, comment, pourquoi, combien, pense, crois, sais, vois'
+  ),
   repeatableWords: parsePhrases('nous, vous, faire, un, zéro'),
   maxVerbDistance: 3,
   leadingMarkerPattern:
-    /^(?:(?:alors(?! qu)|donc|ben|bah|eh bien|et|mais|oui|ouais|ok|ah|oh|du coup|en fait|bref|(?:bon|bien|très bien|parfait|non|enfin|voilà|bonjour|désolée?|écoutez?|d['’]accord)(?=,)|bon(?= alors| ben| donc)),?\s+)+/i,
+    /^(?:(?:alors(?! qu)|donc|ben|bah|eh bien|et|mais|oui|ouais|ok|ah|oh|du coup|en fait|bref|(?:bon|bien|très bien|parfait|non|enfin|voilà|(?:bonjour|salut)(?: à tous| tout le monde)?|désolée?|écoutez?|d['’]accord)(?=,)|bon(?= alors| ben| donc)),?\s+)+/i,
   innerMarkerPattern:
     /, (?:tu vois|vous voyez|tu sais|en fait|du coup|genre|enfin|disons|bon|ben|quoi|voilà|hein)(?:,|(?=\.))/gi,
   clauseBoundaryPattern:
     /[,;] (?=(?:et|mais|donc|puis) )|,? (?=(?:et|mais|donc) (?:je|on|nous|vous|il) )/g,
+  questionOpeningPattern:
+    /^(?:est-ce|qu'est-ce|qui|combien|pourquoi|comment|quel(?:le)?s?|\S+-(?:tu|il|elle|on)|(?:pouvez|pourriez|avez|savez)-vous) /,
   cues: CUES,
 }

@@ -43,6 +43,14 @@ const CUES: CueTable = {
     wie wäre es, mein vorschlag`,
   requirement: 'muss, soll, wir brauchen',
   preference: 'wir wollen|möchten, am besten',
+  specification: 'es|das wird',
+  exclusion:
+    'wir brauchen kein|keine|keinen, brauchen wir nicht|kein|keine|keinen',
+  wish: `ich hätte|wünschte|wünsche|möchte|will, würde|würden|hätten gern|gerne, wäre schön|toll|super|nett, idealerweise, am liebsten`,
+  reversal: `stattdessen, statt, anstatt, doch nicht|kein|keine|keinen|lieber, wir doch, planänderung, anders überlegt, umentschieden`,
+  retraction:
+    'vergiss|vergesst den|die, vergessen wir|sie den|die|das, dann doch kein|keine|keinen',
+  cancellation: 'absagen, abzusagen, streichen, verzichten, stornieren',
   acknowledgement: 'ja, okay, ok, gut, genau, klar, richtig, natürlich',
   agreement: `einverstanden, gute idee, guter plan|vorschlag, klingt gut, passt, machen wir, abgemacht, in ordnung,
     perfekt, sehr gut, gerne, gern, kein problem, bin dafür, alles klar`,
@@ -93,6 +101,14 @@ export const GERMAN_RULES: NoteRules = {
   danglingWords: parsePhrases(
     'der, die, den, dem, des, eine, einen, einem, und, aber, dass, weil, wenn, für, von, bis, am, im, zum, zur'
   ),
+  clauseOpeners: parsePhrases('ich, wir, du, er, man'),
+  auxiliaries:
+    parsePhrases(`bin, ist, sind, habe, hab, hat, haben, werde, wird, werden, kann, kannst, können, könnten,
+    muss, musst, müssen, soll, sollen, sollten, will, wollen, würde, würden`),
+  coordinators: parsePhrases('und, aber, oder, also, denn'),
+  subordinators: parsePhrases(
+    'wenn, falls, dass, weil, ob, bevor, bis, sobald, damit, was, wie, wo, wann, glaube, denke, meine'
+  ),
   repeatableWords: parsePhrases('die, der, das, den, sie, eins, null'),
   // The infinitive ends the clause.
   maxVerbDistance: 14,
@@ -102,5 +118,7 @@ export const GERMAN_RULES: NoteRules = {
     /, (?:also|na ja|sag ich mal|weißt du|ne|ja|genau)(?:,|(?=\.))| (?:halt|quasi|sozusagen)(?=[ ,.])/g,
   clauseBoundaryPattern:
     /[,;] (?=(?:und|aber|also) )|,? (?=(?:und|aber) (?:ich|wir|dann|es) )/g,
+  questionOpeningPattern:
+    /^(?:wer|wen|wem|wann|warum|wieso|woher|welche[nrs]?|(?:was|wie|wo)(?! ich| wir)|(?:kannst|könntest|hast) du|(?:können|könnten|haben|sollen) (?:sie|wir)|gibt es|ist (?:der|die|das|es)) /,
   cues: CUES,
 }

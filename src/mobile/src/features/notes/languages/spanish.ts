@@ -36,15 +36,22 @@ const CUES: CueTable = {
   immediacy: 'aquí, un segundo|momento',
   decision: `decidido, decidimos, decidió, acordado, acordamos, acordó, decisión es, hemos elegido|optado, elegimos, quedamos en|con,
     queda|está aprobado|aprobada, estamos de acuerdo en`,
-  choice: `${inflectStems(CHOICE_STEMS, 'amos')}, mantenemos, posponemos`,
+  choice: `${inflectStems(CHOICE_STEMS, 'amos')}, mantenemos, posponemos,
+    mejor ${inflectStems(TASK_STEMS, 'amos')}|vamos`,
   indecision: 'nada, nadie, ninguna decisión, por decidir, cuando hayamos',
   choiceVerb: `${inflectStems(`${CHOICE_STEMS} us lanz contrat`, 'ar')}, elegir, mantener, posponer, mover, seguir con`,
-  directive:
-    'hagamos, usemos, dejemos, mantengamos, aplacemos, cambiemos, movamos, vamos con',
+  directive: `hagamos, usemos, dejemos, mantengamos, aplacemos, cambiemos, movamos, vamos con,
+    pues|entonces vamos a`,
   proposal:
     'podríamos, deberíamos, podemos, propongo, sugiero, recomiendo, y si, qué tal si, por qué no, habría que',
   requirement: 'tiene|tienen que ser|tener, debe|deben ser|tener, necesitamos',
   preference: 'queremos, es mejor',
+  specification: 'será, serán, tendrá, tendrán, va|van a ser|tener',
+  exclusion: 'no necesitamos, no vamos a',
+  wish: 'gustaría, encantaría, quisiera, quiero, ojalá, sería genial|bonito|ideal, estaría bien|genial',
+  reversal: `en vez|lugar de|del, en su lugar, al final, cambio de planes|plan, cambiado de idea|opinión, pensándolo bien|mejor, entonces mejor`,
+  retraction: 'olvida|olvidemos|olvide el|la|los|las, olvídate de|del',
+  cancellation: inflectStems('cancel anul descart', 'ar amos'),
   acknowledgement: 'sí, ok, bien, claro, exacto, bueno, por supuesto',
   agreement: `de acuerdo, buena idea, me|nos parece bien, vale, perfecto, trato hecho, adelante, hagámoslo, muy bien, genial, dale,
     sin problema, no hay problema`,
@@ -93,6 +100,15 @@ export const SPANISH_RULES: NoteRules = {
   danglingWords: parsePhrases(
     'el, la, los, las, un, del, de, a, al, en, con, para, por, y, o, pero, que, porque, su, mi'
   ),
+  // These verb forms include their subject.
+  clauseOpeners: parsePhrases(
+    'yo, voy, vamos, tengo, tenemos, hay, puedo, podemos, podríamos, deberíamos'
+  ),
+  auxiliaries: parsePhrases('a, que, he, hemos, es, está'),
+  coordinators: parsePhrases('y, pero, o, pues, entonces, bueno'),
+  subordinators:
+    parsePhrases(`si, cuando, porque, donde, como, aunque, mientras, qué, cuándo, cómo, dónde, creo,
+    yo, no, ya, me, te, le, lo, la, nos, los, las, les`),
   repeatableWords: parsePhrases('uno, cero'),
   maxVerbDistance: 2,
   leadingMarkerPattern:
@@ -101,5 +117,7 @@ export const SPANISH_RULES: NoteRules = {
     /, (?:o sea|pues|bueno|este|digamos|en plan|vamos|sabes|¿sabes\?)(?:,|(?=\.))/gi,
   clauseBoundaryPattern:
     /[,;] (?=(?:y|pero|entonces|así que) )|,? (?=y (?:luego|después|yo) )/g,
+  questionOpeningPattern:
+    /^(?:quién|quiénes|cuándo|dónde|cómo|cuál|cuánt[oa]s?|por qué) /,
   cues: CUES,
 }

@@ -40,8 +40,20 @@ export interface CueTable {
   /** A proposal that needs agreement: "we could". */
   proposal: string
   requirement: string
-  /** What the group wants or intends: "we want". */
+  /** Says how something is going to be: "will be". */
+  specification: string
+  /** Rules an option out: "we do not need". */
+  exclusion: string
+  /** What the group favors, which needs clear agreement: "we want". */
   preference: string
+  /** What somebody would like, which is never a decision: "it would be nice". */
+  wish: string
+  /** Marks a choice as the replacement of an earlier one: "instead". */
+  reversal: string
+  /** Gives up the option that follows, and opens its clause: "forget the". */
+  retraction: string
+  /** A verb that negates its object: "cancel". */
+  cancellation: string
   /** A reply that may only show attention: "yeah". */
   acknowledgement: string
   agreement: string
@@ -88,6 +100,14 @@ export interface NoteRules {
   genericNouns: PhraseSet
   /** Words that cannot end a sentence. */
   danglingWords: PhraseSet
+  /** Words that can only open a clause, alone or before an apostrophe: "we", "let's". */
+  clauseOpeners: PhraseSet
+  /** Normalized words that can stand between a subject and its main verb: "will", "have to". */
+  auxiliaries: PhraseSet
+  /** Words that a new main clause can follow: "but". */
+  coordinators: PhraseSet
+  /** Conjunctions and verbs that a dependent clause can follow: "if", "think". */
+  subordinators: PhraseSet
   /** Words that correct grammar can double: "nous nous". */
   repeatableWords: PhraseSet
   /** How many words can stand between an auxiliary and its verb. */
@@ -98,5 +118,7 @@ export interface NoteRules {
   innerMarkerPattern: RegExp
   /** Matches each gap at which a run-on sentence starts a new main clause. */
   clauseBoundaryPattern: RegExp
+  /** Matches the opening of a question in lower-case text without punctuation. */
+  questionOpeningPattern: RegExp
   cues: CueTable
 }

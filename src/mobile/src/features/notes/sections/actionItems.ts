@@ -15,7 +15,10 @@ import {
 import type { Candidate } from './types'
 
 const CONTEXT_SENTENCE_COUNT = 3
-const NEARBY_SENTENCE_COUNT = 4
+const NEARBY_SENTENCE_COUNT = 8
+const OPENING_SENTENCE_COUNT = 2
+/** A shorter recording is a memo, whose first sentence can be its task. */
+const MIN_DISCUSSION_SENTENCE_COUNT = 10
 
 /** The number of words that say what a task is about. */
 function countObjectTerms(sentence: Sentence): number {
@@ -36,6 +39,9 @@ function findAntecedentIndices(
   { sentences }: Transcript,
   index: number
 ): number[] {
+  // "We'll have to ask the neighbors" leaves out what to ask.
+  if (hasCue(sentences[index], 'deferral') && sentences[index - 1]?.isQuestion)
+    return [index - 1]
   if (countObjectTerms(sentences[index]) > 0) return []
   for (
     let offset = 1;
@@ -55,7 +61,11 @@ function findAntecedentIndices(
 function findDeadlineIndices(transcript: Transcript, index: number): number[] {
   if (hasCue(transcript.sentences[index], 'deadline')) return []
   for (const [offset, reply] of listReplies(transcript, index).entries()) {
-    if (countObjectTerms(reply) > 0 || hasCue(reply, 'smallTalk')) break
+    const isNewSubject =
+      countObjectTerms(reply) > 0 ||
+      hasCue(reply, 'smallTalk') ||
+      startsWithCue(reply, 'finiteTaskVerb')
+    if (isNewSubject) break
     if (hasCue(reply, 'deadline') && !reply.isQuestion)
       return [index + 1 + offset]
   }
@@ -102,6 +112,20 @@ function isDoneInMeeting(
   )
 }
 
+/** "We need to organize the trip", as the opening of a meeting, states its subject. */
+function isAgenda(
+  { sentences }: Transcript,
+  index: number,
+  task: Task
+): boolean {
+  return (
+    task.cue === 'plan' &&
+    index < OPENING_SENTENCE_COUNT &&
+    sentences.length > MIN_DISCUSSION_SENTENCE_COUNT &&
+    !hasCue(sentences[index], 'deadline')
+  )
+}
+
 /** "Would you pay more?" asks; "Tom, would you pay the invoice?" requests. */
 function isPlainQuestion(sentence: Sentence): boolean {
   if (!sentence.isQuestion || startsWithCue(sentence, 'request')) return false
@@ -125,7 +149,11 @@ export function findActionCandidate(
   )
     return null
 
-  if (isDoneInMeeting(transcript, index, task)) return null
+  if (
+    isDoneInMeeting(transcript, index, task) ||
+    isAgenda(transcript, index, task)
+  )
+    return null
 
   const contextIndices = [
     ...findAntecedentIndices(transcript, index),
@@ -152,6 +180,9 @@ export function findActionCandidate(
           'assignment',
           'instruction',
         ])
+      ),
+      nearbyDeadlines: Math.log1p(
+        countNearbyCues(transcript, index, NEARBY_SENTENCE_COUNT, ['deadline'])
       ),
       closingProximity: getClosingProximity(transcript, index),
       position: getRelativePosition(transcript, index),

@@ -1,135 +1,170 @@
 import type { CueMatch } from '../cueMatching'
+import type { Language } from '../languages/loadLanguage'
+import type { Cue } from '../languages/types'
 import {
-  countTermsOutside,
   hasCue,
+  isInsideCue,
   isSameClause,
   listMatches,
+  listTermsOutside,
   startsWithCue,
 } from '../transcript/sentenceQueries'
 import type { Sentence, Transcript } from '../transcript/types'
-import { getReaction, isNegated, listReplies, type Reaction } from './dialogue'
+import { getDecisionFeatures } from './decisionFeatures'
+import { getReaction, isNegated, type Reaction } from './dialogue'
 import { findGovernedVerb } from './findTask'
-import {
-  countNearbyCues,
-  getClosingProximity,
-  getRelativePosition,
-  sumPairSalience,
-} from './scoring'
-import type { Candidate, Features } from './types'
+import { isShortCall } from './scoring'
+import type { Candidate } from './types'
 
-const NEARBY_SENTENCE_COUNT = 8
 /** Reaches the "not" of "we should really not". */
 const TRAILING_NEGATION_WORD_COUNT = 2
+const GROUP_CUES: Cue[] = ['choice', 'proposal', 'directive', 'plan']
+const IMPERSONAL_CUES: Cue[] = ['preference', 'requirement', 'specification']
 
-/** "We decided not to renew" states one; "we have not decided" does not. */
+/** A course of action that a sentence puts forward. */
+interface Proposal {
+  cue: Cue
+  hasChoiceVerb: boolean
+}
+
+/** The terms that say what a decision is about. */
+export function listSubjectTerms(sentence: Sentence): string[] {
+  return listTermsOutside(
+    sentence,
+    'decision',
+    'choice',
+    'choiceVerb',
+    'agreement',
+    'reversal',
+    'retraction'
+  )
+}
+
+/** "We decided not to renew" and "Forget the car" state one; "we have not decided" does not. */
 function statesDecision(sentence: Sentence): boolean {
   if (sentence.isQuestion) return false
-  const qualifiers = listMatches(sentence, 'negation', 'condition')
-  return listMatches(sentence, 'decision').some(
+  const qualifiers = listMatches(
+    sentence,
+    'negation',
+    'condition',
+    'wish',
+    'requirement',
+    'hedge'
+  )
+  const retractions = listMatches(sentence, 'retraction').filter(
+    ({ startIndex }) =>
+      startIndex <= sentence.bodyIndex ||
+      sentence.words[startIndex].startsClause
+  )
+  return [...listMatches(sentence, 'decision'), ...retractions].some(
     (match) =>
       !qualifiers.some(
         ({ startIndex }) =>
-          startIndex < match.endIndex &&
+          startIndex < match.startIndex &&
           isSameClause(sentence, startIndex, match.startIndex)
       )
   )
 }
 
-function findProposal(sentence: Sentence): CueMatch | undefined {
-  if (hasCue(sentence, 'procedure', 'smallTalk', 'deferral')) return undefined
-  const matches = sentence.isQuestion
-    ? listMatches(sentence, 'proposal')
-    : listMatches(
-        sentence,
-        'choice',
-        'proposal',
-        'directive',
-        'plan',
-        'requirement',
-        'preference'
-      )
-  const isNegative = matches.some(({ startIndex, endIndex }) =>
-    isNegated(sentence, {
-      startIndex,
-      endIndex: endIndex + TRAILING_NEGATION_WORD_COUNT,
-    })
-  )
-  return isNegative
-    ? undefined
-    : (matches.find(
-        ({ cue }) => cue !== 'preference' && cue !== 'requirement'
-      ) ?? matches[0])
-}
+function findProposal(sentence: Sentence, language: Language): Proposal | null {
+  if (hasCue(sentence, 'wish', 'smallTalk', 'deferral')) return null
+  if (hasCue(sentence, 'procedure') && !hasCue(sentence, 'deadline'))
+    return null
+  if (hasCue(sentence, 'exclusion') && !sentence.isQuestion)
+    return { cue: 'exclusion', hasChoiceVerb: false }
 
-function getFeatures(transcript: Transcript, index: number): Features {
-  const sentence = transcript.sentences[index]
-  return {
-    decisionPhrase: hasCue(sentence, 'decision'),
-    choicePhrase: hasCue(sentence, 'choice'),
-    choiceVerb: hasCue(sentence, 'choiceVerb'),
-    preference: hasCue(sentence, 'preference'),
-    task: hasCue(sentence, 'taskVerb', 'deadline', 'overview'),
-    personalPronoun: hasCue(sentence, 'personalPronoun'),
-    terms: Math.log1p(sentence.terms.size),
-    pairSalience: Math.log1p(sumPairSalience(transcript, index)),
-    acknowledgements: listReplies(transcript, index).filter((reply) =>
-      startsWithCue(reply, 'acknowledgement')
-    ).length,
-    nearbyChoices: Math.log1p(
-      countNearbyCues(transcript, index, NEARBY_SENTENCE_COUNT, [
-        'choiceVerb',
-        'requirement',
-        'preference',
-        'plan',
-      ])
-    ),
-    nearbyPersonalPronouns:
-      countNearbyCues(transcript, index, NEARBY_SENTENCE_COUNT, [
-        'personalPronoun',
-      ]) / NEARBY_SENTENCE_COUNT,
-    closingProximity: getClosingProximity(transcript, index),
-    position: getRelativePosition(transcript, index),
-  }
+  const matches = sentence.isQuestion
+    ? listMatches(sentence, 'proposal').filter(
+        // "What should we choose?" proposes nothing.
+        ({ startIndex }) =>
+          !isInsideCue(sentence, startIndex - 1, 'questionWord')
+      )
+    : [
+        ...listMatches(sentence, ...GROUP_CUES),
+        ...listMatches(sentence, ...IMPERSONAL_CUES),
+      ]
+  if (matches.length === 0) return null
+  const verb = findGovernedVerb(sentence, matches[0], 'choiceVerb', language)
+  const isNegative =
+    (verb && isNegated(sentence, verb)) ||
+    matches.some(({ startIndex, endIndex }) =>
+      isNegated(sentence, {
+        startIndex,
+        endIndex: endIndex + TRAILING_NEGATION_WORD_COUNT,
+      })
+    )
+  return isNegative
+    ? null
+    : { cue: matches[0].cue, hasChoiceVerb: verb !== undefined }
 }
 
 /** A tentative proposal needs clear agreement, a plain one a reply, and a plan no objection. */
 function isAccepted(
   sentence: Sentence,
-  proposal: CueMatch,
+  { cue }: Proposal,
   reaction: Reaction
 ): boolean {
-  if (
+  const isTentative =
+    cue === 'preference' ||
     hasCue(sentence, 'hedge') ||
     (!sentence.isQuestion && hasCue(sentence, 'condition'))
-  )
-    return reaction === 'agreed'
-  return (
-    reaction !== 'rejected' &&
-    (proposal.cue !== 'proposal' || reaction !== 'none')
-  )
+  if (isTentative) return reaction === 'agreed'
+  return reaction !== 'rejected' && (cue !== 'proposal' || reaction !== 'none')
 }
 
 function isExplicitChoice(
+  transcript: Transcript,
   sentence: Sentence,
-  { cue }: CueMatch,
-  hasChoiceVerb: boolean,
+  { cue, hasChoiceVerb }: Proposal,
   reaction: Reaction
 ): boolean {
-  // An acknowledgement of "Should we use it?" is a yes.
-  if (cue === 'proposal')
-    return reaction === 'agreed' || (sentence.isQuestion && hasChoiceVerb)
-  if (cue === 'directive') {
-    const isConcrete = hasCue(sentence, 'taskVerb', 'deadline')
-    return (
-      hasChoiceVerb ||
-      reaction === 'agreed' ||
-      (isConcrete && reaction === 'acknowledged')
-    )
+  const isAgreed = reaction === 'agreed'
+  const isReversal = hasCue(sentence, 'reversal')
+  switch (cue) {
+    case 'choice':
+      return true
+    case 'proposal':
+      // An acknowledgement of "Should we use it?" is a yes.
+      return isAgreed || (sentence.isQuestion && hasChoiceVerb)
+    case 'directive':
+      return (
+        hasChoiceVerb ||
+        isAgreed ||
+        isReversal ||
+        (reaction === 'acknowledged' &&
+          hasCue(sentence, 'taskVerb', 'deadline'))
+      )
+    case 'plan':
+      return (
+        !hasCue(sentence, 'requirement') &&
+        (hasChoiceVerb ||
+          isReversal ||
+          (isAgreed &&
+            isShortCall(transcript) &&
+            !hasCue(sentence, 'taskVerb')))
+      )
+    case 'exclusion':
+      return isAgreed || isReversal
+    default:
+      return isAgreed && hasChoiceVerb
   }
+}
+
+/** Whether `sentence` can be listed on its score alone. */
+function isClearStatement(sentence: Sentence): boolean {
   return (
-    cue === 'choice' ||
-    (cue === 'plan' && hasChoiceVerb && !hasCue(sentence, 'requirement'))
+    sentence.isFluent &&
+    !sentence.isQuestion &&
+    !startsWithCue(sentence, 'continuation', 'questionWord')
   )
+}
+
+/** A question reads as a decision only beside its answer. */
+function findAnswerIndices({ sentences }: Transcript, index: number): number[] {
+  return sentences[index].isQuestion &&
+    startsWithCue(sentences[index + 1], 'agreement', 'acknowledgement')
+    ? [index + 1]
+    : []
 }
 
 export function findDecisionCandidate(
@@ -139,52 +174,20 @@ export function findDecisionCandidate(
   const { language, sentences } = transcript
   const sentence = sentences[index]
   if (!language || hasCue(sentence, 'indecision', 'openIssue')) return null
-  const isStated = statesDecision(sentence)
-  const proposal = findProposal(sentence)
-  if (!isStated && !proposal) return null
-  if (
-    countTermsOutside(
-      sentence,
-      'decision',
-      'choice',
-      'choiceVerb',
-      'agreement'
-    ) === 0
-  )
-    return null
-  if (isStated || !proposal)
-    return { index, isExplicit: true, features: getFeatures(transcript, index) }
-
-  const reaction = getReaction(transcript, index)
-  const verb = findGovernedVerb(sentence, proposal, 'choiceVerb', language)
-  if (
-    !isAccepted(sentence, proposal, reaction) ||
-    (verb && isNegated(sentence, verb))
-  )
-    return null
-  const isExplicit = isExplicitChoice(
-    sentence,
-    proposal,
-    verb !== undefined,
-    reaction
-  )
-  if (
-    !isExplicit &&
-    (!sentence.isFluent ||
-      sentence.isQuestion ||
-      startsWithCue(sentence, 'continuation', 'questionWord'))
-  )
-    return null
-  // A question reads as a decision only beside its answer.
-  const contextIndices =
-    sentence.isQuestion &&
-    startsWithCue(sentences[index + 1], 'agreement', 'acknowledgement')
-      ? [index + 1]
-      : []
+  let isExplicit = statesDecision(sentence)
+  if (!isExplicit) {
+    const proposal = findProposal(sentence, language)
+    if (!proposal) return null
+    const reaction = getReaction(transcript, index)
+    if (!isAccepted(sentence, proposal, reaction)) return null
+    isExplicit = isExplicitChoice(transcript, sentence, proposal, reaction)
+  }
+  if (!isExplicit && !isClearStatement(sentence)) return null
+  if (listSubjectTerms(sentence).length === 0) return null
   return {
     index,
-    contextIndices,
+    contextIndices: findAnswerIndices(transcript, index),
     isExplicit,
-    features: getFeatures(transcript, index),
+    features: getDecisionFeatures(transcript, index),
   }
 }

@@ -19,7 +19,7 @@ function findFallbackSummary({ sentences }: Transcript): Candidate[] {
   return index < 0 ? [] : [{ index, isExplicit: false, features: {} }]
 }
 
-/** The summary takes the best of `highlights`, and first those that announce the subject. */
+/** The summary takes the best of `highlights`, first those that announce the subject, and wishes last. */
 export function splitHighlights(
   transcript: Transcript,
   highlights: Candidate[]
@@ -28,7 +28,8 @@ export function splitHighlights(
     return { summary: findFallbackSummary(transcript), keyPoints: [] }
 
   const getPriority = ({ index }: Candidate): number =>
-    Number(hasCue(transcript.sentences[index], 'overview'))
+    Number(hasCue(transcript.sentences[index], 'overview')) -
+    Number(hasCue(transcript.sentences[index], 'wish', 'preference'))
   const ordered = [...highlights]
   // A short call repeats too few terms to rank by, and states its subject first.
   if (isShortCall(transcript))

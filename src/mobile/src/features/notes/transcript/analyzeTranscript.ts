@@ -7,32 +7,14 @@ import type { NoteItem, NotesInput } from '../types'
 import { parseWords } from './parseWords'
 import { removeDisfluencies } from './removeDisfluencies'
 import { listTermPairs } from './sentenceQueries'
+import { splitClauses } from './splitClauses'
 import { hasFinalMark, splitSentences } from './splitSentences'
+import { recordTermUsage } from './termUsage'
 import type { Sentence, Transcript, Word } from './types'
 
-/** About 30 words, or four lines on a phone. */
-const RUN_ON_LENGTH = 170
-/** A shorter clause rarely makes sense alone. */
-const MIN_CLAUSE_LENGTH = 50
 /** Fluent speech repeats a stop word sooner than a content word: "the size of the image". */
 const TERM_REPEAT_DISTANCE = 3
 const STOP_WORD_REPEAT_DISTANCE = 2
-
-function splitRunOnSentence(text: string, language: Language | null): string[] {
-  if (!language || text.length <= RUN_ON_LENGTH) return [text]
-  const clauses: string[] = []
-  let startIndex = 0
-  for (const match of text.matchAll(language.clauseBoundaryPattern)) {
-    if (
-      Math.min(match.index - startIndex, text.length - match.index) <
-      MIN_CLAUSE_LENGTH
-    )
-      continue
-    clauses.push(`${text.slice(startIndex, match.index)}.`)
-    startIndex = match.index + match[0].length
-  }
-  return [...clauses, text.slice(startIndex)]
-}
 
 /** Whether a word, or its beginning, comes back at once: "a look likes a tro a tropical fruit". */
 function hasFalseStart(words: Word[]): boolean {
@@ -53,7 +35,7 @@ function analyzeSentence(
   language: Language | null
 ): Sentence[] {
   const fluentText = removeDisfluencies(spoken.text, language).trim()
-  return splitRunOnSentence(fluentText, language).map((clause) => {
+  return splitClauses(fluentText, language).map((clause) => {
     const markers = language?.leadingMarkerPattern.exec(clause)?.[0] ?? ''
     const text = clause.slice(markers.length).replace(/[,;:，、]$/, '')
     const words = parseWords(clause, language)
@@ -86,6 +68,7 @@ function appendSentence(transcript: Transcript, sentence: Sentence): void {
     sentenceIndices.push(transcript.sentences.length)
     transcript.termIndex.set(term, sentenceIndices)
   }
+  recordTermUsage(transcript.termUsage, sentence)
   transcript.sentences.push(sentence)
   transcript.wordOffsets.push(transcript.wordCount)
   transcript.wordCount += sentence.wordCount
@@ -102,6 +85,7 @@ export async function analyzeTranscript(
     wordOffsets: [],
     wordCount: 0,
     termIndex: new Map(),
+    termUsage: new Map(),
   }
   await mapInBatches(splitSentences(input.sentences, language), (spoken) => {
     for (const sentence of analyzeSentence(spoken, language)) {

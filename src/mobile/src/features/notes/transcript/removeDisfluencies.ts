@@ -6,8 +6,11 @@ import {
 } from '@/features/formatting/tokens'
 import { isCueWord } from '../cueMatching'
 import type { Language } from '../languages/loadLanguage'
+import { getFalseStartLength } from './falseStarts'
 
 const MAX_RESTART_WORD_COUNT = 5
+/** A shorter ending is an inflection: "the cook cooks". */
+const MIN_COMPLETION_LENGTH = 3
 /** Hesitation sounds that are no word in any language, and those of Chinese and Japanese. */
 const GENERIC_FILLER =
   /(?:えーっ?と|えっと|ええと|えー|あのー|そのー|うーん|[嗯呃]+|(?:あの|まあ|那个|那個)(?=[、，,]))[、，,]? ?|(?<=^| )(?:[Ee]h+m+|[Uu]h+m*|[Hh]m+|[Ээ]-?[эм]+),? /g
@@ -36,6 +39,25 @@ function isWordFragment(
   return (
     /^([b-w]|[stwc]h|[bcfgt]r|[bcfps]l|s[pt]|mm)$/.test(key) ||
     (isPrefix && (key.length <= 2 || language.stopWords.has(next.key)))
+  )
+}
+
+/** "fle flexible". Fluent speech has such pairs too ("car carpet"), so this needs other signs of hesitation. */
+function isLongFragment(
+  tokens: Token[],
+  index: number,
+  language: Language
+): boolean {
+  const { text, key } = tokens[index]
+  const next = tokens[index + 1]
+  return (
+    next?.separator === ' ' &&
+    next.text.length >= text.length + MIN_COMPLETION_LENGTH &&
+    next.text.startsWith(key) &&
+    text === key &&
+    !isNumber(tokens[index], language) &&
+    !language.stopWords.has(key) &&
+    !language.cueWords.has(key)
   )
 }
 
@@ -83,7 +105,7 @@ function dropWords(
   return output
 }
 
-/** Removes fillers, discourse markers, broken-off words and stutters. It only deletes words. */
+/** Removes fillers, discourse markers, broken-off words, stutters and false starts. It only deletes words. */
 export function removeDisfluencies(
   text: string,
   language: Language | null
@@ -91,16 +113,21 @@ export function removeDisfluencies(
   if (!language) return text.replace(GENERIC_FILLER, '')
 
   const unmarkedText = text.replace(language.innerMarkerPattern, '')
-  const tokens = removeFillers(
-    tokenizeCompoundWords(unmarkedText),
-    language.formattingRules
-  )
+  const spokenTokens = tokenizeCompoundWords(unmarkedText)
+  const tokens = removeFillers(spokenTokens, language.formattingRules)
+  const hasFillers = tokens.length < spokenTokens.length
   const wholeWords = dropWords(tokens, (index) =>
-    Number(isWordFragment(tokens, index, language))
+    Number(
+      isWordFragment(tokens, index, language) ||
+        (hasFillers && isLongFragment(tokens, index, language))
+    )
+  )
+  const singleWords = dropWords(wholeWords, (index) =>
+    getRestartLength(wholeWords, index, language)
   )
   return joinTokens(
-    dropWords(wholeWords, (index) =>
-      getRestartLength(wholeWords, index, language)
+    dropWords(singleWords, (index) =>
+      getFalseStartLength(singleWords, index, language)
     )
   )
 }

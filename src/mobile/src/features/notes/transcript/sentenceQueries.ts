@@ -28,11 +28,15 @@ export function isInsideCue(
   )
 }
 
-/** The number of content words that are no part of `cues`. */
+/** The terms of the content words that are no part of `cues`. */
+export function listTermsOutside(sentence: Sentence, ...cues: Cue[]): string[] {
+  return sentence.words.flatMap(({ term }, index) =>
+    term && !isInsideCue(sentence, index, ...cues) ? term : []
+  )
+}
+
 export function countTermsOutside(sentence: Sentence, ...cues: Cue[]): number {
-  return sentence.words.filter(
-    ({ term }, index) => term && !isInsideCue(sentence, index, ...cues)
-  ).length
+  return listTermsOutside(sentence, ...cues).length
 }
 
 export function isSameClause(

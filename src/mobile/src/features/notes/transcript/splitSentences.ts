@@ -48,14 +48,11 @@ function continuesSentence(
   const gapSec = next.startSec - fragment.endSec
   if (gapSec < MIN_GAP_SEC || gapSec > MAX_GAP_SEC) return false
   if (text.length > MAX_FRAGMENT_LENGTH || hasFinalMark(text)) return false
+  const lastWord = text.slice(text.lastIndexOf(' ') + 1)
+  if (language?.danglingWords.has(lastWord)) return true
   // Without a capital, a missing final mark does not show that the sentence goes on.
   if (!/^[¿¡]?\p{Lu}/u.test(text)) return false
-  const lastWord = text.slice(text.lastIndexOf(' ') + 1)
-  return (
-    /^[\p{Ll}\d]/u.test(next.text) ||
-    text.endsWith(',') ||
-    (language?.danglingWords.has(lastWord) ?? false)
-  )
+  return /^[\p{Ll}\d]/u.test(next.text) || text.endsWith(',')
 }
 
 /** Splits `segments` into sentences, and joins a sentence that runs across segments. */

@@ -27,6 +27,16 @@ export interface Sentence extends NoteItem {
   isFluent: boolean
 }
 
+/** How a meeting uses a term. These counts stand in for knowledge of its topic. */
+export interface TermUsage {
+  /** Mentions in a noun phrase with a determiner. */
+  nounCount: number
+  /** Mentions in a sentence that proposes or chooses something. */
+  debateCount: number
+  /** Mentions in a sentence that runs the meeting or schedules work. */
+  procedureCount: number
+}
+
 export interface Transcript {
   language: Language | null
   sentences: Sentence[]
@@ -35,4 +45,5 @@ export interface Transcript {
   wordCount: number
   /** For each term and each pair of adjacent terms, the indices of the sentences that hold it. */
   termIndex: Map<string, number[]>
+  termUsage: Map<string, TermUsage>
 }
