@@ -5,10 +5,8 @@ import { AppPressable } from '@/components/AppPressable'
 import { AppText } from '@/components/AppText'
 import { useColors } from '@/components/colors'
 import { MIN_TOUCH_SIZE } from '@/components/metrics'
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 import { getDotCount } from '../monthGrid'
-
-/** Seven columns leave no room for two digits at a larger scale. */
-export const MAX_GRID_TEXT_SCALE = 1.5
 
 const STATE_COLORS = {
   selected: { fill: 'primary', text: 'onPrimary', dot: 'onPrimary' },
@@ -32,6 +30,8 @@ export function DayCell({
   onPress,
 }: DayCellProps): ReactElement {
   const colors = useColors()
+  // At large text sizes, seven columns leave no room for two digits of body text.
+  const textVariant = useIsCompactLayout() ? 'caption' : 'body'
   const unselectedState = isToday(date) ? 'today' : 'normal'
   const { fill, text, dot } =
     STATE_COLORS[isSelected ? 'selected' : unselectedState]
@@ -42,7 +42,7 @@ export function DayCell({
       onPress={onPress}
       style={[styles.cell, { backgroundColor: colors[fill] }]}
     >
-      <AppText color={text} maxFontSizeMultiplier={MAX_GRID_TEXT_SCALE}>
+      <AppText color={text} variant={textVariant}>
         {date.getDate()}
       </AppText>
       <View style={styles.dots}>

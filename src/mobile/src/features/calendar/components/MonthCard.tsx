@@ -13,7 +13,7 @@ import { ErrorState } from '@/components/ErrorState'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { getFirstWeekday } from '../getFirstWeekday'
 import { listWeeks } from '../monthGrid'
-import { DayCell, MAX_GRID_TEXT_SCALE } from './DayCell'
+import { DayCell } from './DayCell'
 import { MonthHeader } from './MonthHeader'
 
 interface MonthCardProps {
@@ -78,7 +78,7 @@ export function MonthCard({
             variant="caption"
             color="textSecondary"
             align="center"
-            maxFontSizeMultiplier={MAX_GRID_TEXT_SCALE}
+
             style={styles.column}
           >
             {formats.weekday.format(date)}
