@@ -48,6 +48,33 @@ it('leaves a password field unchanged', () => {
   expect(text).toBe('abc')
 })
 
+it('keeps the lower case of a term at a sentence start', () => {
+  const { text } = replayFormat({
+    transcript: 'Npm is slow.',
+    terms: [{ phrase: 'npm' }],
+  })
+
+  expect(text).toBe('npm is slow.')
+})
+
+it('reads a null context as empty', () => {
+  const { text } = replayFormat({
+    transcript: 'hi',
+    textBefore: null,
+    textAfter: null,
+  })
+
+  expect(text).toBe('Hi')
+})
+
+it('returns the text outside the context window unchanged', () => {
+  const textBefore = `${' '.repeat(100_000)}I will `
+
+  const { text } = replayFormat({ transcript: 'Call.', textBefore })
+
+  expect(text).toBe(`${textBefore}call.`)
+})
+
 it('names the invalid property in its error', () => {
   expect(() => replayFormat({ transcript: 'Hi.', fieldType: 'date' })).toThrow(
     /fieldType/

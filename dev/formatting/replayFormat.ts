@@ -1,4 +1,6 @@
 import { KEYBOARD_LANGUAGES } from '@orbquill/contracts/keyboardSettings'
+import { createSnapshot } from '@orbquill/keyboard/editor/editorSnapshot'
+import { isQueryField } from '@orbquill/keyboard/insertion/fitDictation'
 import { createPredictor } from '@orbquill/keyboard/prediction/createPredictor'
 import { planInsertion } from '@orbquill/keyboard/voice/planInsertion'
 import * as z from 'zod'
@@ -10,8 +12,8 @@ import { readBundledResource } from '../../src/keyboard/test/readBundledResource
 
 const inputSchema = z.object({
   transcript: z.string(),
-  textBefore: z.string().default(''),
-  textAfter: z.string().default(''),
+  textBefore: z.string().nullish(),
+  textAfter: z.string().nullish(),
   fieldType: z
     .enum(['text', 'email', 'url', 'search', 'number', 'phone', 'password'])
     .default('text'),
@@ -32,8 +34,11 @@ export function replayFormat(input: unknown): { text: string } {
   if (!result.success) {
     throw new Error(`invalid format input: ${z.prettifyError(result.error)}`)
   }
-  const { transcript, terms, ...field } = result.data
-  const { language, textBefore, textAfter } = field
+  const { transcript, terms, fieldType } = result.data
+  const textBefore = result.data.textBefore ?? ''
+  const textAfter = result.data.textAfter ?? ''
+  // A speech engine reports a language without its region.
+  const [language] = result.data.language.toLowerCase().split(/[-_]/)
 
   const vocabularyPhrases = terms.map((term) => term.replacement || term.phrase)
   const predictor = createPredictor({
@@ -48,9 +53,14 @@ export function replayFormat(input: unknown): { text: string } {
     ...DEFAULT_FORMATTING_SETTINGS,
     language,
     terms,
+    isQuery: isQueryField(fieldType),
   })
+  const snapshot = createSnapshot({ textBefore, textAfter, selectedText: '' })
   const { replacedSuffix, text } = planInsertion(formattedText, {
-    ...field,
+    textBefore: snapshot.textBefore,
+    textAfter: snapshot.textAfter,
+    fieldType,
+    language,
     vocabularyPhrases,
     isCommonWord: (word) => predictor.isCommonWord(word),
   })

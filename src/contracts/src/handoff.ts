@@ -24,6 +24,8 @@ const dictationRequestSchema = z.object({
   enabledLanguages: z.array(z.string()),
   sourceApp: z.nullable(z.string()),
   isPrivate: z.boolean(),
+  /** Whether the field is a search box or an address bar. */
+  isQuery: z.optional(z.boolean()),
 })
 export type KeyboardDictationRequest = z.infer<typeof dictationRequestSchema>
 

@@ -3,7 +3,7 @@ import { fitDictation, getReplacedSuffix } from './fitDictation'
 import type { DictationContext } from './types'
 
 const COMMON_WORDS = new Set(
-  'call see the it new will mark us soon train oui peux morgen vienes'.split(
+  'call see the it new will mark us soon train oui peux morgen vienes b hope union square gute sie'.split(
     ' '
   )
 )
@@ -75,6 +75,11 @@ describe('case', () => {
     ['I |', 'Will.', 'I will.'],
     ['So |', 'Will Sam come?', 'So will Sam come?'],
     ['Please |', 'Mark the date', 'Please mark the date'],
+    ['I spoke to |', 'Mark today', 'I spoke to Mark today'],
+    ['Meet at |', 'Union Square', 'Meet at Union Square'],
+    ['I want to |', 'See Union Square', 'I want to see Union Square'],
+    ['I met Hope, but |', 'Hope left', 'I met Hope, but Hope left'],
+    ['Use plan |', 'B', 'Use plan B'],
   ])('tells a name from a word in %s %s', (fieldText, text, expected) => {
     expect(insertText(fieldText, text)).toBe(expected)
   })
@@ -121,6 +126,9 @@ describe('spacing and final punctuation', () => {
     ['fr', "Près d'|", 'Orléans.', "Près d'Orléans."],
     ['fr', 'Il dit «|»', 'Oui.', 'Il dit « Oui. »'],
     ['de', 'Ich komme |', 'Morgen.', 'Ich komme morgen.'],
+    ['de', 'Ich komme am |', 'Morgen.', 'Ich komme am Morgen.'],
+    ['de', 'Das ist eine |', 'Gute Idee.', 'Das ist eine gute Idee.'],
+    ['de', 'Können |', 'Sie helfen?', 'Können Sie helfen?'],
     ['de', 'Ich kaufe |', 'Brot.', 'Ich kaufe Brot.'],
     ['de', 'Er sagt „|“', 'Morgen.', 'Er sagt „Morgen.“'],
     ['es', 'Hola,|', '¿Vienes?', 'Hola, ¿vienes?'],
@@ -143,8 +151,12 @@ describe('field types', () => {
     ['search', 'en', 'train\ntimes.', 'train times'],
     ['search', 'en', 'Washington D.C.', 'Washington D.C.'],
     ['email', 'en', 'Sam dot Lee, at Example.com.', 'sam.lee@example.com'],
+    ['email', 'en', 'Sam one two at example.com', 'sam12@example.com'],
+    ['email', 'en', 'S-A-M at example.com', 'sam@example.com'],
     ['email', 'fr', 'Jean. Roy arobase poste point fr', 'jean.roy@poste.fr'],
     ['url', 'en', 'My site dot com slash Docs.', 'mysite.com/Docs'],
+    ['url', 'en', 'HTTP colon slash slash a dot com', 'http://a.com'],
+    ['url', 'en', 'Polka dot dress.', 'Polka dot dress'],
     ['url', 'en', 'What is node.js.', 'What is node.js'],
     ['url', 'en', 'Dinner at home.', 'Dinner at home'],
     ['number', 'en', '$1,234.50.', '1234.50'],
@@ -172,6 +184,14 @@ describe('field types', () => {
 describe('getReplacedSuffix', () => {
   it('replaces the space before a dictated mark', () => {
     expect(getReplacedSuffix('Hello ', ', you', 'en')).toBe(' ')
+  })
+
+  it('replaces the period before a dictated mark', () => {
+    expect(getReplacedSuffix('Are you sure. ', '?', 'en')).toBe('. ')
+  })
+
+  it('keeps the period of an abbreviation', () => {
+    expect(getReplacedSuffix('At 5 p.m.', '?', 'en')).toBe('')
   })
 
   it('keeps the space before a word', () => {

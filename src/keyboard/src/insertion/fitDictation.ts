@@ -1,3 +1,4 @@
+import type { FieldType } from '../protocol/events'
 import { fitCase } from './fitCase'
 import {
   fitFinalPunctuation,
@@ -48,16 +49,24 @@ export function fitDictation({
 }
 
 /**
- * The end of `textBefore` that `insertedText` replaces: the space before a dictated
- * mark, as after a picked suggestion. Empty otherwise.
+ * The end of `textBefore` that a dictated mark at the start of `insertedText` replaces: the
+ * period that ended the previous dictation, or the space after a picked suggestion.
  */
 export function getReplacedSuffix(
   textBefore: string | null,
   insertedText: string,
   language: string
 ): string {
+  const [, sentence, spaces] = /([^\n]*\S)( ?)$/.exec(textBefore ?? '') ?? []
+  if (!sentence) return ''
+
+  const endsInPeriod = `${removeFinalPeriod(sentence)}.` === sentence
+  if (endsInPeriod && /^ ?[,;:!?](\s|$)/.test(insertedText)) return `.${spaces}`
   const attachedMark = language === 'fr' ? /^[,.)](\s|$)/ : /^[,.);:!?](\s|$)/
-  return attachedMark.test(insertedText) && /\S $/.test(textBefore ?? '')
-    ? ' '
-    : ''
+  return attachedMark.test(insertedText) ? spaces : ''
+}
+
+/** A browser's address bar also takes search queries. */
+export function isQueryField(fieldType: FieldType): boolean {
+  return fieldType === 'search' || fieldType === 'url'
 }

@@ -1,3 +1,4 @@
+import { replaceDigitSequences } from './numberWords'
 import type { DictationContext } from './types'
 
 /** Longer names come first, so that "tiret bas" is not read as "tiret". */
@@ -20,7 +21,7 @@ const SYMBOL_NAMES = new Map<string, Record<string, string>>([
       '@': 'arr?obase?|at',
       _: 'tiret (?:du )?bas|underscore',
       '.': 'point',
-      '-': 'tiret',
+      '-': "tiret|trait d['’]union",
       '/': 'barre oblique|slash',
     },
   ],
@@ -46,6 +47,12 @@ const SYMBOL_NAMES = new Map<string, Record<string, string>>([
   ],
 ])
 
+const COMMON_DOMAIN =
+  /\.(com|org|net|edu|gov|info|biz|xyz|io|app|dev|co|uk|ca|fr|de|es)$/i
+
+/** How an engine writes a spelled word: "J-O-H-N". */
+const SPELLED_LETTERS = /\b[A-Z](-[A-Z]){2,}\b/gi
+
 /** Writes spoken symbols, and removes the engine's commas and final mark. */
 function replaceSymbolNames(text: string, language: string): string {
   let address = text.replace(/,/g, '').replace(/([^.!?。])[.!?。]+$/, '$1')
@@ -54,14 +61,21 @@ function replaceSymbolNames(text: string, language: string): string {
   )) {
     address = address.replace(
       new RegExp(`(^|\\s)(?:${names})(?=\\s|$)`, 'gi'),
-      symbol
+      `$1${symbol}`
     )
   }
   return address
 }
 
 export function formatEmailAddress(text: string, language: string): string {
-  return replaceSymbolNames(text, language).replace(/\s/g, '').toLowerCase()
+  const address = replaceSymbolNames(text, language).replace(
+    SPELLED_LETTERS,
+    (letters) => letters.replace(/-/g, '')
+  )
+  return replaceDigitSequences(address.toLowerCase(), language).replace(
+    /\s/g,
+    ''
+  )
 }
 
 /** Null when `text` is no address: a browser's address bar also takes search queries. */
@@ -75,12 +89,14 @@ export function formatUrl(
 
   const [origin] =
     /^([a-z]+:\/\/)?([\wÀ-ÿ-]+\.)+([a-z]{2,6}|\d+)(?=$|[/:?#])/i.exec(url) ?? []
-  // Words between the symbols, as in "what is node.js", are a query unless a common domain ends them.
-  const hasSeparateWords = /[\wÀ-ÿ] [\wÀ-ÿ]|\. [A-Z]/.test(address)
+  if (!origin) return null
+  // Without a common domain, "what is node.js" and "polka dot dress" are queries.
+  const hasSeparateWords = /[\wÀ-ÿ] [\wÀ-ÿ]|\S\. [A-Z]/.test(address)
+  const hasUnknownSpokenDomain =
+    / \. /.test(address) && /\.[a-z]{3,}$/i.test(origin)
   if (
-    !origin ||
-    (hasSeparateWords &&
-      !/\.(com|org|net|edu|gov|io|app|dev|co|uk|ca|fr|de|es)$/i.test(origin))
+    (hasSeparateWords || hasUnknownSpokenDomain) &&
+    !COMMON_DOMAIN.test(origin)
   )
     return null
   return origin.toLowerCase() + url.slice(origin.length)

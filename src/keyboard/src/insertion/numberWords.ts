@@ -128,3 +128,14 @@ export function replaceNumberWords(text: string, language: string): string {
   }
   return parts.join(' ')
 }
+
+/** Writes two or more consecutive number words as digits. A single one may be part of a name: "capital one". */
+export function replaceDigitSequences(text: string, language: string): string {
+  const names = NUMBER_NAMES.get(language)
+  if (!names) return text
+  const numberName = `(?:${[...getValuesByName(names).keys()].join('|')})`
+  return text.replace(
+    new RegExp(`\\b${numberName}(?:[ -]${numberName}\\b)+`, 'g'),
+    (words) => replaceNumberWords(words, language)
+  )
+}

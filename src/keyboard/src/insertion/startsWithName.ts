@@ -1,3 +1,5 @@
+import type { DictationContext } from './types'
+
 // The lexicon knows most names. These rules cover those that are also common words.
 
 const TITLE = /\b(Mrs?|Ms|Dra?|Prof|St|Mt|M|Mme|Mlle|Sra?|Srta|Herrn?)\.? ?$/
@@ -23,24 +25,111 @@ const POSSIBLE_NAME =
   /^(Will|Mark|Bill|Rose|Grace|Faith|Pat|Sue|Rob|Drew|Chase|Grant|Dawn|Joy|Ray|Chuck|Cliff|Lance|Wade|Penny|May|March|Mom|Mum|Dad|Grandma|Grandpa|Polish|Apple|Zoom|Slack|Excel|Outlook|Chrome|Safari|Discord)\b/
 const WORD_BEFORE_NAME =
   /\b(ask|asked|tell|told|call|called|met|meet|saw|email|text|with|for|from|in|on|at|by|of|until|since|about|next|last|hi|hey|dear) ?$/i
-const WORD_BEFORE_COMMON_WORD =
-  /\b(i|you|we|he|she|it|they|a|an|the|my|your|his|her|our|their|please|will|can|should|must) ?$/i
+const WORD_BEFORE_VERB =
+  /\b(i|you|we|he|she|it|they|please|will|can|should|must|let['’]s|then|just) ?$/i
+const DETERMINER = /\b(a|an|the|my|your|his|her|our|their) ?$/i
+const WORD_BEFORE_SUBJECT = /\b(think|hope|if|when|because) ?$/i
+/** A "to" or an "and" that no verb follows: "spoke to", "Sam and". */
+const PHRASE_BEFORE_NOUN =
+  /\b((go|went|been|came|moved|speak|spoke|talk|talked|talking|thanks|hi|it|this|that) to|[A-Z][a-z]+ (and|or)) ?$/
+const VERB_WITH_OBJECT =
+  /^\w+ (a|an|the|my|your|his|her|our|their|this|that|it|me|you|him|us|them)\b/
 const WORD_AFTER_NAME =
   /^([.,?!]|$|['’]s| \d| (and|is|was|has|will|can|said|says)\b)/
 /** "Will John come?" has no surname. */
 const NAME_WITH_SURNAME = /^(?!(Will|May) [^.!]*\?)\w+ [A-Z][a-z]/
 
-/** Whether `text`, inserted after `textBefore`, starts with a name or its title. */
-export function startsWithName(text: string, textBefore: string): boolean {
-  const [firstWord] = text.split(/[^\wÀ-ÿ]/, 1)
-  if (TITLE.test(firstWord) || TITLE.test(textBefore)) return true
-  if (PREFIXED_NAME.test(text) || PROBABLE_NAMES.has(firstWord)) return true
+/** Words that precede a name without belonging to it: "on Main Street", "watching Star Wars". */
+const NON_NAME_WORD =
+  /^(An?|The|My|Your|His|Her|Our|Their|This|That|Some|Next|Last|Every|In|On|At|To|By|Of|For|From|With|Near|About|Like|After|Before|And|Or|But|If|Is|Are|Was|Not|\w{2,}(ing|ed))$/
 
+/** The German articles that never stand alone as a pronoun, and inflected greetings. */
+const GERMAN_DETERMINER =
+  /(^|\s)(am|im|zum|zur|vom|beim|ins|[mdk]?eine[mnrs]?|guten|vielen|(an|auf|aus|bei|für|in|mit|nach|über|um|vor) (das|de[mnr]|die)) ?$/i
+/** An adjective before its noun, or a superlative: "eine gute Idee", "am besten". */
+const GERMAN_ADJECTIVE_PHRASE = /^[^\s.,!?]+ ([^\s.,!?]+ )?[A-ZÄÖÜ]|^\S+sten\b/
+/** A question that opens with a plural verb addresses the reader: "Können Sie". */
+const GERMAN_QUESTION_VERB =
+  /\b(Können|Könnten|Würden|Möchten|Wollen|Haben|Hätten|Sind|Wären) ?$/
+
+/** A noun or the formal address, spelled like a lower-case word: "am Morgen". */
+function startsWithGermanCapital(text: string, textBefore: string): boolean {
+  return /^Sie\b/.test(text)
+    ? GERMAN_QUESTION_VERB.test(textBefore)
+    : GERMAN_DETERMINER.test(textBefore) && !GERMAN_ADJECTIVE_PHRASE.test(text)
+}
+
+function startsWithAmbiguousName(text: string, textBefore: string): boolean {
   const [name] = POSSIBLE_NAME.exec(text) ?? []
-  if (!name || WORD_BEFORE_COMMON_WORD.test(textBefore)) return false
+  if (!name || WORD_BEFORE_VERB.test(textBefore) || DETERMINER.test(textBefore))
+    return false
   return (
     WORD_BEFORE_NAME.test(textBefore) ||
+    (!/^(Will|May)$/.test(name) &&
+      (PHRASE_BEFORE_NOUN.test(textBefore) ||
+        WORD_BEFORE_SUBJECT.test(textBefore)) &&
+      !VERB_WITH_OBJECT.test(text)) ||
     WORD_AFTER_NAME.test(text.slice(name.length)) ||
     NAME_WITH_SURNAME.test(text)
+  )
+}
+
+function startsWithListedName(text: string, textBefore: string): boolean {
+  const [firstWord] = text.split(/[^\wÀ-ÿ]/, 1)
+  return (
+    TITLE.test(firstWord) ||
+    TITLE.test(textBefore) ||
+    PREFIXED_NAME.test(text) ||
+    PROBABLE_NAMES.has(firstWord)
+  )
+}
+
+/** An engine capitalizes a common second word only inside a name: "Union Square". */
+function startsWithCompoundName(
+  text: string,
+  textBefore: string,
+  isCommonWord: DictationContext['isCommonWord']
+): boolean {
+  const [, firstWord, secondWord] = /^(\w+) ([A-Z][a-z]+)\b/.exec(text) ?? []
+  if (!firstWord || NON_NAME_WORD.test(firstWord)) return false
+  // A verb can precede a name: "to watch Friends".
+  const canBeVerb =
+    WORD_BEFORE_VERB.test(textBefore) ||
+    (/(\b(to|and|or)|,) ?$/.test(textBefore) &&
+      !PHRASE_BEFORE_NOUN.test(textBefore))
+  return (
+    !canBeVerb &&
+    isCommonWord(secondWord) &&
+    !POSSIBLE_NAME.test(secondWord) &&
+    !startsWithListedName(text.slice(firstWord.length + 1), '')
+  )
+}
+
+/** Whether the user has already capitalized the first word of `text` inside a sentence. */
+function isCapitalizedEarlier(text: string, textBefore: string): boolean {
+  const [firstWord] = text.split(/[^\wÀ-ÿ]/, 1)
+  return (
+    firstWord !== '' &&
+    !NON_NAME_WORD.test(firstWord) &&
+    !WORD_BEFORE_VERB.test(textBefore) &&
+    !DETERMINER.test(textBefore) &&
+    new RegExp(`[a-zß-ÿ] ${firstWord}[ ,.?!]`).test(textBefore)
+  )
+}
+
+/** Whether `text` starts with a name, its title or a German noun at the cursor of `context`. */
+export function startsWithName(
+  text: string,
+  context: DictationContext
+): boolean {
+  const { language, isCommonWord } = context
+  const textBefore = context.textBefore ?? ''
+  return (
+    startsWithListedName(text, textBefore) ||
+    startsWithAmbiguousName(text, textBefore) ||
+    isCapitalizedEarlier(text, textBefore) ||
+    (language === 'en' &&
+      startsWithCompoundName(text, textBefore, isCommonWord)) ||
+    (language === 'de' && startsWithGermanCapital(text, textBefore))
   )
 }

@@ -30,6 +30,8 @@ export interface DictationRequest {
   sourceApp?: string | null
   /** Neither its text nor its audio outlives the dictation. */
   isPrivate?: boolean
+  /** See `FormattingOptions.isQuery`. */
+  isQuery?: boolean
   onProgress?(progress: DictationProgress): void
   /** From 0 to 1, once per buffer. */
   onLevel?(level: number): void

@@ -17,6 +17,7 @@ it.each([
 
 it.each([
   'Thanks for watching!',
+  "Thank you for watching, and I'll see you in the next video.",
   'Subtitles by the Amara.org community',
   'Transcribed by https://otter.ai',
   "Sous-titrage ST' 501",
@@ -60,6 +61,7 @@ it.each([
   'It is *really* good.',
   'No no no no, stop.',
   'My code is 0 0 0 0 0 0 0 0.',
+  'My PIN is one one one one one one.',
   'It is 1000000000000.',
   '-5 degrees',
 ])('keeps the speech %s', (transcript) => {

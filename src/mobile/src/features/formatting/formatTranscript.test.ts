@@ -78,7 +78,9 @@ describe('spoken commands', () => {
     ['fr', 'Il faut mettre au point le plan.'],
     ['fr', 'Ça fait trois virgule cinq.'],
     ['fr', 'Il a marqué deux points.'],
+    ['fr', 'Elle obtient deux points.'],
     ['fr', "L'erreur est à la ligne 12."],
+    ['de', 'Interessanter Punkt.'],
     ['de', 'Bring es auf den Punkt.'],
     ['de', 'Das wäre ein wichtiger Punkt.'],
     ['de', 'Wir treffen uns um Punkt acht.'],
@@ -90,6 +92,66 @@ describe('spoken commands', () => {
     ['es', 'Ganamos por dos puntos.'],
   ])('keeps the literal words in %s: %s', (language, transcript) => {
     expect(formatText(transcript, { language })).toBe(transcript)
+  })
+})
+
+describe('a command word that can be a noun', () => {
+  it.each([
+    ['a process noun', 'They extended the application period'],
+    ['a name', 'That was the Obama period.'],
+    ['a heading', 'Notice period is two weeks.'],
+    ['a preposition of time', 'We met during the harvest period.'],
+    ['an unknown adjective', 'It was a weird period.'],
+    ['a conflicting engine mark', 'How long is the harvest period?'],
+    ['a missing object', 'The sentence ends with period.'],
+    ['a missing subject', 'Comma is the default delimiter.'],
+    ['a sentence that the engine continues', 'He loves period architecture.'],
+    ['a conjunction', 'Is it colon or semicolon?'],
+    ['a surname', 'I spoke with Maria Colon today.'],
+    ['no pause', 'I have to dash.'],
+    ['no counterpart', "Don't quote me on that."],
+    ['nothing to enclose', 'It is quote unquote free.'],
+  ])('stays on the evidence of %s', (_evidence, transcript) => {
+    expect(formatText(transcript)).toBe(transcript)
+  })
+
+  it.each([
+    ['a complete noun phrase', 'Pick up the milk period.', 'Pick up the milk.'],
+    ['a verb', 'The application arrived period.', 'The application arrived.'],
+    ['a pause', 'I sent the application, period.', 'I sent the application.'],
+    [
+      'other spoken marks',
+      'Sam comma send the application period',
+      'Sam, send the application.',
+    ],
+    ['pauses on both sides', 'Wait, dash, never mind.', 'Wait – never mind.'],
+    ['its counterpart', 'He said quote hello unquote.', 'He said "hello".'],
+  ])(
+    'becomes a mark on the evidence of %s',
+    (_evidence, transcript, expected) => {
+      expect(formatText(transcript)).toBe(expected)
+    }
+  )
+
+  it('stays directly before another spoken mark', () => {
+    expect(formatText('Is it lunch period question mark')).toBe(
+      'Is it lunch period?'
+    )
+  })
+})
+
+describe('a query', () => {
+  it.each(['Late period', 'New line in Excel', 'Question mark butterfly'])(
+    'keeps the search terms of %s',
+    (transcript) => {
+      expect(formatText(transcript, { isQuery: true })).toBe(transcript)
+    }
+  )
+
+  it('takes a final question mark', () => {
+    expect(formatText('Who won question mark', { isQuery: true })).toBe(
+      'Who won?'
+    )
   })
 })
 

@@ -1,6 +1,7 @@
 import { applyVocabulary, type VocabularyTerm } from './applyVocabulary'
 import { cleanTranscript } from './cleanTranscript'
 import { applyCommands } from './commands/applyCommands'
+import { findIntendedCommands } from './commands/findIntendedCommands'
 import { getLanguageRules } from './languages/getLanguageRules'
 import type { Command } from './languages/types'
 import { removeFillers } from './removeFillers'
@@ -16,6 +17,8 @@ export interface FormattingOptions extends FormattingSettings {
   /** The transcript's ISO 639-1 code. With `auto`, only cleanup and vocabulary apply. */
   language: string
   terms: readonly VocabularyTerm[]
+  /** Set for a search box, where "period" and "new line" are search terms. */
+  isQuery?: boolean
 }
 
 export const DEFAULT_FORMATTING_SETTINGS: FormattingSettings = {
@@ -43,11 +46,12 @@ function applyLanguageRules(text: string, options: FormattingOptions): string {
   const tokens = options.fillerRemoval
     ? removeFillers(spokenTokens, rules)
     : spokenTokens
-  return joinTokens(
-    applyCommands(tokens, rules, (command) =>
-      isCommandEnabled(command, options)
-    )
-  )
+  const matches = findIntendedCommands(
+    tokens,
+    rules,
+    options.isQuery ?? false
+  ).filter(({ command }) => isCommandEnabled(command, options))
+  return joinTokens(applyCommands(tokens, matches, rules))
 }
 
 /** Turns a speech engine's output into the text that the user meant to write. */

@@ -34,7 +34,7 @@ const CREDITED_NAME = String.raw`(?:,? (?!${WEEKDAY})(?:[A-ZÀ-Þ\d]|[a-z:/]+\.(
 
 /** Removed only as the whole last sentence: "Thanks for watching the kids" is speech. */
 const VIDEO_CLOSINGS = [
-  '(?:thanks|thank you)(?: (?:so|very) much| all)? for watching(?: (?:this|my) video)?(?:,? (?:and )?(?:please subscribe|see you next time))?',
+  '(?:thanks|thank you)(?: (?:so|very) much| all)? for watching(?: (?:this|my) video)?(?:,? (?:and )?see you next time)?',
   "(?:please |don['’]t forget to )(?:like,? (?:comment,? |share,? )?and )?subscribe(?: to (?:my|our|the) channel)?",
   'like and subscribe|subscribe to (?:my|our) channel',
   "(?:i['’]ll )?see you in the next video",
@@ -60,7 +60,7 @@ const NAMED_CREDIT = new RegExp(
   `${SENTENCE_START}(?:${CREDIT_PREFIXES.join('|')})${CREDITED_NAME}[.!]?$`
 )
 const VIDEO_CLOSING = new RegExp(
-  `${SENTENCE_START}(?:(?:${VIDEO_CLOSINGS.join('|')})[ .,!。！]*){1,4}$`,
+  `${SENTENCE_START}(?:(?:${VIDEO_CLOSINGS.join('|')})[ .,!。！]*(?:and (?=.))?){1,4}$`,
   'i'
 )
 

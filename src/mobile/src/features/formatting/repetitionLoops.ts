@@ -1,3 +1,4 @@
+import { parsePhrases } from './parsePhrases'
 import { joinTokens, tokenizeSimpleWords, type Token } from './tokens'
 
 /** Covers a long sentence, and bounds the work per word. */
@@ -5,7 +6,12 @@ const MAX_PHRASE_WORD_COUNT = 32
 
 /** A syllable or symbol repeated within one word. Digits are exempt: "10000000000". */
 const CHARACTER_LOOP = /([^\d\s]{1,6}?)\1{9,}/g
-const DIGIT_WORD = /^(\d+|zero|zéro|null|cero)$/
+const DIGIT_NAMES = parsePhrases(
+  'zero, one, two, three, four, five, six, seven, eight, nine',
+  'zéro, un, deux, trois, quatre, cinq, sept, huit, neuf',
+  'null, eins, zwei, drei, vier, fünf, sechs, sieben, acht, neun',
+  'cero, uno, dos, tres, cuatro, cinco, seis, siete, ocho, nueve'
+)
 
 interface Loop {
   phraseWordCount: number
@@ -15,7 +21,8 @@ interface Loop {
 
 /** People say a word up to five times and a short phrase three times; a code repeats digits. */
 function getMinLoopCount(phrase: Token[]): number {
-  if (phrase.every(({ key }) => DIGIT_WORD.test(key))) return 17
+  if (phrase.every(({ key }) => /^\d+$/.test(key) || DIGIT_NAMES.has(key)))
+    return 17
   if (phrase.length === 1) return 6
   return phrase.length <= 4 ? 4 : 3
 }

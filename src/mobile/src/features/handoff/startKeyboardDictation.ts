@@ -60,7 +60,7 @@ export function startKeyboardDictation(
     onLevel,
   }: { onResponse: ResponseListener; onLevel(level: number): void }
 ): KeyboardDictation {
-  const { requestId, startedAt, sourceApp, isPrivate } = request
+  const { requestId, startedAt, sourceApp, isPrivate, isQuery } = request
   const language = selectLanguage(
     request,
     dictationSettingsStore.getState().language
@@ -75,6 +75,7 @@ export function startKeyboardDictation(
     language,
     sourceApp,
     isPrivate,
+    isQuery,
     onLevel,
     onProgress: ({ status, partialText }) =>
       onResponse({

@@ -42,6 +42,7 @@ export function startFormattedTranscription(
       ...settingsStore.getState(),
       language,
       terms,
+      isQuery: session.request.isQuery,
     })
   }
 

@@ -3,9 +3,8 @@ import { capitalizeWord, isTitleCase } from '../letterCase'
 import { startsPhrase } from '../phraseMatching'
 import { splitSeparator } from '../separators'
 import { isSentenceStart, type Token } from '../tokens'
-import type { CommandMatch } from './findCommands'
-import { findIntendedCommands } from './findIntendedCommands'
 import { addInvertedMark } from './invertedMarks'
+import type { CommandMatch } from './types'
 
 /** What an engine writes for the pause around a command. */
 const ENGINE_PUNCTUATION = / ?[.,;:!?…]| [-–—]/g
@@ -108,15 +107,12 @@ function fitWordCase(
     : text
 }
 
-/** Replaces the commands that `isEnabled` accepts, and that are not meant literally, with their symbols. */
+/** Replaces the words of `matches` with their symbols. */
 export function applyCommands(
   tokens: Token[],
-  rules: LanguageRules,
-  isEnabled: (command: Command) => boolean
+  matches: CommandMatch[],
+  rules: LanguageRules
 ): Token[] {
-  const matches = findIntendedCommands(tokens, rules).filter(({ command }) =>
-    isEnabled(command)
-  )
   const writtenWords = new Set(tokens.map(({ text }) => text))
 
   const output: Token[] = []

@@ -1,12 +1,6 @@
 import type { Command } from '../languages/types'
 import type { Token } from '../tokens'
-
-export interface CommandMatch {
-  command: Command
-  startIndex: number
-  /** The index of the first token after the command's words. */
-  endIndex: number
-}
+import type { CommandMatch } from './types'
 
 interface CommandPhrase {
   command: Command

@@ -114,7 +114,7 @@ const ADJECTIVES = parsePhrases(
   `bon, mauvais, petit, petite, grand, grande, gros, seul, seule, même, autre, autres, certain, tel,
   premier, première, second, deuxième, troisième, quatrième, dernier, dernière, prochain, nouveau,
   meilleur, excellent, principal, simple, moindre, vrai, véritable, rapide, bref, énorme, unique,
-  toute, très`
+  toute, très, sacré, beau, joli`
 )
 
 const SUBJECT_PRONOUNS = `je, j', tu, il, elle, on, ils, elles, c', ça`
@@ -131,7 +131,10 @@ export const FRENCH_RULES: LanguageRules = {
   ),
   demonstratives: parsePhrases(),
   clauseEndings: parsePhrases('veux un, veux une, numéro un, et un'),
-  isAdjective: (word) => ADJECTIVES.has(word),
+  isAdjective: (word) => ADJECTIVES.has(word) || word.endsWith('ième'),
+  wordsBeforeObject: parsePhrases('et, ou, par, sur, entre'),
+  conjunctions: parsePhrases('et, ou'),
+  copulas: parsePhrases('est, était'),
   numberWords: parsePhrases(
     `zéro, un, deux, trois, quatre, cinq, six, sept, huit, neuf, dix, onze, douze, treize, quatorze,
     quinze, seize, vingt, trente, quarante, cinquante, soixante, cent`

@@ -8,8 +8,9 @@ const COMMANDS: Command[] = [
     kind: 'sentenceEnd',
     isCommonWord: true,
     isNumberLabel: true,
+    headingPattern: /(igt?|lich|isch|ant|end|al|id)er$/,
     literalPrefixes: parsePhrases(
-      'pro, unter, für, guter, wichtiger, nächster, letzter, erster, zweiter, dritter, weiterer'
+      'pro, unter, für, guter, nächster, letzter, erster, zweiter, dritter, weiterer'
     ),
     literalSuffixes: parsePhrases(
       'für punkt, für dich, und komma, nummer, mitternacht, de, com, org, net'
@@ -83,7 +84,7 @@ export const GERMAN_RULES: LanguageRules = {
     dieses, diesen, diesem, jeder, jede, jedes, jeden, jedem, mein, meinen, meinem, dein, deinen,
     deinem, seinen, seinem, ihren, ihrem, unser, unseren, welcher, welchen, welchem, am, im, zum, vom,
     beim, ohne, ist ein, war ein, noch ein, nur ein, fehlt ein, kommt ein, steht ein, bleibt ein,
-    gehört ein, beginnt ein, folgt ein, in die, das wort`
+    gehört ein, beginnt ein, folgt ein, in die, das wort, ist sein, war sein, ist ihr`
   ),
   // "ein" is also a separable verb prefix: "Ich lade dich ein".
   demonstratives: parsePhrases('das, die, ein'),
@@ -92,6 +93,10 @@ export const GERMAN_RULES: LanguageRules = {
   ),
   // An inflected adjective. Nouns are capitalized, so they do not match.
   isAdjective: (word) => /^([a-zäöüß]{3,}e[mnrs]?|sehr|ganz)$/.test(word),
+  wordsBeforeObject: parsePhrases('und, für, von, zwischen, statt'),
+  // "oder" also ends a question: "Du kommst, oder?"
+  conjunctions: parsePhrases('und'),
+  copulas: parsePhrases('ist, war'),
   numberWords: parsePhrases(
     `null, eins, zwei, drei, vier, fünf, sechs, sieben, acht, neun, zehn, elf, zwölf, vierzehn,
     fünfzehn, zwanzig, dreißig, vierzig, fünfzig, hundert`

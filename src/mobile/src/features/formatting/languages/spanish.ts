@@ -129,7 +129,8 @@ const COMMANDS: Command[] = [
 
 const ADJECTIVES = parsePhrases(
   `buen, mal, gran, pequeño, pequeña, solo, sola, mismo, misma, primer, primera, primeros, segundo,
-  segunda, tercer, cuarto, último, última, últimos, próximo, siguiente, siguientes, nuevo, único,
+  segunda, tercer, cuarto, quinto, sexto,
+  último, última, últimos, próximo, siguiente, siguientes, nuevo, único,
   mejor, peor, principal, simple, determinado, enorme, excelente, importante, muy`
 )
 
@@ -146,6 +147,9 @@ export const SPANISH_RULES: LanguageRules = {
   demonstratives: parsePhrases('no'),
   clauseEndings: parsePhrases('la una, el mejor, la mejor, la próxima'),
   isAdjective: (word) => ADJECTIVES.has(word),
+  wordsBeforeObject: parsePhrases('de, con, por, entre, usa, usar'),
+  conjunctions: parsePhrases('y, o'),
+  copulas: parsePhrases('es, era'),
   numberWords: parsePhrases(
     `cero, uno, dos, tres, cuatro, cinco, seis, siete, ocho, nueve, diez, once, doce, trece, catorce,
     quince, veinte, veinticinco, treinta, cuarenta, cincuenta, cien`

@@ -9,6 +9,18 @@ export type CommandKind =
   | 'closing'
   | 'connector'
 
+/** Both patterns match the words from the determiner, in lower case, up to the command. */
+export interface CompoundRules {
+  /** Whether the lower-case `words` can stand between a determiner and the command word. */
+  isModifierPhrase(words: string[]): boolean
+  /** A usual start of the compound: "a two week", "the application". */
+  typicalPattern: RegExp
+  /** A phrase that may still lack its noun: "that", "a weird". */
+  incompletePattern: RegExp
+  /** Phrases before the determiner that call for this noun: "during". */
+  prepositions: PhraseSet
+}
+
 /** Every phrase is in lower case. Context phrases have one or two words. */
 export interface Command {
   phrases: PhraseSet
@@ -19,17 +31,21 @@ export interface Command {
   literalPrefixes?: PhraseSet
   /** The words are literal directly before one of these: "period drama". */
   literalSuffixes?: PhraseSet
-  /** Whether it can open a sentence as an ordinary word: "Coma despacio". */
+  /** Whether it has an everyday meaning besides the mark: "Coma despacio". */
   isCommonWord?: boolean
-  /**
-   * Present if it can end any compound noun. Matches the words after a determiner
-   * that make it literal: "a two week period".
-   */
-  modifierPattern?: RegExp
+  /** Matches a word that modifies it at the start of a heading: "Application period". */
+  headingPattern?: RegExp
+  /** Present if it can end any compound noun. */
+  compound?: CompoundRules
   /** Whether it is literal between two numbers: "drei Komma fünf". */
   isDecimalSeparator?: boolean
   /** Whether it is literal before a number: "Punkt acht". */
   isNumberLabel?: boolean
+  isSurname?: boolean
+  /** Whether it is a command only with the engine's punctuation on both sides: "Wait, dash, no". */
+  requiresPause?: boolean
+  /** Whether it is a command only with its opening or closing counterpart: "quote", "unquote". */
+  requiresPair?: boolean
 }
 
 export interface LanguageRules {
@@ -44,6 +60,10 @@ export interface LanguageRules {
   possessivePattern?: RegExp
   /** Whether `word`, as written, can stand between a determiner and its noun. */
   isAdjective(word: string): boolean
+  /** Prepositions and verbs that rarely end a statement: "ends with", "use". */
+  wordsBeforeObject: PhraseSet
+  conjunctions: PhraseSet
+  copulas: PhraseSet
   numberWords: PhraseSet
   /** Words that often open a sentence and are never names. */
   sentenceStarters: PhraseSet
