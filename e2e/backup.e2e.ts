@@ -4,18 +4,18 @@ import { it } from 'vitest'
 import { createDictation } from '../src/mobile/test/dictation/createDictation'
 import { expect, openPhone } from './support/openPhone'
 import type { Phone } from './support/openPhone'
-import { seedRecords } from './support/seedRecords'
 
 const PASSWORD = 'correct horse'
 const VERSION_1_FILE = readFileSync('src/mobile/test/backup/version1.orbquill')
 
 async function openBackup(dictationTexts: string[] = []) {
-  const phone = await openPhone({ subscription: 'active' })
-  await seedRecords(phone, {
-    dictations: dictationTexts.map((text) => createDictation({ text })),
+  const phone = await openPhone({
+    subscription: 'active',
+    records: {
+      dictations: dictationTexts.map((text) => createDictation({ text })),
+    },
   })
-  await phone.openTab('Settings')
-  await phone.pressButton('Backup')
+  await phone.openSetting('Backup')
   return phone
 }
 

@@ -1,13 +1,13 @@
 import { readdir } from 'node:fs/promises'
 import { join } from 'node:path'
-import { inject, it } from 'vitest'
+import { it } from 'vitest'
 import { DICTATION_AUDIO_DIRECTORY } from '@/features/dictation/storage/audioPaths'
 import {
   dictateClip,
   getLatestResult,
+  recordClip,
   startRecording,
 } from './support/dictateClip'
-import { installModel } from './support/installModel'
 import { expect, openPhone } from './support/openPhone'
 
 const MESSAGE_PATTERN =
@@ -19,8 +19,7 @@ it('First model download', async () => {
   await expect(phone.app.getByRole('heading', { name: 'Models' })).toBeVisible()
   await phone.pressButton('Download Micro')
   await phone.pressButton('Continue')
-  const requestUrls: string[] = []
-  phone.page.on('request', (request) => requestUrls.push(request.url()))
+  const requestCount = phone.output.requests.length
   await phone.page.getByLabel('Airplane mode').check()
   await phone.restartApp()
 
@@ -28,16 +27,11 @@ it('First model download', async () => {
 
   await expect(getLatestResult(phone)).toHaveValue(MESSAGE_PATTERN)
   await expect(phone.getText(/1[56] words today/)).toBeVisible()
-  // The preview's own origin serves the app's code and the sample clip.
-  const previewOrigin = new URL(inject('previewUrl')).origin
-  expect(
-    requestUrls.filter((url) => new URL(url).origin !== previewOrigin)
-  ).toEqual([])
+  expect(phone.output.requests.slice(requestCount)).toEqual([])
 })
 
 it('continues a dictation after a call', async () => {
-  const phone = await openPhone()
-  await installModel(phone)
+  const phone = await openPhone({ installed: ['Micro'] })
   await startRecording(phone)
   await phone.playClip('call-kwan.wav')
   await phone.page.getByLabel('Incoming call').check()
@@ -52,10 +46,8 @@ it('continues a dictation after a call', async () => {
 })
 
 it('lets a free user finish a dictation after a force quit', async () => {
-  const phone = await openPhone()
-  await installModel(phone)
-  await startRecording(phone)
-  await phone.playClip('call-kwan.wav')
+  const phone = await openPhone({ installed: ['Micro'] })
+  await recordClip(phone, 'call-kwan.wav')
   await phone.restartApp()
 
   await phone.pressButton('Resume')
@@ -68,8 +60,10 @@ it('lets a free user finish a dictation after a force quit', async () => {
 })
 
 it('saves a subscriber’s edit of the result', async () => {
-  const phone = await openPhone({ subscription: 'active' })
-  await installModel(phone)
+  const phone = await openPhone({
+    subscription: 'active',
+    installed: ['Micro'],
+  })
   await dictateClip(phone, 'call-kwan.wav')
 
   await getLatestResult(phone).fill('Call Quan today.')
@@ -87,8 +81,8 @@ it('explains a denied microphone, and records once it is allowed', async () => {
       notifications: 'granted',
       location: 'requestable',
     },
+    installed: ['Micro'],
   })
-  await installModel(phone)
   await phone.pressButton('Dictate')
   await phone.answerDialog('Deny')
 

@@ -1,17 +1,18 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { mkdtemp } from 'node:fs/promises'
-import { join } from 'node:path'
+import { join, resolve } from 'node:path'
 import { createInterface } from 'node:readline'
+import { build } from 'esbuild'
 import fc from 'fast-check'
-import { expect, inject, it } from 'vitest'
+import { beforeAll, expect, inject, it } from 'vitest'
 import { DICTATION_AUDIO_DIRECTORY } from '@/features/dictation/storage/audioPaths'
 import { createNodeFileStore } from '../src/mobile/dev/node/createNodeFileStore'
 import { BUFFER_MS } from '../src/mobile/test/audio/createTimedMicrophone'
 import { createTestDatabase } from '../src/mobile/test/createTestDatabase'
 import { createDictationFixture } from '../src/mobile/test/dictation/createDictationFixture'
 
-const SCRIPT_PATH = 'src/mobile/test/dictation/dictateUntilKilled.ts'
+const SCRIPT_PATH = join(inject('outputDirectory'), 'dictateUntilKilled.cjs')
 
 // Counted from the first buffer. The second range is where the text is stored and the audio deleted.
 const KILL_DELAYS_MS = fc.sample(
@@ -24,15 +25,23 @@ const KILL_DELAYS_MS = fc.sample(
   { seed: 1, numRuns: 50 }
 )
 
+// One bundle starts several times faster than its modules do through tsx.
+beforeAll(async () => {
+  await build({
+    entryPoints: ['src/mobile/test/dictation/dictateUntilKilled.ts'],
+    outfile: SCRIPT_PATH,
+    bundle: true,
+    platform: 'node',
+    external: ['libsql'],
+  })
+})
+
 /** Resolves with the seconds that each dictation heard, by id. */
 async function dictateUntilKilled(dataDirectory: string, delayMs: number) {
-  const child = spawn(
-    process.execPath,
-    ['--import', 'tsx', SCRIPT_PATH, dataDirectory],
-    {
-      stdio: ['ignore', 'pipe', 'inherit'],
-    }
-  )
+  const child = spawn(process.execPath, [SCRIPT_PATH, dataDirectory], {
+    env: { ...process.env, NODE_PATH: resolve('node_modules') },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  })
   const heardSecById = new Map<string, number>()
   createInterface(child.stdout)
     .once('line', () => setTimeout(() => child.kill('SIGKILL'), delayMs))

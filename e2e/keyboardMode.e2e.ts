@@ -1,5 +1,4 @@
 import { it } from 'vitest'
-import { installModel } from './support/installModel'
 import { openKeyboard } from './support/keyboard'
 import {
   getKeyboardModeSwitch,
@@ -8,11 +7,13 @@ import {
 import { expect, openPhone } from './support/openPhone'
 
 it('Keyboard insert', async () => {
-  const phone = await openPhone()
-  await installModel(phone)
+  const phone = await openPhone({ installed: ['Micro'] })
   await turnOnKeyboardMode(phone)
   const keyboard = await openKeyboard(phone)
-  await keyboard.typeText('hi.')
+  await keyboard.field.fill('Hi. Bye.')
+  await keyboard.field.evaluate((field: HTMLTextAreaElement) =>
+    field.setSelectionRange('Hi.'.length, 'Hi.'.length)
+  )
 
   await keyboard.getElement('orb').click()
   await expect(keyboard.getElement('voice-status')).toContainText('Listening')
@@ -20,7 +21,7 @@ it('Keyboard insert', async () => {
   await keyboard.getElement('voice-done').click()
 
   await expect(keyboard.field).toHaveValue(
-    /^Hi\. I.* running a little late.* seat\.$/
+    /^Hi\. I.* running a little late.* seat\. Bye\.$/
   )
 })
 
@@ -41,9 +42,9 @@ it('Typing without full access', async () => {
 })
 
 it('launches the app from the orb, which turns on Keyboard Mode and shows the way back', async () => {
-  const phone = await openPhone()
-  await installModel(phone)
-  await phone.page.getByRole('button', { name: 'Force quit' }).click()
+  const phone = await openPhone({ installed: ['Micro'] })
+  await phone.openTab('Home')
+  await phone.pressPanelButton('Force quit')
   const keyboard = await openKeyboard(phone)
 
   await keyboard.getElement('orb').click()
@@ -57,14 +58,11 @@ it('opens Models from the orb when no model is installed', async () => {
 
   await keyboard.getElement('orb').click()
 
-  await expect(
-    phone.app.getByRole('button', { name: 'Download Micro' })
-  ).toBeVisible()
+  await expect(phone.getButton('Download Micro')).toBeVisible()
 })
 
 it('shows Keyboard Mode as off, with the reason, after a call takes the microphone', async () => {
-  const phone = await openPhone()
-  await installModel(phone)
+  const phone = await openPhone({ installed: ['Micro'] })
   await turnOnKeyboardMode(phone)
 
   await phone.page.getByLabel('Incoming call').check()

@@ -1,11 +1,10 @@
 import { it } from 'vitest'
-import { installModel } from './support/installModel'
 import { readDocument, writeDocument } from './support/keyboardMode'
 import { expect, openPhone } from './support/openPhone'
 
 it('asks for a tap before a link from another app opens the microphone', async () => {
-  const phone = await openPhone()
-  await installModel(phone)
+  const phone = await openPhone({ installed: ['Micro'] })
+  await phone.openTab('Home')
 
   await phone.openLink('orbquill://keyboard-mode?token=guess')
   await expect(phone.getText('Turn on Keyboard Mode?')).toBeVisible()
@@ -16,8 +15,8 @@ it('asks for a tap before a link from another app opens the microphone', async (
 })
 
 it('turns on Keyboard Mode from the control', async () => {
-  const phone = await openPhone()
-  await installModel(phone)
+  const phone = await openPhone({ installed: ['Micro'] })
+  await phone.openTab('Home')
 
   await writeDocument(phone, 'control', {
     version: 1,
@@ -30,22 +29,21 @@ it('turns on Keyboard Mode from the control', async () => {
 })
 
 it('starts a dictation from a widget while the app is closed', async () => {
-  const phone = await openPhone({ subscription: 'active' })
-  await installModel(phone)
-  await phone.page.getByRole('button', { name: 'Force quit' }).click()
+  const phone = await openPhone({
+    subscription: 'active',
+    installed: ['Micro'],
+  })
+  await expect.poll(() => readDocument(phone, 'widget')).not.toBeNull()
+  await phone.pressPanelButton('Force quit')
   const { linkToken } = await readDocument(phone, 'widget')
 
   await phone.openLink(`orbquill://widget/dictate?token=${linkToken}`)
 
-  await expect(
-    phone.app.getByRole('button', { name: 'Stop', exact: true })
-  ).toBeEnabled()
+  await expect(phone.getButton('Stop')).toBeEnabled()
 })
 
 it('leads a free user from a widget to the Paywall', async () => {
   const phone = await openPhone({ launchUrl: 'orbquill://widget/search' })
 
-  await expect(
-    phone.app.getByRole('button', { name: 'Restore purchases' })
-  ).toBeVisible()
+  await expect(phone.getButton('Restore purchases')).toBeVisible()
 })

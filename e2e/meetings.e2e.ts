@@ -2,10 +2,8 @@ import { execFileSync } from 'node:child_process'
 import { it } from 'vitest'
 import type { Meeting } from '@/features/meetings/meetingSchema'
 import { createMeeting } from '../src/mobile/test/meetings/createMeeting'
-import { installModel } from './support/installModel'
 import { expect, openPhone } from './support/openPhone'
 import type { Phone } from './support/openPhone'
-import { seedRecords } from './support/seedRecords'
 
 const EXPECTED_SECTIONS = {
   Transcript: /payment page/i,
@@ -17,8 +15,10 @@ const EXPECTED_SECTIONS = {
 }
 
 async function openRecorder() {
-  const phone = await openPhone({ subscription: 'active' })
-  await installModel(phone)
+  const phone = await openPhone({
+    subscription: 'active',
+    installed: ['Micro'],
+  })
   await phone.openTab('Meetings')
   await phone.pressButton('Record a meeting')
   return phone
@@ -31,8 +31,10 @@ async function startMeeting(phone: Phone) {
 }
 
 async function openReadyMeeting(overrides: Partial<Meeting> = {}) {
-  const phone = await openPhone({ subscription: 'active' })
-  await seedRecords(phone, { meetings: [createMeeting(overrides)] })
+  const phone = await openPhone({
+    subscription: 'active',
+    records: { meetings: [createMeeting(overrides)] },
+  })
   await phone.openTab('Meetings')
   await phone.pressButton(/^Launch planning/)
   return phone
@@ -40,9 +42,7 @@ async function openReadyMeeting(overrides: Partial<Meeting> = {}) {
 
 it('Meeting consent and sections', async () => {
   const phone = await openRecorder()
-  await expect(
-    phone.app.getByRole('button', { name: 'Start', exact: true })
-  ).toBeDisabled()
+  await expect(phone.getButton('Start')).toBeDisabled()
 
   await startMeeting(phone)
   await phone.playClip('stand-up.wav')

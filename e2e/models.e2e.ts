@@ -5,11 +5,6 @@ import { MAX_RANGE_BYTES } from '@/features/downloads/requestRange'
 import { expect, openPhone } from './support/openPhone'
 import type { Phone } from './support/openPhone'
 
-async function openModels(phone: Phone) {
-  await phone.openTab('Settings')
-  await phone.pressButton(/^Models/)
-}
-
 function getCard(phone: Phone, name: string) {
   return phone.app.getByRole('group', { name, exact: true })
 }
@@ -25,14 +20,14 @@ it('resumes a download after airplane mode and a restart', async () => {
       await airplaneMode.check()
     await route.continue()
   })
-  await openModels(phone)
+  await phone.openSetting(/^Models/)
   await phone.pressButton('Download Micro')
   await expect(getCard(phone, 'Micro')).toContainText(
     '5 MB of 44 MB · continues when you are online'
   )
 
   await phone.restartApp()
-  await openModels(phone)
+  await phone.openSetting(/^Models/)
   await expect(
     phone.getText('You’re offline. Showing the saved list.')
   ).toBeVisible()
@@ -50,7 +45,7 @@ it('offers Retry after a damaged download', async () => {
     (route) => route.fulfill({ body: 'damaged' }),
     { times: 1 }
   )
-  await openModels(phone)
+  await phone.openSetting(/^Models/)
   await phone.pressButton('Download Micro')
   await expect(
     phone.getText('The download was damaged. Try again.')
@@ -62,9 +57,8 @@ it('offers Retry after a damaged download', async () => {
 })
 
 it('deletes a model after a confirmation', async () => {
-  const phone = await openPhone()
-  await openModels(phone)
-  await phone.pressButton('Download Micro')
+  const phone = await openPhone({ installed: ['Micro'] })
+  await phone.openSetting(/^Models/)
 
   await phone.pressButton('Delete Micro')
   await phone.answerDialog('Delete')
@@ -76,7 +70,7 @@ it('deletes a model after a confirmation', async () => {
 
 it('filters the list and its recommendation by language', async () => {
   const phone = await openPhone()
-  await openModels(phone)
+  await phone.openSetting(/^Models/)
 
   await phone.pressButton('Other')
   await phone.app.getByRole('radio', { name: 'Japanese' }).click()

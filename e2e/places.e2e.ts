@@ -1,14 +1,7 @@
 import { it } from 'vitest'
-import type { PhoneState } from '../src/mobile/dev/phone/phoneState'
 import { dictateClip } from './support/dictateClip'
-import { installModel } from './support/installModel'
 import { expect, openPhone } from './support/openPhone'
-import type { Phone } from './support/openPhone'
-
-async function openPlaces(phone: Phone) {
-  await phone.openTab('Settings')
-  await phone.pressButton('Places')
-}
+import type { Phone, PhoneOptions } from './support/openPhone'
 
 async function returnHome(phone: Phone) {
   await phone.pressButton('Back')
@@ -17,25 +10,24 @@ async function returnHome(phone: Phone) {
 
 async function requestLocation(
   answer: 'Allow' | 'Deny',
-  phoneState: Partial<PhoneState> = {}
+  options: PhoneOptions = {}
 ) {
-  const phone = await openPhone({ subscription: 'active', ...phoneState })
-  await openPlaces(phone)
+  const phone = await openPhone({ subscription: 'active', ...options })
+  await phone.openSetting('Places')
   await phone.pressButton('Add current location')
   await phone.answerDialog(answer)
   return phone
 }
 
 it('tags a dictation with its place until that place is deleted', async () => {
-  const phone = await requestLocation('Allow')
+  const phone = await requestLocation('Allow', { installed: ['Micro'] })
   await phone.app.getByLabel('Name').fill('Workshop')
   await phone.pressButton('Save')
   await returnHome(phone)
-  await installModel(phone)
   await dictateClip(phone, 'call-kwan.wav')
   await expect(phone.getText(/2 words.*Workshop$/)).toBeVisible()
 
-  await openPlaces(phone)
+  await phone.openSetting('Places')
   await phone.pressButton('Delete Workshop')
   await phone.answerDialog('Delete')
   await returnHome(phone)

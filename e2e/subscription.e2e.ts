@@ -3,11 +3,6 @@ import { CACHE_LIFETIME_MS } from '@/features/subscription/createAccessTracker'
 import { expect, openPhone } from './support/openPhone'
 import type { Phone } from './support/openPhone'
 
-async function openPaywall(phone: Phone) {
-  await phone.openTab('Settings')
-  await phone.pressButton('Get Full Access')
-}
-
 async function blockEntitlementChecks(phone: Phone) {
   await phone.page.route('**/entitlement', (route) =>
     route.fulfill({ status: 503 })
@@ -17,8 +12,7 @@ async function blockEntitlementChecks(phone: Phone) {
 
 it('Premium model gate', async () => {
   const phone = await openPhone()
-  await phone.openTab('Settings')
-  await phone.pressButton(/^Models/)
+  await phone.openSetting(/^Models/)
 
   await phone.pressButton('Unlock Max')
 
@@ -29,8 +23,7 @@ it('Premium model gate', async () => {
 it('applies the tapped design after a purchase, until the subscription lapses', async () => {
   const phone = await openPhone()
   const getStyle = (name: string) => phone.app.getByRole('radio', { name })
-  await phone.openTab('Settings')
-  await phone.pressButton('Voice Studio')
+  await phone.openSetting('Voice Studio')
   await getStyle('Venom').click()
   await phone.pressButton('Unlock Venom')
 
@@ -46,7 +39,7 @@ it('applies the tapped design after a purchase, until the subscription lapses', 
 
 it('offers no second trial', async () => {
   const phone = await openPhone({ subscription: 'expired' })
-  await openPaywall(phone)
+  await phone.openSetting('Get Full Access')
 
   await phone.app.getByRole('radio', { name: 'Monthly' }).click()
 
@@ -55,7 +48,7 @@ it('offers no second trial', async () => {
 
 it('restores a subscription', async () => {
   const phone = await openPhone()
-  await openPaywall(phone)
+  await phone.openSetting('Get Full Access')
   await phone.pressButton('Restore purchases')
   await expect(phone.getText('no active subscription')).toBeVisible()
   const unblockChecks = await blockEntitlementChecks(phone)
@@ -73,7 +66,7 @@ it('restores a subscription', async () => {
 it('keeps a purchase made while the backend is down', async () => {
   const phone = await openPhone()
   const unblockChecks = await blockEntitlementChecks(phone)
-  await openPaywall(phone)
+  await phone.openSetting('Get Full Access')
   await phone.pressButton('Start free trial')
   await phone.answerDialog('Buy')
   await expect(phone.getText('Your purchase is saved')).toBeVisible()
@@ -101,7 +94,7 @@ it('opens a paid tab when a pending purchase is approved', async () => {
 
 it('loads the prices when the phone comes back online', async () => {
   const phone = await openPhone({ isAirplaneMode: true })
-  await openPaywall(phone)
+  await phone.openSetting('Get Full Access')
   await expect(phone.getText('Connect to see prices')).toBeVisible()
 
   await phone.page.getByLabel('Airplane mode').uncheck()

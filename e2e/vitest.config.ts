@@ -10,8 +10,8 @@ export default defineConfig({
   test: {
     include: ['e2e/**/*.e2e.ts'],
     globalSetup: 'e2e/support/globalSetup.ts',
-    // Audio plays in real time, and the speech engine uses every core.
-    fileParallelism: false,
+    // The speech engine takes half of the cores, and audio has to play in real time.
+    maxWorkers: 2,
     testTimeout: 300_000,
     hookTimeout: 300_000,
   },

@@ -1,14 +1,12 @@
 import { it } from 'vitest'
 import { dictateClip, getLatestResult } from './support/dictateClip'
-import { installModel } from './support/installModel'
 import { openKeyboard } from './support/keyboard'
 import { expect, openPhone } from './support/openPhone'
-import type { Phone } from './support/openPhone'
+import type { Phone, PhoneOptions } from './support/openPhone'
 
-async function openVocabulary() {
-  const phone = await openPhone({ subscription: 'active' })
-  await phone.openTab('Settings')
-  await phone.pressButton('Vocabulary')
+async function openVocabulary(options: PhoneOptions = {}) {
+  const phone = await openPhone({ subscription: 'active', ...options })
+  await phone.openSetting('Vocabulary')
   return phone
 }
 
@@ -25,11 +23,10 @@ async function addTerm(phone: Phone, phrase: string, replacement = '') {
 }
 
 it('Vocabulary replacement', async () => {
-  const phone = await openVocabulary()
+  const phone = await openVocabulary({ installed: ['Micro'] })
   await addTerm(phone, 'kwan', 'Quan')
   await phone.pressButton('Back')
   await phone.openTab('Home')
-  await installModel(phone)
 
   await dictateClip(phone, 'call-kwan.wav')
 
@@ -37,16 +34,17 @@ it('Vocabulary replacement', async () => {
 })
 
 it('offers a correction that is saved on Home as a term', async () => {
-  const phone = await openPhone({ subscription: 'active' })
-  await installModel(phone)
+  const phone = await openPhone({
+    subscription: 'active',
+    installed: ['Micro'],
+  })
   await dictateClip(phone, 'call-kwan.wav')
   await getLatestResult(phone).fill('Call Quan')
   await phone.pressButton('Save')
 
   await phone.pressButton('Add Quan to Vocabulary')
 
-  await phone.openTab('Settings')
-  await phone.pressButton('Vocabulary')
+  await phone.openSetting('Vocabulary')
   await expect(phone.getText('Replaces “Kwan”')).toBeVisible()
 })
 

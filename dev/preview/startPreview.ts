@@ -2,7 +2,7 @@ import type { AddressInfo } from 'node:net'
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { build, createServer, mergeConfig, preview } from 'vite'
-import type { PreviewServer, ViteDevServer } from 'vite'
+import type { InlineConfig, PreviewServer, ViteDevServer } from 'vite'
 import { startDevBackend } from '../../src/backend/dev/startDevBackend'
 import { createViteConfig } from '../../src/mobile/dev/createViteConfig'
 import { attachHost } from '../../src/mobile/dev/host/attachHost'
@@ -13,6 +13,11 @@ const HOST = '127.0.0.1'
 const VITE_CONFIG = createViteConfig(
   fileURLToPath(new URL('../../src/mobile/dev', import.meta.url))
 )
+/** Vite follows NODE_ENV, which under Vitest selects React's slow development build. */
+const PRODUCTION_CONFIG: InlineConfig = {
+  define: { 'process.env.NODE_ENV': '"production"' },
+  oxc: { jsx: { development: false } },
+}
 
 interface PreviewOptions {
   port: number
@@ -24,6 +29,7 @@ interface PreviewOptions {
 
 export interface Preview {
   url: string
+  backendUrl: string
   close(): Promise<void>
 }
 
@@ -38,7 +44,7 @@ async function startWebServer({
     build: { outDir: join(outputDirectory, 'bundle') },
   })
   if (!isBundled) return (await createServer(config)).listen()
-  await build(config)
+  await build(mergeConfig(config, PRODUCTION_CONFIG))
   return preview(config)
 }
 
@@ -46,16 +52,21 @@ export async function startPreview(options: PreviewOptions): Promise<Preview> {
   const webServer = await startWebServer(options)
   const httpServer = webServer.httpServer!
   const url = `http://${HOST}:${(httpServer.address() as AddressInfo).port}`
-  const backend = await startDevBackend({ allowedOrigin: url })
+  // On the first run, the engine compiles while the weights download.
+  const [backend, transcriber] = await Promise.all([
+    startDevBackend({ allowedOrigin: url }),
+    createNodeTranscriber(),
+  ])
   attachHost(httpServer, {
     allowedOrigin: url,
     backendUrl: backend.url,
     phonesDirectory: join(options.outputDirectory, 'phones'),
     translator: nodeTranslator,
-    getTranscriber: () => createNodeTranscriber(),
+    transcriber,
   })
   return {
     url,
+    backendUrl: backend.url,
     async close() {
       await Promise.all([webServer.close(), backend.close()])
     },

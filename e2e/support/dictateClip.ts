@@ -8,9 +8,16 @@ export function getLatestResult(phone: Phone) {
 /** Presses the button that starts recording, and resolves when the microphone is open. */
 export async function startRecording(phone: Phone, buttonName = 'Dictate') {
   await phone.pressButton(buttonName)
-  await expect(
-    phone.app.getByRole('button', { name: 'Stop', exact: true })
-  ).toBeEnabled()
+  await expect(phone.getButton('Stop')).toBeEnabled()
+}
+
+/** Leaves the recording running, with the clip on disk. */
+export async function recordClip(phone: Phone, fileName: string) {
+  const timer = phone.app.getByRole('timer')
+  await startRecording(phone)
+  await phone.playClip(fileName)
+  // The timer counts the seconds that have been written.
+  await expect(timer).not.toHaveText((await timer.textContent())!)
 }
 
 /** Starts on Home with a model installed, and ends there with the result shown. */

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import type { TestProject } from 'vitest/node'
 import { startPreview } from '../../dev/preview/startPreview'
+import { prepareInstallations } from './installations'
 
 export default async function setUp(project: TestProject) {
   const outputDirectory = await mkdtemp(join(tmpdir(), 'orbquill-e2e-'))
@@ -12,7 +13,12 @@ export default async function setUp(project: TestProject) {
     isBundled: true,
   })
   project.provide('previewUrl', preview.url)
+  project.provide('backendUrl', preview.backendUrl)
   project.provide('outputDirectory', outputDirectory)
+  project.provide(
+    'installations',
+    await prepareInstallations(preview.backendUrl)
+  )
   return async () => {
     await preview.close()
     await rm(outputDirectory, { recursive: true })

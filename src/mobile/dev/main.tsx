@@ -1,5 +1,5 @@
 import { createRoot } from 'react-dom/client'
-import { Dimensions } from 'react-native'
+import { BackHandler, Dimensions } from 'react-native'
 import { createAppLoader } from '@/runtime/createAppLoader'
 import { sampleDataChannel } from './panel/sampleDataChannel'
 import { phoneStore, trackForegroundApp } from './phone/phoneStore'
@@ -14,6 +14,8 @@ if (phoneStore.getState().hasLargeText) {
   Dimensions.get('window').fontScale = 2
 }
 trackForegroundApp(rootElement, 'orbquill')
+// The preview has no back button, for which react-native-web would log an error.
+BackHandler.addEventListener = () => ({ remove() {} })
 
 const loader = createAppLoader(await createPreviewServices())
 sampleDataChannel.onmessage = async () => {

@@ -13,7 +13,7 @@ import { renderChromiumPdf } from '../node/renderChromiumPdf'
 export interface HostOptions {
   backendUrl: string
   translator: Translator
-  getTranscriber(): Promise<Transcriber>
+  transcriber: Transcriber
 }
 
 export interface ObjectHandle {
@@ -55,7 +55,7 @@ type HostObject = Record<
 /** The host's resources for one launch of the app. */
 export function openHostSession(
   dataDirectory: string,
-  { backendUrl, getTranscriber, translator }: HostOptions
+  { backendUrl, transcriber, translator }: HostOptions
 ): { functions: HostFunctions; close(): Promise<void> } {
   mkdirSync(dataDirectory, { recursive: true })
   const database = openNodeDatabase(join(dataDirectory, 'orbquill.sqlite'))
@@ -85,11 +85,9 @@ export function openHostSession(
         return (user + system) / 1e6
       },
       loadRecognizer: async (...parameters) =>
-        exposeObject(
-          await (await getTranscriber()).loadRecognizer(...parameters)
-        ),
+        exposeObject(await transcriber.loadRecognizer(...parameters)),
       loadVoiceDetector: async (path) =>
-        exposeObject(await (await getTranscriber()).loadVoiceDetector(path)),
+        exposeObject(await transcriber.loadVoiceDetector(path)),
       loadTranslationModel: async (model) =>
         exposeObject(await translator.loadModel(model)),
       generateRandomBase64: nodeCipher.generateRandomBase64,

@@ -1,27 +1,16 @@
 import type { ReactElement } from 'react'
-import { clipChannel, openAppLink } from '../phone/phoneEvents'
+import { openAppLink } from '../phone/phoneEvents'
 import { phoneStore } from '../phone/phoneStore'
+import { ClipButtons } from './ClipButtons'
 import { PhoneCheckbox, PhoneSelect } from './controls'
 import { sampleDataChannel } from './sampleDataChannel'
-
-const CLIP_URLS = import.meta.glob<string>('./*.wav', {
-  base: '../../../../dev/speech/samples',
-  query: '?url',
-  import: 'default',
-  eager: true,
-})
 
 export function Panel(): ReactElement {
   return (
     <aside>
       <h1>Orbquill preview</h1>
       <h2>Speak</h2>
-      <p>Start a dictation, then play a clip into the microphone.</p>
-      {Object.entries(CLIP_URLS).map(([path, url]) => (
-        <button key={path} onClick={() => clipChannel.postMessage(url)}>
-          Play {path.split('/').at(-1)}
-        </button>
-      ))}
+      <ClipButtons />
       <PhoneCheckbox
         label="Use this computer’s microphone"
         field="usesComputerMicrophone"

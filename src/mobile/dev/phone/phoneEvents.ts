@@ -4,6 +4,10 @@ import { phoneStore } from './phoneStore'
 export const linkChannel = new BroadcastChannel('link')
 export const clipChannel = new BroadcastChannel('clip')
 
+export type ClipEnd = 'finished' | 'microphoneClosed'
+/** Carries a `ClipEnd` back to the panel. */
+export const clipEndChannel = new BroadcastChannel('clipEnd')
+
 export function openAppLink(url: string): void {
   if (phoneStore.getState().isAppRunning) {
     phoneStore.setState({ foregroundApp: 'orbquill' })

@@ -1,7 +1,8 @@
 import type { Microphone, MicrophoneListener } from '@/services/Microphone'
 import { SAMPLE_RATE } from '@/services/Microphone'
 import { convertToPcm16 } from '@/utils/convertToPcm16'
-import { clipChannel } from '../phone/phoneEvents'
+import { clipChannel, clipEndChannel } from '../phone/phoneEvents'
+import type { ClipEnd } from '../phone/phoneEvents'
 import { phoneStore, subscribeToPhoneValue } from '../phone/phoneStore'
 
 const BUFFER_DURATION_MS = 100
@@ -51,17 +52,26 @@ async function loadClip(url: string): Promise<Float32Array> {
 export function createPreviewMicrophone(): Microphone {
   let capture: { listener: MicrophoneListener; stopSource: StopSource } | null =
     null
-  let remainingClip: Float32Array = new Float32Array()
+  let remainingClip: Float32Array | null = null
+
+  function endClip(reason: ClipEnd): void {
+    remainingClip = null
+    clipEndChannel.postMessage(reason)
+  }
 
   function deliverSamples(samples: Float32Array): void {
     if (phoneStore.getState().isCallActive) return
-    samples.set(remainingClip.subarray(0, samples.length))
-    remainingClip = remainingClip.subarray(samples.length)
+    if (remainingClip) {
+      samples.set(remainingClip.subarray(0, samples.length))
+      remainingClip = remainingClip.subarray(samples.length)
+      if (remainingClip.length === 0) endClip('finished')
+    }
     capture?.listener.onSamples(convertToPcm16(samples))
   }
 
   clipChannel.onmessage = async ({ data: url }) => {
-    if (capture) remainingClip = await loadClip(url)
+    remainingClip = await loadClip(url)
+    if (!capture) endClip('microphoneClosed')
   }
   subscribeToPhoneValue(
     (phone) => phone.isCallActive,
@@ -80,7 +90,7 @@ export function createPreviewMicrophone(): Microphone {
     async stop() {
       capture?.stopSource()
       capture = null
-      remainingClip = new Float32Array()
+      if (remainingClip) endClip('microphoneClosed')
     },
   }
 }
