@@ -27,6 +27,9 @@ export async function createKeyboardRuntime(
     getTerms: recording.vocabulary.getTerms,
   })
   const keyboardMode = createKeyboardMode(dependencies)
+  recording.modelLibrary.store.subscribe(({ keyboardModel }, previous) => {
+    if (previous.keyboardModel && !keyboardModel) void keyboardMode.turnOff()
+  })
   return {
     keyboardSettings,
     keyboardMode,

@@ -201,6 +201,21 @@ describe('failures', () => {
     expect(fixture.getProgress(id)).toMatchObject({ errorCode: 'noModel' })
   })
 
+  it('continues with another model when its own is deleted', async () => {
+    const fixture = await createMeetingsFixture()
+    const { modelLibrary, transcriber } = fixture
+    const [, remainingModel] = modelLibrary.listUsableModels()
+    transcriber.onLoad = vi.fn().mockImplementationOnce(() => {
+      modelLibrary.listUsableModels = () => [remainingModel]
+      modelLibrary.getActiveModel = () => remainingModel
+      throw new Error('no such file')
+    })
+
+    const id = await processSpeech(fixture, 'Good morning.')
+
+    expect(await fixture.getTranscript(id)).toBe('Good morning.')
+  })
+
   it('reports a corrupt model', async () => {
     const fixture = await createMeetingsFixture()
     fixture.transcriber.onLoad = failDecoding

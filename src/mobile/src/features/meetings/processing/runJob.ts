@@ -3,6 +3,7 @@ import type {
   FormattingOptions,
   FormattingSettings,
 } from '@/features/formatting/formatTranscript'
+import type { SelectedModel } from '@/features/models/types'
 import { extractNotes } from '@/features/notes/extractNotes'
 import { mapInBatches } from '@/features/notes/mapInBatches'
 import { ModelLoadError } from '@/features/speech/types'
@@ -58,20 +59,24 @@ async function transcribeWithJobModel(
   job: Job,
   run: JobRun
 ): Promise<Omit<Transcript, 'text'>> {
-  const { modelLibrary } = dependencies
-  const model =
-    modelLibrary
-      .listUsableModels()
-      .find(({ modelId }) => modelId === job.modelId) ??
-    modelLibrary.getActiveModel()
+  const { jobRepository, modelLibrary } = dependencies
+  const findUsableModel = (id: string | null): SelectedModel | undefined =>
+    modelLibrary.listUsableModels().find(({ modelId }) => modelId === id)
+  const model = findUsableModel(job.modelId) ?? modelLibrary.getActiveModel()
   if (!model) throw new ProcessingError('noModel')
   try {
     return await transcribeMeeting(dependencies, job, model, run)
   } catch (error) {
-    const isCorrupt =
-      error instanceof ModelLoadError &&
-      (await modelLibrary.removeIfCorrupt(model.modelId))
-    throw isCorrupt ? new ProcessingError('modelCorrupt') : error
+    if (!(error instanceof ModelLoadError)) throw error
+    if (await modelLibrary.removeIfCorrupt(model.modelId))
+      throw new ProcessingError('modelCorrupt')
+    if (findUsableModel(model.modelId)) throw error
+
+    // The model was deleted during the job. Another continues from the last checkpoint.
+    const jobs = await jobRepository.listJobs()
+    const storedJob = jobs.find(({ meetingId }) => meetingId === job.meetingId)
+    if (!storedJob) throw error
+    return transcribeWithJobModel(dependencies, storedJob, run)
   }
 }
 
