@@ -9,6 +9,7 @@ import {
   openRoute,
   pressText,
   renderApp,
+  runAndSettle,
 } from './test/app/renderApp'
 
 const PAYWALL_TEXT = 'Restore purchases'
@@ -157,4 +158,56 @@ it('renders the keyboard in Voice Studio', async () => {
   expect(
     screen.getByText(/^q$/i, { includeHiddenElements: true })
   ).toBeOnTheScreen()
+})
+
+it('closes the microphone when the keyboard’s last model is deleted', async () => {
+  const { runtime, services } = await renderApp()
+  await runAndSettle(runtime.keyboardMode.turnOn)
+
+  await runAndSettle(() => runtime.modelLibrary.deleteModel('micro'))
+
+  expect(services.microphone.isOpen()).toBe(false)
+})
+
+describe('a purchase after a locked widget', () => {
+  async function pressLockedWidget(action: string) {
+    const { runtime, services } = await renderApp({ isSubscribed: false })
+    const { linkToken } = JSON.parse(
+      services.sharedContainer.documents.get('widget')!
+    )
+    await runAndSettle(() =>
+      services.links.emitUrl(`orbquill://widget/${action}?token=${linkToken}`)
+    )
+    return () => runAndSettle(() => runtime.subscription.purchasePlan('yearly'))
+  }
+
+  const listOpenRoutes = () =>
+    getRootNavigation()
+      .getState()
+      .routes.map(({ name }: { name: string }) => name)
+
+  it('continues to the widget’s screen', async () => {
+    const purchasePlan = await pressLockedWidget('calendar')
+
+    await purchasePlan()
+
+    expect(listOpenRoutes()).toEqual(['Tabs', 'Calendar'])
+  })
+
+  it('does not start a dictation', async () => {
+    const purchasePlan = await pressLockedWidget('dictate')
+
+    await purchasePlan()
+
+    expect(listOpenRoutes()).toEqual(['Tabs'])
+  })
+
+  it('ignores the widget once its Paywall was closed', async () => {
+    const purchasePlan = await pressLockedWidget('calendar')
+    await pressText('Close')
+
+    await purchasePlan()
+
+    expect(listOpenRoutes()).toEqual(['Tabs'])
+  })
 })

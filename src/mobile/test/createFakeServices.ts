@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios'
 import { vi } from 'vitest'
 import { createHttpClient } from '@/api/createHttpClient'
 import type { AppServices } from '@/services/AppServices'
+import { createEmitter } from '@/utils/createEmitter'
 import { verifyCannedToken } from '../../backend/dev/verifyCannedToken'
 import { nodeCipher } from '../dev/node/nodeCipher'
 import { openNodeDatabase } from '../dev/node/openNodeDatabase'
@@ -47,6 +48,13 @@ function createFakeHttpClient(): AxiosInstance {
 /** A new installation on an online phone, with every permission granted and no purchase. */
 export function createFakeServices() {
   const fileStore = createFakeFileStore()
+  const urls = createEmitter<string>()
+  const links = {
+    getInitialUrl: async () => null,
+    subscribe: urls.subscribe,
+    emitUrl: urls.emit,
+    openUrl: async () => {},
+  }
   return {
     billing: createFakeBilling(),
     biometrics: { authenticateOwner: async () => 'confirmed' as const },
@@ -65,11 +73,7 @@ export function createFakeServices() {
     keepAwake: { setEnabled() {} },
     keyValueStorage: createFakeKeyValueStorage(),
     lifecycle: createFakeLifecycle(),
-    links: {
-      getInitialUrl: async () => null,
-      subscribe: () => () => {},
-      openUrl: async () => {},
-    },
+    links,
     microphone: createFakeMicrophone(),
     microphoneService: createFakeMicrophoneService(),
     network: createFakeNetwork(),

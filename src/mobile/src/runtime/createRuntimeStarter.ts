@@ -64,6 +64,7 @@ export function createRuntimeStarter(
       widgetPublisher: createWidgetPublisher({
         ...dependencies,
         getUnlockedUntil: core.subscription.getUnlockedUntil,
+        subscribeToVerdicts: core.subscription.subscribeToVerdicts,
       }),
     }
   }

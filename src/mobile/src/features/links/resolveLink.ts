@@ -20,6 +20,8 @@ export type LinkTarget = {
     routeName: Name
     params?: RootStackParamList[Name]
     shouldTurnOnKeyboardMode?: boolean
+    /** Replaces the Paywall once the app is unlocked. */
+    unlockedTarget?: LinkTarget
   }
 }[keyof RootStackParamList]
 
@@ -43,14 +45,11 @@ async function redeemLaunchToken(
   return isRecent(launch.createdAt, Date.now(), USER_ACTION_TIMEOUT_MS)
 }
 
-async function resolveWidgetLink(
-  { accessStore, widgetPublisher }: LinkDependencies,
+async function resolveWidgetAction(
+  { widgetPublisher }: LinkDependencies,
   action: WidgetAction,
   token: string | null
 ): Promise<LinkTarget> {
-  if (!accessStore.getState().isEntitled) {
-    return { routeName: 'Paywall', params: { feature: 'widgets' } }
-  }
   switch (action) {
     case 'calendar':
       return { routeName: 'Calendar' }
@@ -69,6 +68,21 @@ async function resolveWidgetLink(
         routeName: 'KeyboardModeReady',
         shouldTurnOnKeyboardMode: await widgetPublisher.redeemLinkToken(token),
       }
+  }
+}
+
+async function resolveWidgetLink(
+  dependencies: LinkDependencies,
+  action: WidgetAction,
+  token: string | null
+): Promise<LinkTarget> {
+  if (dependencies.accessStore.getState().isEntitled)
+    return resolveWidgetAction(dependencies, action, token)
+  return {
+    routeName: 'Paywall',
+    params: { feature: 'widgets' },
+    // Without the token, a purchase does not open the microphone.
+    unlockedTarget: await resolveWidgetAction(dependencies, action, null),
   }
 }
 

@@ -1,6 +1,8 @@
 import type { Plan } from '@orbquill/contracts/entitlement'
 import type { AppServices } from '@/services/AppServices'
 import type { Billing } from '@/services/Billing'
+import { createEmitter } from '@/utils/createEmitter'
+import type { Unsubscribe } from '@/utils/createEmitter'
 import { createAccessTracker } from './createAccessTracker'
 import type { AccessTracker } from './createAccessTracker'
 import { createEntitlementChecker } from './createEntitlementChecker'
@@ -15,6 +17,8 @@ export type PurchaseOutcome = CheckOutcome | 'pending' | 'canceled'
 export interface Subscription extends Omit<AccessTracker, 'updateAccess'> {
   store: SubscriptionStore
   checkEntitlement: CheckEntitlement
+  /** Each verdict moves `getUnlockedUntil`, even when the access stays the same. */
+  subscribeToVerdicts(listener: () => void): Unsubscribe
   /** Rejects with a `BillingError`. */
   purchasePlan(plan: Plan): Promise<PurchaseOutcome>
   /** Rejects with a `BillingError`. */
@@ -36,10 +40,12 @@ export async function createSubscription(
   const store = await createSubscriptionStore(keyValueStorage)
   const { accessStore, getUnlockedUntil, updateAccess } =
     createAccessTracker(store)
+  const verdicts = createEmitter()
+  verdicts.subscribe(updateAccess)
   const checkEntitlement = createEntitlementChecker({
     ...dependencies,
     store,
-    onVerdict: updateAccess,
+    onVerdict: verdicts.emit,
   })
 
   function refreshAccess(): void {
@@ -66,6 +72,7 @@ export async function createSubscription(
     accessStore,
     getUnlockedUntil,
     checkEntitlement,
+    subscribeToVerdicts: verdicts.subscribe,
     async purchasePlan(plan) {
       const result = await billing.purchasePlan(plan)
       if (result.status !== 'purchased') return result.status

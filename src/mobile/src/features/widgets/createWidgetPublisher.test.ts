@@ -10,6 +10,7 @@ beforeEach(() => void vi.useFakeTimers({ now: new Date(2027, 0, 3, 12) }))
 afterEach(() => void vi.useRealTimers())
 
 async function createFixture() {
+  const verdicts = createEmitter()
   const dependencies = {
     ...createContainerServices(),
     device: createFakeDevice(),
@@ -18,6 +19,7 @@ async function createFixture() {
     },
     accessStore: createFakeAccessStore({ isEntitled: true }),
     recordChanges: createEmitter(),
+    subscribeToVerdicts: verdicts.subscribe,
     getUnlockedUntil: vi.fn((): number | null => Date.UTC(2027, 1, 1)),
   }
   const publisher = createWidgetPublisher(dependencies)
@@ -25,7 +27,14 @@ async function createFixture() {
     widgetDocumentSchema.parse(await dependencies.readJson('widget'))
   const { linkToken } = await readWidget()
   const reloadWidgets = vi.spyOn(dependencies.sharedContainer, 'reloadWidgets')
-  return { ...dependencies, publisher, readWidget, linkToken, reloadWidgets }
+  return {
+    ...dependencies,
+    verdicts,
+    publisher,
+    readWidget,
+    linkToken,
+    reloadWidgets,
+  }
 }
 
 it('publishes the counts of the last seven local days', async () => {
@@ -75,6 +84,16 @@ it('locks the widgets and withdraws the counts when the subscription lapses', as
     wordCountsByDate: {},
     linkToken,
   })
+})
+
+it('extends the unlock after a subscription check', async () => {
+  const { getUnlockedUntil, verdicts, readWidget } = await createFixture()
+  const extendedUntil = Date.UTC(2027, 2, 1)
+
+  getUnlockedUntil.mockReturnValue(extendedUntil)
+  verdicts.emit()
+
+  expect((await readWidget()).unlockedUntil).toBe(extendedUntil)
 })
 
 it('accepts a token once', async () => {

@@ -10,7 +10,7 @@ import {
 } from '@/features/handoff/documents'
 import type { AccessStore } from '@/features/subscription/types'
 import type { AppServices } from '@/services/AppServices'
-import type { Emitter } from '@/utils/createEmitter'
+import type { Emitter, Unsubscribe } from '@/utils/createEmitter'
 
 const CHART_DAY_COUNT = 7
 
@@ -28,6 +28,7 @@ interface WidgetDependencies extends Pick<
   recordChanges: Emitter<void>
   /** Unix milliseconds. Null without a subscription. */
   getUnlockedUntil(): number | null
+  subscribeToVerdicts(listener: () => void): Unsubscribe
 }
 
 /** Keeps the `widget` document current for the life of the process. */
@@ -79,7 +80,8 @@ export function createWidgetPublisher(
   )
   dependencies.recordChanges.subscribe(schedulePublication)
   dependencies.accessStore.subscribe(schedulePublication)
-  // A renewal moves `unlockedUntil` without changing the access.
+  dependencies.subscribeToVerdicts(schedulePublication)
+  // A clock change moves the chart's dates and `unlockedUntil`.
   dependencies.lifecycle.subscribeToForeground(schedulePublication)
   schedulePublication()
 
