@@ -1,10 +1,42 @@
 import { settingsDocumentSchema } from '@orbquill/contracts/keyboardSettings'
-import type { TypingOptions } from '@orbquill/contracts/keyboardSettings'
+import type {
+  SettingsDocument,
+  TypingOptions,
+} from '@orbquill/contracts/keyboardSettings'
 import type { EngineContext } from '../engine/types'
 import { resetLearnedWords } from '../typing/learnedWords'
 import { parseJson } from '../utils/parseJson'
 
 export const SETTINGS_DOCUMENT_NAME = 'settings'
+
+/** Timestamps decide only between two new changes, because the clock can be set back. */
+function listKeyboardOverrides(
+  { preferences, state }: EngineContext,
+  settings: SettingsDocument
+): (keyof TypingOptions)[] {
+  const { typingOptionsUpdatedAt, appOptionsUpdatedAt } = preferences.get()
+  const changes = Object.entries(typingOptionsUpdatedAt) as [
+    keyof TypingOptions,
+    number,
+  ][]
+  return changes
+    .filter(([name, keyboardTimeMs]) => {
+      const appTimeMs = settings.typingOptionsUpdatedAt[name]
+      if (appTimeMs === undefined || appTimeMs === appOptionsUpdatedAt[name])
+        return true
+      return appTimeMs < keyboardTimeMs && keyboardTimeMs <= state.timeMs
+    })
+    .map(([name]) => name)
+}
+
+function pickFields<Source>(
+  source: Source,
+  names: (keyof Source)[]
+): Partial<Source> {
+  return Object.fromEntries(
+    names.map((name) => [name, source[name]])
+  ) as Partial<Source>
+}
 
 /** An absent or malformed document leaves the current settings in place. */
 export function applySettingsDocument(
@@ -17,24 +49,21 @@ export function applySettingsDocument(
   const { typingOptions, typingOptionsUpdatedAt, learnedWordsResetAt } =
     preferences.get()
 
-  const optionNames = Object.keys(typingOptions) as (keyof TypingOptions)[]
-  const laterKeyboardChanges = optionNames
-    .filter(
-      (name) =>
-        (typingOptionsUpdatedAt[name] ?? 0) >
-        (settings.typingOptionsUpdatedAt[name] ?? 0)
-    )
-    .map((name) => [name, typingOptions[name]])
+  const overrides = listKeyboardOverrides(context, settings)
   preferences.update({
     appearance: settings.appearance,
     typingOptions: {
       ...settings.typingOptions,
-      ...Object.fromEntries(laterKeyboardChanges),
+      ...pickFields(typingOptions, overrides),
     },
+    typingOptionsUpdatedAt: pickFields(typingOptionsUpdatedAt, overrides),
+    appOptionsUpdatedAt: settings.typingOptionsUpdatedAt,
   })
 
   predictor.setVocabulary(settings.vocabularyPhrases)
-  const requestedResetAt = settings.learnedWordsResetAt ?? 0
-  if (requestedResetAt > learnedWordsResetAt)
-    resetLearnedWords(context, requestedResetAt)
+  const requestedResetAt = settings.learnedWordsResetAt
+  if (requestedResetAt !== null && requestedResetAt !== learnedWordsResetAt) {
+    resetLearnedWords(context)
+    preferences.update({ learnedWordsResetAt: requestedResetAt })
+  }
 }

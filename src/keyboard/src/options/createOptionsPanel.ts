@@ -29,7 +29,7 @@ export function createOptionsPanel(
         emitEffect({ type: 'announce', text: labels.options.resetQuestion })
       } else if (elementId === CONFIRM_BUTTON_ID) {
         resetStep = 'done'
-        resetLearnedWords(context, state.timeMs)
+        resetLearnedWords(context)
         emitEffect({ type: 'announce', text: labels.options.resetDone })
       } else {
         const controls = [

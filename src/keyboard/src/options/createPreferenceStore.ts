@@ -22,11 +22,15 @@ const STORAGE_KEY = 'preferences'
 const preferencesSchema = z.object({
   appearance: appearanceSchema,
   typingOptions: typingOptionsSchema,
+  /** The changes made on the keyboard that the app has not overridden. */
   typingOptionsUpdatedAt: settingsDocumentSchema.shape.typingOptionsUpdatedAt,
+  /** The app's `typingOptionsUpdatedAt` when it was last read. */
+  appOptionsUpdatedAt: settingsDocumentSchema.shape.typingOptionsUpdatedAt,
   layoutLanguage: z.enum(KEYBOARD_LANGUAGES),
   /** The first system language at the last start. */
   systemLanguage: z.enum(KEYBOARD_LANGUAGES),
   oneHandedSide: z.nullable(z.enum(['left', 'right'])),
+  /** The app's reset that was applied last. */
   learnedWordsResetAt: z.number(),
 })
 export type Preferences = z.infer<typeof preferencesSchema>
@@ -36,6 +40,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   appearance: DEFAULT_APPEARANCE,
   typingOptions: DEFAULT_TYPING_OPTIONS,
   typingOptionsUpdatedAt: {},
+  appOptionsUpdatedAt: {},
   layoutLanguage: 'en',
   systemLanguage: 'en',
   oneHandedSide: null,

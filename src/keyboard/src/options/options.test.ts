@@ -120,6 +120,23 @@ describe('settings document', () => {
     expect(keyboard.findElement('key-1') !== undefined).toBe(hasNumberRow)
   })
 
+  it('keeps a change on the keyboard after the clock is set back', () => {
+    const settings = {
+      typingOptionsUpdatedAt: { numberRow: Number.MAX_SAFE_INTEGER },
+    }
+    const keyboard = createTestKeyboard({
+      documents: { settings: createSettingsContent(settings) },
+    })
+    toggleOption(keyboard, 'Number row')
+
+    keyboard.writeDocument(
+      'settings',
+      createSettingsContent({ ...settings, vocabularyPhrases: ['Orbquill'] })
+    )
+
+    expect(keyboard.findElement('key-1')).toBeDefined()
+  })
+
   it('suggests vocabulary phrases', () => {
     const settings = createSettingsContent({ vocabularyPhrases: ['Orbquill'] })
     const keyboard = createTestKeyboard({ documents: { settings } })

@@ -100,6 +100,18 @@ describe('learning', () => {
     expect(typeInField(keyboard, { id: 'third' }, 'teh ')).toBe('I saw the ')
   })
 
+  it('forgets every word when it is reset after the clock is set back', () => {
+    const settings = createSettingsContent({ learnedWordsResetAt: 2 })
+    const keyboard = revertInTwoFields({}, { documents: { settings } })
+
+    keyboard.writeDocument(
+      'settings',
+      createSettingsContent({ learnedWordsResetAt: 1 })
+    )
+
+    expect(typeInField(keyboard, { id: 'third' }, 'teh ')).toBe('I saw the ')
+  })
+
   it("applies the app's reset only once", () => {
     const documents = {
       settings: createSettingsContent({ learnedWordsResetAt: 1 }),

@@ -37,11 +37,7 @@ export function recordRevertedCorrection(
   schedulePersist(context)
 }
 
-export function resetLearnedWords(
-  context: EngineContext,
-  timeMs: number
-): void {
+export function resetLearnedWords(context: EngineContext): void {
   context.predictor.resetLearnedWords()
   persistLearnedWords(context)
-  context.preferences.update({ learnedWordsResetAt: timeMs })
 }

@@ -11,6 +11,7 @@ import type { Delivery } from './createDelivery'
 import { createHandoffClient } from './createHandoffClient'
 import type { HandoffClient } from './createHandoffClient'
 import type { Notices } from './createNotices'
+import type { NoticeCode } from './labels/en'
 
 /** Turns the user's taps into requests, and each response into text, a notice or a link. */
 export interface VoiceRequests {
@@ -37,6 +38,7 @@ export function createVoiceRequests(
   let nonce = ''
   let idCount = 0
   let lastTranslation: KeyboardTranslationRequest | null = null
+  let lastPrivateRequestId: string | null = null
 
   function createId(): string {
     return `${nonce}-${++idCount}`
@@ -75,10 +77,19 @@ export function createVoiceRequests(
       openTranslate(context, lastTranslation.selectedText)
   }
 
+  /** The usual notices point to audio in the app, which keeps none from a private field. */
+  function getNoticeCode({ requestId, errorCode }: ErrorResponse): NoticeCode {
+    const offersRecovery =
+      errorCode === 'interrupted' || errorCode === 'engineFailed'
+    return offersRecovery && requestId === lastPrivateRequestId
+      ? 'privateAudioDiscarded'
+      : errorCode
+  }
+
   function handleResponse(response: FinalResponse, wasAttached: boolean): void {
     notices.dismiss()
     if (response.status === 'error') {
-      notices.show(response.errorCode)
+      notices.show(getNoticeCode(response))
       if (wasAttached) openRemedy(response)
     } else if (response.status === 'transcribed') {
       delivery.deliverResult(response, wasAttached)
@@ -104,9 +115,11 @@ export function createVoiceRequests(
       if (!state.environment.hasFullAccess) return notices.show('noFullAccess')
       if (isBusy()) return
       if (!client.isKeyboardModeOn()) return requestKeyboardMode()
+      const requestId = createId()
+      if (state.field.isPrivate) lastPrivateRequestId = requestId
       client.sendRequest({
         type: 'dictation',
-        requestId: createId(),
+        requestId,
         startedAt: state.timeMs,
         stoppedAt: null,
         language: preferences.getLayoutLanguage(),

@@ -33,6 +33,8 @@ export const de: VoiceLabels = {
     modelCorrupt: 'Das Modell ist beschädigt. Lade es in Orbquill erneut.',
     engineFailed:
       'Transkription fehlgeschlagen. Versuche es in Orbquill erneut.',
+    privateAudioDiscarded:
+      'Fehlgeschlagen. Private Felder speichern kein Audio. Diktiere erneut.',
     notEntitled: 'Zum Übersetzen brauchst du ein Abo in Orbquill.',
     missingPacks: 'Lade zum Übersetzen die Sprachen in Orbquill.',
     tooLong: 'Zu lang für die Tastatur. Teile die Auswahl mit Orbquill.',

@@ -30,6 +30,8 @@ export const en = {
     storageFull: 'Your phone is out of storage. Free some to dictate.',
     modelCorrupt: 'The speech model is damaged. Download it again in Orbquill.',
     engineFailed: 'That could not be transcribed. Try again in Orbquill.',
+    privateAudioDiscarded:
+      'That dictation failed. Private fields keep no audio, so say it again.',
     notEntitled: 'Translation needs a subscription in Orbquill.',
     missingPacks: 'Download the languages in Orbquill to translate.',
     tooLong: 'Too long for the keyboard. Share the selection to Orbquill.',

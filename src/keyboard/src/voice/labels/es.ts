@@ -30,6 +30,8 @@ export const es: VoiceLabels = {
     storageFull: 'El almacenamiento está lleno. Libera espacio para dictar.',
     modelCorrupt: 'El modelo está dañado. Vuelve a descargarlo en Orbquill.',
     engineFailed: 'No se ha podido transcribir. Reinténtalo en Orbquill.',
+    privateAudioDiscarded:
+      'Ha fallado. Un campo privado no guarda audio. Vuelve a dictar.',
     notEntitled: 'La traducción requiere una suscripción en Orbquill.',
     missingPacks: 'Descarga los idiomas en Orbquill para traducir.',
     tooLong: 'Demasiado texto para el teclado. Compártelo con Orbquill.',

@@ -31,6 +31,8 @@ export const fr: VoiceLabels = {
     storageFull: 'Le stockage est plein. Libérez de l’espace pour dicter.',
     modelCorrupt: 'Le modèle est endommagé. Retéléchargez-le dans Orbquill.',
     engineFailed: 'La transcription a échoué. Réessayez dans Orbquill.',
+    privateAudioDiscarded:
+      'Échec. Un champ privé ne conserve pas l’audio. Dictez à nouveau.',
     notEntitled: 'La traduction demande un abonnement dans Orbquill.',
     missingPacks: 'Téléchargez les langues dans Orbquill pour traduire.',
     tooLong: 'Trop long pour le clavier. Partagez la sélection avec Orbquill.',
