@@ -26,9 +26,11 @@ const POSSIBLE_NAME =
 const WORD_BEFORE_NAME =
   /\b(ask|asked|tell|told|call|called|met|meet|saw|email|text|with|for|from|in|on|at|by|of|until|since|about|next|last|hi|hey|dear) ?$/i
 const WORD_BEFORE_VERB =
-  /\b(i|you|we|he|she|it|they|please|will|can|should|must|let['’]s|then|just) ?$/i
+  /\b(i|you|we|he|she|it|they|please|will|can|should|must|let['’]s) ?$/i
 const DETERMINER = /\b(a|an|the|my|your|his|her|our|their) ?$/i
 const WORD_BEFORE_SUBJECT = /\b(think|hope|if|when|because) ?$/i
+const WORD_BEFORE_NOUN =
+  /\b(the|at|in|on|of|by|for|from|with|near|about|\w{3,}ed) ?$/i
 /** A "to" or an "and" that no verb follows: "spoke to", "Sam and". */
 const PHRASE_BEFORE_NOUN =
   /\b((go|went|been|came|moved|speak|spoke|talk|talked|talking|thanks|hi|it|this|that) to|[A-Z][a-z]+ (and|or)) ?$/
@@ -92,13 +94,11 @@ function startsWithCompoundName(
 ): boolean {
   const [, firstWord, secondWord] = /^(\w+) ([A-Z][a-z]+)\b/.exec(text) ?? []
   if (!firstWord || NON_NAME_WORD.test(firstWord)) return false
-  // A verb can precede a name: "to watch Friends".
-  const canBeVerb =
-    WORD_BEFORE_VERB.test(textBefore) ||
-    (/(\b(to|and|or)|,) ?$/.test(textBefore) &&
-      !PHRASE_BEFORE_NOUN.test(textBefore))
+  // Elsewhere the first word can be a verb: "to watch Friends".
+  const expectsNoun =
+    WORD_BEFORE_NOUN.test(textBefore) || PHRASE_BEFORE_NOUN.test(textBefore)
   return (
-    !canBeVerb &&
+    expectsNoun &&
     isCommonWord(secondWord) &&
     !POSSIBLE_NAME.test(secondWord) &&
     !startsWithListedName(text.slice(firstWord.length + 1), '')

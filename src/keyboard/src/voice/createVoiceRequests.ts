@@ -5,6 +5,7 @@ import type {
   KeyboardTranslationRequest,
 } from '@orbquill/contracts/handoff'
 import type { EngineContext } from '../engine/types'
+import { isQueryField } from '../insertion/fitDictation'
 import { openKeyboardMode, openModels, openTranslate } from './appLinks'
 import { canShowInField } from './createDelivery'
 import type { Delivery } from './createDelivery'
@@ -126,6 +127,7 @@ export function createVoiceRequests(
         enabledLanguages: preferences.getEnabledLanguages(),
         sourceApp: state.field.sourceApp,
         isPrivate: state.field.isPrivate,
+        isQuery: isQueryField(state.field.type),
       })
     },
     translateSelection() {

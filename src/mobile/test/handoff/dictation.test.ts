@@ -131,6 +131,17 @@ describe('a keyboard dictation', () => {
     expect(await fixture.listStoredDictations()).toEqual([])
   })
 
+  it('keeps command words in a search field', async () => {
+    const fixture = await createHandoffFixture({
+      field: { type: 'search' },
+      getTranscript: () => 'Late period.',
+    })
+
+    await fixture.completeDictation()
+
+    expect(fixture.keyboard.getText()).toBe('Late period')
+  })
+
   it('names the app that it was made in', async () => {
     const fixture = await createHandoffFixture({
       field: { sourceApp: 'Notes' },

@@ -98,7 +98,7 @@ describe('spoken commands', () => {
 describe('a command word that can be a noun', () => {
   it.each([
     ['a process noun', 'They extended the application period'],
-    ['a name', 'That was the Obama period.'],
+    ['a name', 'That was the Civil War period.'],
     ['a heading', 'Notice period is two weeks.'],
     ['a preposition of time', 'We met during the harvest period.'],
     ['an unknown adjective', 'It was a weird period.'],
@@ -118,11 +118,16 @@ describe('a command word that can be a noun', () => {
   it.each([
     ['a complete noun phrase', 'Pick up the milk period.', 'Pick up the milk.'],
     ['a verb', 'The application arrived period.', 'The application arrived.'],
-    ['a pause', 'I sent the application, period.', 'I sent the application.'],
+    ['a pause', 'I lost the application, period.', 'I lost the application.'],
+    [
+      'a verb with another object',
+      'Send the application period.',
+      'Send the application.',
+    ],
     [
       'other spoken marks',
-      'Sam comma send the application period',
-      'Sam, send the application.',
+      'Sam comma check the application period',
+      'Sam, check the application.',
     ],
     ['pauses on both sides', 'Wait, dash, never mind.', 'Wait – never mind.'],
     ['its counterpart', 'He said quote hello unquote.', 'He said "hello".'],

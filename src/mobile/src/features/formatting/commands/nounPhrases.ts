@@ -27,13 +27,14 @@ function getCompoundEvidence(
 ): LiteralEvidence {
   const { tokens, startIndex, command } = context
   const { compound } = command
-  const modifiers = tokens.slice(index + 1, startIndex)
-  if (!compound?.isModifierPhrase(modifiers.map(({ key }) => key)))
+  const modifiers = tokens.slice(index + 1, startIndex).map(({ text }) => text)
+  if (
+    !compound?.isModifierPhrase(modifiers) ||
+    followsPhrase(tokens, index, compound.excludedPrefixes)
+  )
     return 'none'
 
-  const phrase = [tokens[index].key, ...modifiers.map(({ text }) => text)].join(
-    ' '
-  )
+  const phrase = [tokens[index].key, ...modifiers].join(' ')
   const isProbable =
     compound.typicalPattern.test(phrase) ||
     followsPhrase(tokens, index, compound.prepositions) ||

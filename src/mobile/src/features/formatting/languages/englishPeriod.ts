@@ -15,20 +15,21 @@ const NON_MODIFIERS = parsePhrases(
 const FINAL_NOUNS = parsePhrases(
   `morning, evening, meeting, wedding, building, question, information, presentation, station,
   attention, patience, document, attachment, appointment, apartment, moment, hospital, opportunity,
-  lot, bit, minute, call, ride, message, problem, plan, idea`
+  package, proposal, lot, bit, minute, call, ride, message, problem, plan, idea, break`
 )
 
-/** A contraction, a plural or a third-person verb; not "business", "crisis" or "sales". */
-const INFLECTED_WORD = /'|^(?!(sales|earnings|savings|claims)$).*[^sui]s$/
+/** A contraction, a plural or a third-person verb; not "business", "sales" or "Christmas". */
+const INFLECTED_WORD = /'|^(?!(sales|earnings|savings|claims)$)[a-z].*[^sui]s$/
 /** A last word that is an adverb, a pronoun, or a verb after its subject: "the package arrived". */
 const PREDICATE_END =
   /(?<!week|month|quarter|year)ly$|thing$|(?<!ly) \S+[^e]ed$/
 
 /** The suffixes of process nouns and of adjectives: "application", "renewal", "introductory". */
-const MODIFIER_SUFFIX = '\\S{3}(tion|sion|ment|ance|ence|ity|ship|al|[ao]ry|ic)'
+const MODIFIER_SUFFIX =
+  '\\S{3}(tion|sion|ment|ance|ence|ity|ship|al|age|[ao]ry|ic)'
 /** Nouns of time and of contracts, which have no such suffix. */
 const TIME_NOUN =
-  '\\b(time|spring|summer|winter|holiday|lunch|class|exam|study|rest|notice|pay|tax|loan|lease|contract|return|refund|review|survey|sales?|claims?|recovery|lockdown|launch|\\S*war)'
+  '\\b(time|spring|summer|winter|holiday|lunch|class|exam|study|rest|notice|pay|tax|loan|lease|contract|return|refund|review|survey|sales?|claims?|recovery|lockdown|launch|growth|\\S*war)'
 const DURATION =
   '(\\d|one|two|three|four|five|six|seven|ten|twelve|teen|ty) (minute|hour|day|week|month|year)'
 
@@ -52,12 +53,15 @@ export const PERIOD_COMMAND: Command = {
     isModifierPhrase,
     // The last alternatives are a gerund, a year, a hyphenated word and a name.
     typicalPattern: new RegExp(
-      `(${MODIFIER_SUFFIX}|${TIME_NOUN}|${DURATION}|\\S{3}ing|\\d{4}|\\w\\w-\\w+|^the [A-Z][a-z]+)$`
+      `(${MODIFIER_SUFFIX}|${TIME_NOUN}|${DURATION}|\\S{3}ing|\\d{4}|\\w\\w-\\w+|^the( [A-Z][a-z]+)+)$`
     ),
     incompletePattern:
       /^(this|that|an?( \S+ly| very| pretty| rather| super)? \S+)$/,
     prepositions: parsePhrases(
       'during, over, throughout, within, end of, start of, beginning of'
+    ),
+    excludedPrefixes: parsePhrases(
+      'thanks for, you for, sorry for, enjoy, buy, bought, bring, send, sent, attached, read'
     ),
   },
   literalPrefixes: parsePhrases(

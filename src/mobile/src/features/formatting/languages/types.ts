@@ -9,9 +9,9 @@ export type CommandKind =
   | 'closing'
   | 'connector'
 
-/** Both patterns match the words from the determiner, in lower case, up to the command. */
+/** Both patterns match the lower-case determiner and the words, as written, up to the command. */
 export interface CompoundRules {
-  /** Whether the lower-case `words` can stand between a determiner and the command word. */
+  /** Whether `words`, as written, can stand between a determiner and the command word. */
   isModifierPhrase(words: string[]): boolean
   /** A usual start of the compound: "a two week", "the application". */
   typicalPattern: RegExp
@@ -19,6 +19,8 @@ export interface CompoundRules {
   incompletePattern: RegExp
   /** Phrases before the determiner that call for this noun: "during". */
   prepositions: PhraseSet
+  /** Phrases before the determiner that call for another noun: "thanks for". */
+  excludedPrefixes: PhraseSet
 }
 
 /** Every phrase is in lower case. Context phrases have one or two words. */
