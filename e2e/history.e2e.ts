@@ -6,11 +6,9 @@ import { it } from 'vitest'
 import type { Records } from '../src/mobile/dev/sampleData/insertRecords'
 import { createDictation } from '../src/mobile/test/dictation/createDictation'
 import { createMeeting } from '../src/mobile/test/meetings/createMeeting'
-import { getLatestResult, startRecording } from './support/dictateClip'
-import { installModel } from './support/installModel'
+import { getLatestResult, recordClip } from './support/dictateClip'
 import { expect, openPhone } from './support/openPhone'
 import type { Phone } from './support/openPhone'
-import { seedRecords } from './support/seedRecords'
 
 const RECORDS = {
   dictations: [
@@ -21,8 +19,7 @@ const RECORDS = {
 }
 
 async function openHistory(records: Records = RECORDS) {
-  const phone = await openPhone({ subscription: 'active' })
-  await seedRecords(phone, records)
+  const phone = await openPhone({ subscription: 'active', records })
   await phone.openTab('History')
   return phone
 }
@@ -55,10 +52,8 @@ async function swipeRow(phone: Phone, text: string) {
 }
 
 it('Interrupted dictation', async () => {
-  const phone = await openPhone()
-  await installModel(phone)
-  await startRecording(phone)
-  await phone.playClip('call-kwan.wav')
+  const phone = await openPhone({ installed: ['Micro'] })
+  await recordClip(phone, 'call-kwan.wav')
 
   await phone.restartApp()
   await phone.openTab('History')
@@ -198,13 +193,14 @@ it('deletes an edited dictation from its own screen', async () => {
 })
 
 it('keeps saved text locked until a free user subscribes', async () => {
-  const phone = await openPhone()
-  await seedRecords(phone, {
-    ...RECORDS,
-    dictations: [
-      ...RECORDS.dictations,
-      createDictation({ text: '', status: 'failed' }),
-    ],
+  const phone = await openPhone({
+    records: {
+      ...RECORDS,
+      dictations: [
+        ...RECORDS.dictations,
+        createDictation({ text: '', status: 'failed' }),
+      ],
+    },
   })
   await phone.openTab('History')
   await expect(getRows(phone)).toHaveText([/Failed/])
@@ -220,7 +216,7 @@ it('shows the panel’s sample data as recent items on Home', async () => {
   const phone = await openPhone({ subscription: 'active' })
   await phone.openTab('Home')
 
-  await phone.page.getByRole('button', { name: 'Load sample data' }).click()
+  await phone.pressPanelButton('Load sample data')
 
   await expect(getRows(phone)).toHaveCount(3)
 })

@@ -15,8 +15,7 @@ it('Keyboard insert', async () => {
     field.setSelectionRange('Hi.'.length, 'Hi.'.length)
   )
 
-  await keyboard.getElement('orb').click()
-  await expect(keyboard.getElement('voice-status')).toContainText('Listening')
+  await keyboard.startDictation()
   await phone.playClip('message.wav')
   await keyboard.getElement('voice-done').click()
 
@@ -69,4 +68,34 @@ it('shows Keyboard Mode as off, with the reason, after a call takes the micropho
 
   await expect(phone.getText('Turned off because a call')).toBeVisible()
   await expect(getKeyboardModeSwitch(phone)).not.toBeChecked()
+})
+
+it('does not offer to continue an interrupted dictation from a private field', async () => {
+  const phone = await openPhone({ installed: ['Micro'] })
+  await turnOnKeyboardMode(phone)
+  const keyboard = await openKeyboard(phone, 'Private')
+  await keyboard.startDictation()
+
+  await phone.page.getByLabel('Incoming call').check()
+
+  await expect(keyboard.getElement('voice-message')).toContainText(
+    'Private fields keep no audio'
+  )
+})
+
+it('saves no dictation from a private field', async () => {
+  const phone = await openPhone({
+    subscription: 'active',
+    installed: ['Micro'],
+  })
+  await turnOnKeyboardMode(phone)
+  const keyboard = await openKeyboard(phone, 'Private')
+
+  await keyboard.startDictation()
+  await phone.playClip('call-kwan.wav')
+  await keyboard.getElement('voice-done').click()
+  await expect(keyboard.field).toHaveValue(/^Call/i)
+
+  await phone.openTab('History')
+  await expect(phone.getText('Nothing here yet')).toBeVisible()
 })

@@ -42,8 +42,11 @@ it('starts a dictation from a widget while the app is closed', async () => {
   await expect(phone.getButton('Stop')).toBeEnabled()
 })
 
-it('leads a free user from a widget to the Paywall', async () => {
+it('leads a free user from a widget through the Paywall to its feature', async () => {
   const phone = await openPhone({ launchUrl: 'orbquill://widget/search' })
 
-  await expect(phone.getButton('Restore purchases')).toBeVisible()
+  await phone.pressButton('Start free trial')
+  await phone.answerDialog('Buy')
+
+  await expect(phone.app.getByRole('searchbox')).toBeFocused()
 })

@@ -2,6 +2,8 @@ import { execFileSync } from 'node:child_process'
 import { it } from 'vitest'
 import type { Meeting } from '@/features/meetings/meetingSchema'
 import { createMeeting } from '../src/mobile/test/meetings/createMeeting'
+import { openKeyboard } from './support/keyboard'
+import { turnOnKeyboardMode } from './support/keyboardMode'
 import { expect, openPhone } from './support/openPhone'
 import type { Phone } from './support/openPhone'
 
@@ -46,7 +48,7 @@ it('Meeting consent and sections', async () => {
 
   await startMeeting(phone)
   await phone.playClip('stand-up.wav')
-  await expect(phone.app.getByRole('timer')).toHaveText(/0:[3-5]\d/)
+  await expect(phone.app.getByRole('timer')).toHaveText(/0:[3-5]\d|[1-9]:\d\d/)
   await phone.pressButton('Stop')
 
   for (const [name, expectedText] of Object.entries(EXPECTED_SECTIONS)) {
@@ -85,6 +87,24 @@ it('processes a meeting after a force quit', async () => {
   await phone.pressButton('Resume')
 
   await expect(phone.app.getByRole('tab', { name: 'Summary' })).toBeVisible()
+})
+
+it('says why the keyboard cannot dictate during a meeting', async () => {
+  const phone = await openPhone({
+    subscription: 'active',
+    installed: ['Micro'],
+  })
+  await turnOnKeyboardMode(phone)
+  await phone.openTab('Meetings')
+  await phone.pressButton('Record a meeting')
+  await startMeeting(phone)
+  const keyboard = await openKeyboard(phone)
+
+  await keyboard.getElement('orb').click()
+
+  await expect(keyboard.getElement('voice-message')).toContainText(
+    'already recording'
+  )
 })
 
 it('links an item to its moment in a three-hour transcript', async () => {

@@ -2,6 +2,10 @@ import { readdir } from 'node:fs/promises'
 import { join } from 'node:path'
 import { it } from 'vitest'
 import { MAX_RANGE_BYTES } from '@/features/downloads/requestRange'
+import {
+  getKeyboardModeSwitch,
+  turnOnKeyboardMode,
+} from './support/keyboardMode'
 import { expect, openPhone } from './support/openPhone'
 import type { Phone } from './support/openPhone'
 
@@ -66,6 +70,19 @@ it('deletes a model after a confirmation', async () => {
   await expect
     .poll(() => readdir(join(phone.dataDirectory, 'models')))
     .toEqual([])
+})
+
+it('turns off Keyboard Mode when the last model is deleted', async () => {
+  const phone = await openPhone({ installed: ['Micro'] })
+  await turnOnKeyboardMode(phone)
+  await phone.openSetting(/^Models/)
+
+  await phone.pressButton('Delete Micro')
+  await phone.answerDialog('Delete')
+
+  await phone.pressButton('Back')
+  await phone.openTab('Home')
+  await expect(getKeyboardModeSwitch(phone)).not.toBeChecked()
 })
 
 it('filters the list and its recommendation by language', async () => {

@@ -1,6 +1,5 @@
 import { it } from 'vitest'
 import { dictateClip } from './support/dictateClip'
-import { installModel } from './support/installModel'
 import { openKeyboard } from './support/keyboard'
 import { expect, openPhone } from './support/openPhone'
 import type { Phone } from './support/openPhone'
@@ -15,13 +14,6 @@ function getSourceField({ app }: Phone) {
 
 function getResult({ app }: Phone) {
   return app.getByRole('group', { name: 'Translation' })
-}
-
-/** Ends on the Translate tab. */
-async function installFrench(phone: Phone) {
-  await phone.openTab('Translate')
-  await phone.pressButton('Download French')
-  await expect(phone.getText('Translated on this phone')).toBeVisible()
 }
 
 async function selectNote(phone: Phone) {
@@ -47,7 +39,9 @@ it('Translation without packs', async () => {
 
 it('translates a sentence after a cold start in airplane mode', async () => {
   const phone = await openPhone({ subscription: 'active' })
-  await installFrench(phone)
+  await phone.openTab('Translate')
+  await phone.pressButton('Download French')
+  await expect(phone.getText('Translated on this phone')).toBeVisible()
   await phone.page.getByLabel('Airplane mode').check()
   await phone.restartApp()
   await phone.openTab('Translate')
@@ -62,8 +56,10 @@ it('translates a sentence after a cold start in airplane mode', async () => {
 })
 
 it("translates Home's result as soon as its pack is downloaded", async () => {
-  const phone = await openPhone({ subscription: 'active' })
-  await installModel(phone)
+  const phone = await openPhone({
+    subscription: 'active',
+    installed: ['Micro'],
+  })
   await dictateClip(phone, 'message.wav')
 
   await phone.pressButton('Translate')
@@ -73,8 +69,11 @@ it("translates Home's result as soon as its pack is downloaded", async () => {
 })
 
 it('replaces a selection from the keyboard', async () => {
-  const phone = await openPhone({ subscription: 'active' })
-  await installFrench(phone)
+  const phone = await openPhone({
+    subscription: 'active',
+    installed: ['French'],
+  })
+  await phone.openTab('Home')
   const { field, getElement } = await selectNote(phone)
 
   await getElement('voice-translate').click()
@@ -83,8 +82,12 @@ it('replaces a selection from the keyboard', async () => {
 })
 
 it("replaces a selection from Android's selection menu", async () => {
-  const phone = await openPhone({ subscription: 'active', platform: 'android' })
-  await installFrench(phone)
+  const phone = await openPhone({
+    subscription: 'active',
+    platform: 'android',
+    installed: ['French'],
+  })
+  await phone.openTab('Home')
   const { field } = await selectNote(phone)
 
   await phone.notes.getByText('Translate selection with Orbquill').click()

@@ -1,3 +1,4 @@
+import { expect } from './openPhone'
 import type { Phone } from './openPhone'
 
 const KEY_NAMES: Record<string, string> = {
@@ -24,7 +25,9 @@ export async function openKeyboard({ notes }: Phone, fieldName = 'Note') {
         await getElement(`key-${KEY_NAMES[character] ?? character}`).click()
       }
     },
-    hideKeyboard: () =>
-      notes.getByRole('button', { name: 'Hide keyboard' }).click(),
+    async startDictation() {
+      await getElement('orb').click()
+      await expect(getElement('voice-status')).toContainText('Listening')
+    },
   }
 }
