@@ -2,11 +2,14 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme'
 
 /** Longer than any emoji sequence. A multiple of 4, so that it never splits a run of flags. */
 const GRAPHEME_WINDOW_LENGTH = 32
+/** Tried first, because JavaScriptCore takes milliseconds to compile the full pattern. */
+const ASCII_ALPHANUMERIC_PATTERN = /[0-9A-Za-z]/
 const ALPHANUMERIC_PATTERN = /[\p{L}\p{M}\p{N}]/u
 /** Marks that belong to an emoji, not to a letter: variation selector 16 and the keycap. */
 const EMOJI_MARKS = '\ufe0f\u20e3'
 
 export function isAlphanumeric(character: string): boolean {
+  if (character < '\x80') return ASCII_ALPHANUMERIC_PATTERN.test(character)
   return (
     ALPHANUMERIC_PATTERN.test(character) && !EMOJI_MARKS.includes(character)
   )

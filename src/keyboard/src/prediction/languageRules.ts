@@ -1,4 +1,5 @@
 import type { KeyboardLanguage } from '@orbquill/contracts/keyboardSettings'
+import { EDIT_COSTS } from './tap/parameters'
 import type { Respelling } from './wordSource'
 
 export interface LanguageRules {
@@ -19,20 +20,23 @@ export const LANGUAGE_RULES: Record<KeyboardLanguage, LanguageRules> = {
     respellings: parseRespellings(
       'f>ph ph>f f>gh ff>gh k>ch k>que kw>qu sh>ti sh>ci sh>ssi sh>si ch>t x>cc x>ct x>cs ks>x cs>x gs>x u>oo oo>u ite>ight ys>ies'
     ),
-    shorthand: 'u ur r k ya yo nah bc ty np rn fr bae'.split(' '),
+    shorthand: [
+      'u ur r k ya yo nah bae soo noo yess',
+      'bc ty np rn fr abt sry srsly rly tmr tmrw appt wks wknd msg txt',
+    ].flatMap((line) => line.split(' ')),
     affix: /'(?:s|ll|d)$/,
     hasCompoundNouns: false,
   },
   fr: {
     respellings: parseRespellings(
-      'oe>œ ae>æ o>au o>eau f>ph k>qu ss>ç é>ai è>ai'
+      'oe=œ ae=æ o>au o>eau f>ph k>qu ss>ç é>ai è>ai'
     ),
     shorthand: 'c g t pk pr ds tt'.split(' '),
     affix: /^(?:[cdjlmnst]|\w*qu)'/,
     hasCompoundNouns: false,
   },
   de: {
-    respellings: parseRespellings('ae>ä oe>ö ue>ü ss>ß ß>ss f>ph kw>qu x>chs'),
+    respellings: parseRespellings('ae=ä oe=ö ue=ü ss=ß ß=ss f>ph kw>qu x>chs'),
     shorthand: 'n ne nen nich is'.split(' '),
     affix: /'s$|in(?:nen)?$|chen$/,
     hasCompoundNouns: true,
@@ -45,9 +49,16 @@ export const LANGUAGE_RULES: Record<KeyboardLanguage, LanguageRules> = {
   },
 }
 
+/** "f>ph" is an error. "oe=ö" is the usual way to write a letter without its key. */
 function parseRespellings(rules: string): Respelling[] {
   return rules.split(' ').map((rule) => {
-    const [typed, intended] = rule.split('>')
-    return [typed, intended]
+    const [typed, intended] = rule.split(/[>=]/)
+    return {
+      typed,
+      intended,
+      cost: rule.includes('=')
+        ? EDIT_COSTS.omittedAccent
+        : EDIT_COSTS.respelling,
+    }
   })
 }

@@ -9,6 +9,7 @@ export interface TextContext {
   isSentenceStart: boolean
   /** With no space in between. */
   isAfterPunctuation: boolean
+  isAfterHyphen: boolean
   /** Whether the word continues an address, a path, a tag or a number. */
   isInsideToken: boolean
 }
@@ -17,8 +18,16 @@ export interface TextContext {
 export const CONTEXT_LENGTH = 96
 const WORD_COUNT = 6
 
-const TOKEN = /[\p{L}\p{N}]+(?:['’][\p{L}\p{N}]+)*|[.!?…\n,;:(—]+/gu
-const WORD_START = /^[\p{L}\p{N}]/u
+/**
+ * Digits and the main blocks of letters. JavaScriptCore takes milliseconds of the start budget
+ * to compile each Unicode property class, so they are listed as ranges.
+ */
+const WORD_CHARACTER = '[0-9A-Za-zÀ-ÖØ-öø-\\u1fff\\u3040-\\ud7ff]'
+const TOKEN = new RegExp(
+  `${WORD_CHARACTER}+(?:['’]${WORD_CHARACTER}+)*|[.!?…\\n,;:(—]+`,
+  'g'
+)
+const WORD_START = new RegExp(`^${WORD_CHARACTER}`)
 const SENTENCE_START = /(?:^|[.!?…\n])[\s"'“”‘’„«»()¿¡]*$/
 const TOKEN_CONTINUATION = /[@#/\\_=]|\d$|\w[.:]$/
 
@@ -34,6 +43,7 @@ export function parseTextContext(textBefore: string): TextContext {
     words: [...words.reverse(), PHRASE_START],
     isSentenceStart: SENTENCE_START.test(text),
     isAfterPunctuation: tokenStart < text.length,
+    isAfterHyphen: text.endsWith('-'),
     isInsideToken: TOKEN_CONTINUATION.test(text.slice(tokenStart)),
   }
 }

@@ -7,7 +7,11 @@ import { COST_STEP, type Trie } from './lexicon/trie'
 export const LOOKAHEAD_WEIGHT = 0.8 * COST_STEP
 
 /** What a speller may type, and the letters that it stands for. */
-export type Respelling = readonly [typed: string, intended: string]
+export interface Respelling {
+  typed: string
+  intended: string
+  cost: number
+}
 
 /** A set of words with their probabilities at one position in the text. */
 export interface WordSource {

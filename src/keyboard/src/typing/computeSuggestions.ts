@@ -2,7 +2,6 @@ import type { EditorSnapshot } from '../editor/editorSnapshot'
 import { getLeadingWord, getTrailingWord } from '../editor/textBoundaries'
 import type { EngineContext } from '../engine/types'
 import type { TypedCharacter } from '../prediction/types'
-import { removeAccents } from '../utils/letterCase'
 import type { Shift } from './createShift'
 import { allowsSuggestions } from './fieldRules'
 import { isInsideAddress, needsLeadingSpace } from './punctuation'
@@ -50,9 +49,6 @@ export function attachTouches(
 function isSafeCorrection(word: CursorWord, correction: string): boolean {
   // Digits mark a code or an ordinal, and a final apostrophe may close a quotation.
   if (word.tailLength > 0 || /\d|['’]$/.test(word.text)) return false
-  // Parts of a compound are often not words, so they only regain their accents.
-  if (/\S-$/.test(word.textBefore.slice(-2)))
-    return removeAccents(correction) === word.text
   return correction !== word.text
 }
 

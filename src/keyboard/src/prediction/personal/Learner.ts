@@ -10,7 +10,7 @@ import type { PersonalDictionary } from './PersonalDictionary'
 const REVERT_EVIDENCE = 2
 /** A lexicon word rarer than this gains from being learned: 3 in a million. */
 const RARE_WORD_COST = 12.7
-const LEARNABLE_WORD = /^\p{L}+(?:['’-]\p{L}+)*$/u
+const LEARNABLE_WORD = /^(?:\p{L}['’-]?)+$/u
 
 /** Decides what to learn from the words committed in one field. */
 export class Learner {

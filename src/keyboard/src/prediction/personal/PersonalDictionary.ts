@@ -2,7 +2,7 @@ import { normalizeWord } from '../lexicon/alphabet'
 import { LearningStore } from './LearningStore'
 import { PersonalIndex } from './PersonalIndex'
 
-const WORD_SEPARATOR = /[\s,./()-]+/
+const PUNCTUATION = /[,./()-]/g
 
 /** The user's own words: those learned from typing, and the phrases of the app's vocabulary. */
 export class PersonalDictionary {
@@ -25,11 +25,11 @@ export class PersonalDictionary {
 
   setVocabulary(phrases: string[]): void {
     this.vocabulary.clear()
-    for (const phrase of phrases) {
-      for (const spelling of [phrase, ...phrase.split(WORD_SEPARATOR)]) {
-        if (spelling !== '')
-          this.vocabulary.set(normalizeWord(spelling), spelling)
-      }
+    // One native split takes a fraction of the time of a regular expression split per phrase.
+    const words = phrases.join(' ').replace(PUNCTUATION, ' ').split(' ')
+    for (const spelling of phrases.concat(words)) {
+      if (spelling !== '')
+        this.vocabulary.set(normalizeWord(spelling), spelling)
     }
     this.index = this.createIndex()
   }

@@ -14,8 +14,8 @@ import { FollowerModel } from './FollowerModel'
 
 /** That of the 2,000th most frequent English word. */
 const WORD_PROBABILITY = 4e-5
-/** One batch takes about 2 ms in an interpreter. Indexing everything at once would delay the start. */
-const BATCH_SIZE = 64
+/** One batch takes 1 to 2 ms in an interpreter. Indexing everything at once would delay the start. */
+const BATCH_SIZE = 48
 const SEARCH_SHARE = 0.2
 
 type PendingEntry = [normalizedWord: string, spelling: string]
@@ -43,18 +43,21 @@ export class PersonalIndex {
     return batch.length > 0
   }
 
-  /** While more than a batch is pending, the newest of the words that are being typed come first. */
+  /** While more than a batch is pending, the words that start with `typedPrefix` come first. */
   private takeBatch(typedPrefix: string): PendingEntry[] {
     if (typedPrefix === '' || this.pendingEntries.length <= BATCH_SIZE)
       return this.pendingEntries.splice(-BATCH_SIZE)
+    const { pendingEntries } = this
     const batch = []
     for (
-      let index = this.pendingEntries.length - 1;
+      let index = pendingEntries.length - 1;
       index >= 0 && batch.length < BATCH_SIZE;
       index--
     ) {
-      if (this.pendingEntries[index][0].startsWith(typedPrefix))
-        batch.unshift(...this.pendingEntries.splice(index, 1))
+      if (!pendingEntries[index][0].startsWith(typedPrefix)) continue
+      batch.push(pendingEntries[index])
+      pendingEntries[index] = pendingEntries[pendingEntries.length - 1]
+      pendingEntries.pop()
     }
     return batch
   }

@@ -152,9 +152,9 @@ export class TapSearch {
 
   /** Applies the edits that span several letters and end at the last letter of `typedPrefix`. */
   private applyRewrites(typedPrefix: string): void {
-    for (const [typed, intended] of this.source.respellings) {
+    for (const { typed, intended, cost } of this.source.respellings) {
       if (typedPrefix.endsWith(typed))
-        this.rewriteLastTaps(typed.length, intended, EDIT_COSTS.respelling)
+        this.rewriteLastTaps(typed.length, intended, cost)
     }
     if (typedPrefix.length < 3) return
     const [first, middle, last] = typedPrefix.slice(-3)

@@ -24,6 +24,7 @@ describe('English', () => {
     ['a name in lower case', 'We flew to london', 'London'],
     ['a name with an inner capital', 'My new iphone', 'iPhone'],
     ['a capitalized typo', 'Becuase', 'Because'],
+    ['a shift that was held too long', 'THe', 'The'],
     ['a typo in capitals', 'PLEASE DONT', "DON'T"],
   ])('corrects %s', (_, text, expected) => {
     expect(getCorrection(text)).toBe(expected)
@@ -41,6 +42,8 @@ describe('English', () => {
     ['an inner capital', 'Call getNmae'],
     ['chat shorthand', 'And then u'],
     ['a lengthened word', 'It was sooo'],
+    ['a lengthened greeting', 'Oh heyy'],
+    ['the plural of an abbreviation', 'Two IDs'],
     ['a word with a digit', 'See you l8r'],
     ['an offensive word', 'What the fuck'],
     ['a mistyped offensive word', 'I do not give a fuvk'],
@@ -59,6 +62,18 @@ describe('English', () => {
       ).toBeNull()
     }
   )
+
+  it.each([
+    ['well-', 'knwon', 'known'],
+    ['sci-', 'fi', null],
+  ])('after "%s", turns "%s" into %s', (textBefore, text, expected) => {
+    const { predictor } = createTestPredictor()
+
+    expect(
+      predictor.predictWord({ textBefore, characters: typeCharacters(text) })
+        .correction
+    ).toBe(expected)
+  })
 
   it('lets the previous words decide a touch between two keys', () => {
     const { predictLastWord } = createTestPredictor()
@@ -89,7 +104,7 @@ describe('other languages', () => {
     ['fr', 'Ma soeur', 'sœur'],
     ['fr', 'Oui peutetre', 'peut-être'],
     ['de', 'Ich habe zeit', 'Zeit'],
-    ['de', 'Danke fuer', 'für'],
+    ['de', 'Sehr schoen', 'schön'],
     ['de', 'Auf der Strasse', 'Straße'],
     ['de', 'Die Tastaturbeleuchtunf', 'Tastaturbeleuchtung'],
     ['es', 'Yo tambien', 'también'],

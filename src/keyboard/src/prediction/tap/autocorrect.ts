@@ -1,9 +1,16 @@
-import { applyTypedCase, hasCapital } from '../../utils/letterCase'
+import {
+  applyTypedCase,
+  capitalizeWord,
+  hasCapital,
+} from '../../utils/letterCase'
 import { normalizeWord } from '../lexicon/alphabet'
 import { findEntries } from '../lexicon/findEntries'
 import type { Position } from '../position'
 import { isDeliberateSpelling } from './deliberateSpelling'
 import type { DecodedWord } from './WordDecoder'
+
+/** "THe", but not the plural of an abbreviation such as "IDs". */
+const SECOND_CAPITAL = /^[A-ZÀ-Ý]{2}(?!s$)[a-zß-ÿ]/
 
 /**
  * What a separator replaces the typed word with, or null to keep it. `personalSpelling` is the
@@ -27,7 +34,8 @@ export function findCorrection(
     personalSpelling === undefined ? findLikelierWord(decodedWord) : undefined
   const spelling =
     replacement ?? findCapitalizedSpelling(text, personalSpelling, position)
-  if (spelling === undefined) return null
+  if (spelling === undefined)
+    return findShiftSlipCorrection(text, personalSpelling, position)
   const correction = applyTypedCase(spelling, text)
   return correction === text ? null : correction
 }
@@ -56,4 +64,18 @@ function findCapitalizedSpelling(
     return undefined
   const spelling = personalSpelling ?? entry?.spelling
   return spelling !== undefined && hasCapital(spelling) ? spelling : undefined
+}
+
+/** Lowers the second letter of a known word for which shift was held too long. */
+function findShiftSlipCorrection(
+  typedText: string,
+  personalSpelling: string | undefined,
+  { lexiconSources }: Position
+): string | null {
+  if (!SECOND_CAPITAL.test(typedText) || personalSpelling !== undefined)
+    return null
+  const word = normalizeWord(typedText)
+  return findEntries(lexiconSources, word).some(({ isVerified }) => isVerified)
+    ? capitalizeWord(word)
+    : null
 }

@@ -2,10 +2,14 @@ import { isInAlphabet } from '../lexicon/alphabet'
 import { findEntries } from '../lexicon/findEntries'
 import type { Position } from '../position'
 
-const INNER_CAPITAL = /\p{Ll}\p{Lu}/u
-const LETTER_RUN = /(.)\1{2,}/g
+const INNER_CAPITAL = /[a-zà-ÿ][A-ZÀ-Ý]/
+/** Three of a letter, or a final two of one that no misspelling doubles. */
+const LETTER_RUN = /(.)\1{2,}|([ahiuwy])\2$/g
 /** A slip adds one letter to a double ("prettty"), so a longer run is always emphasis. */
 const LONG_LETTER_RUN = /(.)\1{3}/
+
+/** A part of a hyphenated word need not be a word: "sci-fi". */
+const MAXIMUM_FRAGMENT_LENGTH = 3
 
 /** Whether the text is meant as typed, however close it is to another word. */
 export function isDeliberateSpelling(
@@ -13,21 +17,23 @@ export function isDeliberateSpelling(
   position: Position
 ): boolean {
   const word = typedText.toLowerCase()
+  const entries = findEntries(position.lexiconSources, word)
+  const isPlausiblePart =
+    entries.length > 0 || word.length <= MAXIMUM_FRAGMENT_LENGTH
   return (
+    (position.context.isAfterHyphen && isPlausiblePart) ||
     position.context.isInsideToken ||
     !isInAlphabet(word) ||
     word.endsWith("'") ||
     INNER_CAPITAL.test(typedText) ||
     isElongatedWord(word, position) ||
-    findEntries(position.lexiconSources, word).some(
-      ({ isOffensive }) => isOffensive
-    )
+    entries.some(({ isOffensive }) => isOffensive)
   )
 }
 
-/** "sooo", "yesss" */
+/** "sooo", "heyy" */
 function isElongatedWord(word: string, { lexiconSources }: Position): boolean {
-  const plainWord = word.replace(LETTER_RUN, '$1')
+  const plainWord = word.replace(LETTER_RUN, '$1$2')
   if (plainWord === word) return false
   return (
     LONG_LETTER_RUN.test(word) ||
