@@ -4,6 +4,7 @@ import { DEFAULT_FORMATTING_SETTINGS } from '@/features/formatting/formatTranscr
 import type { SelectedModel } from '@/features/models/types'
 import type { KeyValueStorage } from '@/services/KeyValueStorage'
 import { createPersistedStore } from '@/utils/createPersistedStore'
+import { getLanguageCode } from '@/utils/getLanguageCode'
 
 export const AUTO_LANGUAGE = 'auto'
 
@@ -25,7 +26,7 @@ export function createDictationSettingsStore(
   storage: KeyValueStorage,
   languageTags: string[]
 ): Promise<StoreApi<DictationSettings>> {
-  const [language] = languageTags[0].split('-')
+  const language = getLanguageCode(languageTags[0])
   return createPersistedStore({
     storage,
     key: 'dictation',

@@ -2,21 +2,13 @@ import { BYTES_PER_MB } from '@orbquill/contracts/catalog'
 import type { RemoteFile, SpeechModel } from '@orbquill/contracts/catalog'
 import { getTotalBytes } from '@/features/downloads/createDownloader'
 import type { Device } from '@/services/Device'
+import { getLanguageCode } from '@/utils/getLanguageCode'
 
 /** iOS terminates a foreground app at roughly half of the phone's memory. */
 const MAX_MEMORY_FRACTION = 0.5
 
 /** In Keyboard Mode the model stays loaded behind another app, which needs the rest. */
 const RECOMMENDED_MEMORY_FRACTION = 0.2
-
-/** Where the phones' language codes differ from the catalog's. */
-const LANGUAGE_ALIASES: Partial<Record<string, string>> = {
-  fil: 'tl',
-  in: 'id',
-  iw: 'he',
-  jv: 'jw',
-  nb: 'no',
-}
 
 export type DeviceProfile = Pick<Device, 'languageTags' | 'totalMemoryBytes'>
 
@@ -63,9 +55,7 @@ export function getPreferredLanguages(
   models: SpeechModel[],
   languageTags: string[]
 ): string[] {
-  const codes = languageTags
-    .map((tag) => tag.split('-')[0])
-    .map((code) => LANGUAGE_ALIASES[code] ?? code)
+  const codes = languageTags.map(getLanguageCode)
   return [...new Set(codes)].filter((code) =>
     models.some(({ languages }) => languages.includes(code))
   )

@@ -10,6 +10,7 @@ import type { StoreApi } from 'zustand/vanilla'
 import type { InstallState } from '@/features/downloads/installState'
 import type { AppServices } from '@/services/AppServices'
 import { createPersistedStore } from '@/utils/createPersistedStore'
+import { getLanguageCode } from '@/utils/getLanguageCode'
 import { listMissingLanguages } from './languagePairs'
 
 /** Known to have packs before the backend's list has been fetched. */
@@ -17,7 +18,7 @@ const DEFAULT_TARGET_LANGUAGES = ['fr', 'de', 'es']
 
 function getDefaultPair(languageTags: string[]): LanguagePair {
   const phoneLanguage = languageTags
-    .map((tag) => tag.split('-')[0])
+    .map(getLanguageCode)
     .find((language) => DEFAULT_TARGET_LANGUAGES.includes(language))
   return {
     sourceLanguage: PIVOT_LANGUAGE,
