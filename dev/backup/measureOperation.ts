@@ -10,6 +10,8 @@ import {
   PASSWORD,
 } from '../../src/mobile/test/backup/createBackupFixture'
 import { createTestDatabase } from '../../src/mobile/test/createTestDatabase'
+import { getCpuMs } from '../benchmark/cpuTime'
+import { roundValue } from '../benchmark/statistics'
 
 const [operation, directory, databaseName] = process.argv.slice(2)
 const backupPath = join(directory, 'exported.orbquill')
@@ -42,11 +44,6 @@ async function runOperation(reportProgress: ProgressReporter): Promise<void> {
   )
 }
 
-function getCpuMs(): number {
-  const { user, system } = process.cpuUsage()
-  return Math.round((user + system) / 1000)
-}
-
 const initialRssBytes = process.memoryUsage.rss()
 const startMs = getCpuMs()
 let commitStartMs: number | undefined
@@ -71,10 +68,10 @@ const peakRssBytes = process.resourceUsage().maxRSS * 1024
 
 console.log(
   JSON.stringify({
-    fileMb: Math.round((await stat(backupPath)).size / 1e5) / 10,
-    cpuMs: endMs - startMs,
-    commitMs: endMs - (commitStartMs ?? endMs),
-    longestBlockMs,
+    fileMb: roundValue((await stat(backupPath)).size / 1e6, 1),
+    cpuMs: Math.round(endMs - startMs),
+    commitMs: Math.round(endMs - (commitStartMs ?? endMs)),
+    longestBlockMs: Math.round(longestBlockMs),
     addedMemoryMb: Math.round((peakRssBytes - initialRssBytes) / 1e6),
   })
 )

@@ -1,15 +1,11 @@
 // Runs inside QuickJS; benchmark.ts bundles and starts it.
 import { drawOrb, ORB_COLORS, ORB_STYLES } from '@orbquill/orb'
 import type { OrbStyle } from '@orbquill/orb'
+import { computePercentile, roundValue } from '../benchmark/statistics'
 
 /** One minute of animation. */
 const FRAME_COUNT = 1800
 const FRAME_INTERVAL_MS = 1000 / 30
-
-function getPercentile(values: number[], fraction: number): number {
-  const sortedValues = values.toSorted((left, right) => left - right)
-  return Number(sortedValues[Math.floor(values.length * fraction)].toFixed(2))
-}
 
 function measureStyle(style: OrbStyle): Record<string, number> {
   const geometryDurationsMs: number[] = []
@@ -30,9 +26,12 @@ function measureStyle(style: OrbStyle): Record<string, number> {
     geometryDurationsMs.push(drawnMs - startMs)
   }
   return {
-    geometryMedianMs: getPercentile(geometryDurationsMs, 0.5),
-    geometryP95Ms: getPercentile(geometryDurationsMs, 0.95),
-    jsonMedianMs: getPercentile(jsonDurationsMs, 0.5),
+    geometryMedianMs: roundValue(
+      computePercentile(geometryDurationsMs, 0.5),
+      2
+    ),
+    geometryP95Ms: roundValue(computePercentile(geometryDurationsMs, 0.95), 2),
+    jsonMedianMs: roundValue(computePercentile(jsonDurationsMs, 0.5), 2),
     maxJsonBytes,
   }
 }

@@ -1,4 +1,5 @@
 import { createInterface } from 'node:readline'
+import { exitWithUsage } from '../exitWithUsage'
 import { replayLines } from './replayLines'
 import type { ReplayFunction } from './replayLines'
 
@@ -23,10 +24,9 @@ const MODES = new Map<string, () => Promise<ReplayFunction>>([
 
 const loadMode = MODES.get(process.argv[2])
 if (loadMode === undefined) {
-  console.error(
-    `usage: npm run -s replay -- ${[...MODES.keys()].join('|')} < input.jsonl`
+  exitWithUsage(
+    `npm run -s replay -- ${[...MODES.keys()].join('|')} < input.jsonl`
   )
-  process.exit(2)
 }
 
 const replay = await loadMode()
