@@ -84,6 +84,18 @@ const translationResultSchema = z.object({
 })
 export type TranslationResult = z.infer<typeof translationResultSchema>
 
+const DICTATION_ERROR_CODES = [
+  'noModel',
+  'microphoneDenied',
+  'microphoneUnavailable',
+  'microphoneBusy',
+  'interrupted',
+  'storageFull',
+  'modelCorrupt',
+  'engineFailed',
+] as const
+export type DictationErrorCode = (typeof DICTATION_ERROR_CODES)[number]
+
 const TRANSLATION_ERROR_CODES = [
   'notEntitled',
   'missingPacks',
@@ -97,14 +109,7 @@ const errorResponseSchema = z.object({
   status: z.literal('error'),
   errorCode: z.enum([
     'noSpeech',
-    'noModel',
-    'microphoneDenied',
-    'microphoneUnavailable',
-    'microphoneBusy',
-    'interrupted',
-    'storageFull',
-    'modelCorrupt',
-    'engineFailed',
+    ...DICTATION_ERROR_CODES,
     ...TRANSLATION_ERROR_CODES,
   ]),
 })

@@ -1,4 +1,5 @@
 import type { Plan, Receipt } from '@orbquill/contracts/entitlement'
+import { CodedError } from '@/utils/CodedError'
 import type { Unsubscribe } from '@/utils/createEmitter'
 
 export interface Product {
@@ -36,12 +37,6 @@ export const BILLING_ERROR_CODES = [
 ] as const
 export type BillingErrorCode = (typeof BILLING_ERROR_CODES)[number]
 
-export class BillingError extends Error {
+export class BillingError extends CodedError<BillingErrorCode> {
   override name = 'BillingError'
-  readonly code: BillingErrorCode
-
-  constructor(code: BillingErrorCode, options?: ErrorOptions) {
-    super(`store request failed with code ${code}`, options)
-    this.code = code
-  }
 }

@@ -2,7 +2,7 @@
 // It prints a dictation's id once for each buffer that the dictation hears.
 import { writeSync } from 'node:fs'
 import { join } from 'node:path'
-import { setTimeout as sleep } from 'node:timers/promises'
+import { waitForDelay } from '@/utils/timers'
 import { createNodeFileStore } from '../../dev/node/createNodeFileStore'
 import { createTestDatabase } from '../createTestDatabase'
 import { createDictationFixture } from './createDictationFixture'
@@ -21,7 +21,7 @@ async function dictateUntilKilled(dataDirectory: string) {
       onLevel: () =>
         void writeSync(process.stdout.fd, `${handle.dictationId}\n`),
     })
-    await sleep(DICTATION_MS)
+    await waitForDelay(DICTATION_MS)
     handle.stop(Date.now())
     await handle.outcome
   }

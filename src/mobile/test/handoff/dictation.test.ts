@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
 import { RESULT_TIMEOUT_MS } from '@/features/handoff/createSessionPublisher'
+import { waitForDelay } from '@/utils/timers'
 import { createHandoffFixture } from './createHandoffFixture'
 
 beforeEach(() => void vi.useFakeTimers())
@@ -102,8 +103,7 @@ describe('a keyboard dictation', () => {
   it('waits for a model that needs 10 s to load', async () => {
     const fixture = await createHandoffFixture()
     await fixture.restartApp()
-    fixture.app.transcriber.onLoad = () =>
-      new Promise((resolve) => setTimeout(resolve, 10_000))
+    fixture.app.transcriber.onLoad = () => waitForDelay(10_000)
     await fixture.app.keyboardMode.turnOn()
     await fixture.advanceTime(100)
 

@@ -4,6 +4,7 @@ import { onTestFinished, vi } from 'vitest'
 import { createHttpClient } from '@/api/createHttpClient'
 import { createSubscription } from '@/features/subscription/createSubscription'
 import { getSubscriptionStatus } from '@/features/subscription/getSubscriptionStatus'
+import { waitForDelay } from '@/utils/timers'
 import { verifyCannedToken } from '../../../backend/dev/verifyCannedToken'
 import { createFakeKeyValueStorage } from '../createFakeKeyValueStorage'
 import { createFakeLifecycle } from '../createFakeLifecycle'
@@ -25,10 +26,7 @@ function createFakeBackend() {
     const timeoutMs = config.timeout || Infinity
     const receipt: Receipt = JSON.parse(config.data)
     backend.receivedReceipts.push(receipt)
-    if (delayMs > 0)
-      await new Promise((resolve) =>
-        setTimeout(resolve, Math.min(delayMs, timeoutMs))
-      )
+    if (delayMs > 0) await waitForDelay(Math.min(delayMs, timeoutMs))
     if (!isReachable || delayMs > timeoutMs) throw new AxiosError('no response')
     const data = await backend.createResponseBody(receipt.token)
     return { data, status: 200, statusText: 'OK', headers: {}, config }

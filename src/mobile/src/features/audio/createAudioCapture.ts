@@ -29,7 +29,7 @@ interface AudioCaptureDependencies {
 export function createAudioCapture({
   microphone,
   microphoneService,
-  errorReporter,
+  errorReporter: { reportError },
   i18n,
 }: AudioCaptureDependencies): AudioCapture {
   const leases = new Set<CaptureLeaseOptions>()
@@ -40,10 +40,6 @@ export function createAudioCapture({
   const enqueue = createSerialQueue()
   let activeListener: MicrophoneListener | null = null
   let hasRestarted = false
-
-  function reportError(error: unknown): void {
-    errorReporter.reportError(error)
-  }
 
   function updateNotification(): Promise<void> {
     return notification.showPurposes([...leases].map(({ purpose }) => purpose))

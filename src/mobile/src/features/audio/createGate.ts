@@ -1,4 +1,4 @@
-import { createDeferred } from './createDeferred'
+import { createDeferred } from '@/utils/createDeferred'
 import type { RingBuffer } from './createRingBuffer'
 import type { SampleClock } from './createSampleClock'
 import type { AudioGate, AudioGateOptions } from './types'

@@ -1,3 +1,5 @@
+import { CodedError } from '@/utils/CodedError'
+
 /** Each code but `canceled` has a message in the `backup` locale file. */
 export type BackupErrorCode =
   | 'canceled'
@@ -15,12 +17,6 @@ export type BackupErrorCode =
   | 'invalidContents'
   | 'recordingInProgress'
 
-export class BackupError extends Error {
+export class BackupError extends CodedError<BackupErrorCode> {
   override name = 'BackupError'
-  readonly code: BackupErrorCode
-
-  constructor(code: BackupErrorCode) {
-    super(`backup operation ended with code ${code}`)
-    this.code = code
-  }
 }

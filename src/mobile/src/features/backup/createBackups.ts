@@ -1,5 +1,5 @@
-import { formatLocalDate } from '@/features/dictation/storage/dailyWordCounts'
 import { createSerialQueue } from '@/utils/createSerialQueue'
+import { formatLocalDate } from '@/utils/formatLocalDate'
 import { BackupError } from './BackupError'
 import type { BackupContents } from './backupSchema'
 import type { ProgressReporter } from './createProgressReporter'
@@ -100,7 +100,7 @@ export function createBackups(dependencies: BackupDependencies): Backups {
   function deleteTemporaryFiles(): Promise<void> {
     return fileStore
       .deleteFile(TEMPORARY_DIRECTORY)
-      .catch((error) => errorReporter.reportError(error))
+      .catch(errorReporter.reportError)
   }
 
   function runWithTemporaryFiles<Result>(

@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '@/utils/timers'
 import { BackupError } from './BackupError'
 
 /** A timer can take a whole frame to fire, so yielding after every batch would mostly wait. */
@@ -35,7 +36,7 @@ export function createProgressReporter(
     if (phase !== reportedPhase || elapsedMs >= YIELD_INTERVAL_MS) {
       reportedPhase = phase
       onProgress({ phase, fraction })
-      await new Promise<void>((resolve) => setTimeout(resolve, 0))
+      await yieldToEventLoop()
       resumedAtMs = Date.now()
     }
     if (signal.aborted) throw new BackupError('canceled')

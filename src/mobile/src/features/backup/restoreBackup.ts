@@ -49,7 +49,7 @@ async function replaceRecords(
   await Promise.all([
     ...jobMeetingIds.map((meetingId) => processor.cancelJob(meetingId)),
     ...audioPaths.map((path) => fileStore.deleteFile(path)),
-  ]).catch((error) => errorReporter.reportError(error))
+  ]).catch(errorReporter.reportError)
 }
 
 export async function restoreBackup(

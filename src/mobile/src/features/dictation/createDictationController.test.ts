@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
+import { waitForDelay } from '@/utils/timers'
 import { createFakePermissions } from '../../../test/createFakePermissions'
 import { createDictation } from '../../../test/dictation/createDictation'
 import {
@@ -16,8 +17,9 @@ import { getAudioPath } from './storage/audioPaths'
 beforeEach(() => vi.useFakeTimers())
 afterEach(() => vi.useRealTimers())
 
-function resolveAfter<Value>(delayMs: number, value: Value) {
-  return new Promise<Value>((resolve) => setTimeout(resolve, delayMs, value))
+async function transcribeSlowly() {
+  await waitForDelay(30_000)
+  return 'Hello'
 }
 
 describe('result', () => {
@@ -85,7 +87,7 @@ describe('result', () => {
 
   it('is complete when the model needs 10 s to load', async () => {
     const fixture = await createDictationFixture()
-    fixture.transcriber.onLoad = () => resolveAfter(10_000, undefined)
+    fixture.transcriber.onLoad = () => waitForDelay(10_000)
     const handle = await recordTwoSeconds(fixture)
 
     handle.stop(Date.now())
@@ -137,7 +139,7 @@ describe('progress', () => {
 
   it('shows that a slow engine is behind', async () => {
     const fixture = await createDictationFixture()
-    fixture.transcriber.transcript = () => resolveAfter(30_000, 'Hello')
+    fixture.transcriber.transcript = transcribeSlowly
 
     const { dictationId } = fixture.startDictation()
     await vi.advanceTimersByTimeAsync(60_000)
@@ -202,7 +204,7 @@ describe('start', () => {
 
   it('succeeds while the previous dictation is transcribed', async () => {
     const fixture = await createDictationFixture()
-    fixture.transcriber.transcript = () => resolveAfter(30_000, 'Hello')
+    fixture.transcriber.transcript = transcribeSlowly
     const previousHandle = await recordTwoSeconds(fixture)
     previousHandle.stop(Date.now())
 

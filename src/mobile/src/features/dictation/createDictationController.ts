@@ -63,8 +63,8 @@ export async function createDictationController(
     modelSelector,
     speechPipeline,
   } = dependencies
-  await recoverDictations(repository, fileStore).catch((error) =>
-    errorReporter.reportError(error)
+  await recoverDictations(repository, fileStore).catch(
+    errorReporter.reportError
   )
 
   const outcomesBySession = new Map<Session, Promise<DictationOutcome>>()

@@ -1,14 +1,6 @@
-export type DictationOrigin = 'app' | 'keyboard'
+import type { DictationErrorCode } from '@orbquill/contracts/handoff'
 
-export type DictationErrorCode =
-  | 'noModel'
-  | 'microphoneDenied'
-  | 'microphoneUnavailable'
-  | 'microphoneBusy'
-  | 'interrupted'
-  | 'storageFull'
-  | 'modelCorrupt'
-  | 'engineFailed'
+export type DictationOrigin = 'app' | 'keyboard'
 
 export type DictationOutcome =
   | { status: 'done'; dictationId: string; text: string }

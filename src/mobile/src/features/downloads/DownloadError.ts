@@ -1,3 +1,5 @@
+import { CodedError } from '@/utils/CodedError'
+
 export const DOWNLOAD_ERROR_CODES = [
   'connection',
   'server',
@@ -12,14 +14,8 @@ export const DOWNLOAD_ERROR_CODES = [
 /** Each code has a message in the `downloads` locale file. */
 export type DownloadErrorCode = (typeof DOWNLOAD_ERROR_CODES)[number]
 
-export class DownloadError extends Error {
+export class DownloadError extends CodedError<DownloadErrorCode> {
   override name = 'DownloadError'
-  readonly code: DownloadErrorCode
-
-  constructor(code: DownloadErrorCode, message: string) {
-    super(message)
-    this.code = code
-  }
 }
 
 export function hasErrorCode(error: unknown, code: DownloadErrorCode): boolean {

@@ -99,7 +99,7 @@ export async function createInstaller<Entry extends Installable>({
     return enqueueTask(id, () => {
       const files = getRetainedEntries(store.getState(), id).flatMap(getFiles)
       return deleteOtherFiles(fileStore, getDirectory(id), files)
-    }).catch((error: unknown) => errorReporter.reportError(error))
+    }).catch(errorReporter.reportError)
   }
 
   function classifyError(error: unknown): DownloadErrorCode {

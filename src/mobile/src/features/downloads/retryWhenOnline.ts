@@ -32,7 +32,7 @@ export async function retryWhenOnline<Result>(
       if (!network.isOnline()) continue
       const delayMs = remainingDelaysMs.shift()
       if (delayMs === undefined) throw error
-      await waitForDelay(delayMs, signal)
+      await waitForDelayOrAbort(delayMs, signal)
     }
   }
   throw new Error('request was canceled')
@@ -42,7 +42,10 @@ function isTransient(error: unknown): boolean {
   return hasErrorCode(error, 'connection') || hasErrorCode(error, 'server')
 }
 
-function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
+function waitForDelayOrAbort(
+  delayMs: number,
+  signal: AbortSignal
+): Promise<void> {
   return waitForEvent((listener) => {
     const timer = setTimeout(listener, delayMs)
     return () => clearTimeout(timer)

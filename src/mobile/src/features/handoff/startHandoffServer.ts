@@ -9,8 +9,8 @@ import type {
   HandoffResponse,
   RequestDocument,
 } from '@orbquill/contracts/handoff'
+import { createCoalescedTask } from '@/utils/createCoalescedTask'
 import { answerTranslation } from './answerTranslation'
-import { createCoalescedTask } from './createCoalescedTask'
 import {
   createSessionPublisher,
   HEARTBEAT_INTERVAL_MS,

@@ -1,4 +1,4 @@
-import { formatLocalDate } from '@/features/dictation/storage/dailyWordCounts'
+import { formatLocalDate } from '@/utils/formatLocalDate'
 import type { HistoryItem } from './types'
 
 export interface ItemEntry {

@@ -1,12 +1,12 @@
 import { controlDocumentSchema } from '@orbquill/contracts/control'
 import type { ControlDocument } from '@orbquill/contracts/control'
 import { isRecent } from '@orbquill/contracts/handoff'
-import { createCoalescedTask } from '@/features/handoff/createCoalescedTask'
 import {
   readDocument,
   USER_ACTION_TIMEOUT_MS,
 } from '@/features/handoff/documents'
 import type { AppServices } from '@/services/AppServices'
+import { createCoalescedTask } from '@/utils/createCoalescedTask'
 import type { Unsubscribe } from '@/utils/createEmitter'
 
 export type ControlServices = Pick<

@@ -31,8 +31,7 @@ export function LinkHandler(): null {
 
   useEffect(() => {
     const { links, sharedContainer, errorReporter } = services
-    const reportError = (error: unknown): void =>
-      errorReporter.reportError(error)
+    const { reportError } = errorReporter
 
     async function openLink(url: string | null): Promise<void> {
       const target =

@@ -31,9 +31,7 @@ export async function createMeetings(
   const { errorReporter, fileStore, keepAwake } = dependencies
   const repository = createMeetingRepository(dependencies)
   // A full disk must not keep the app from opening.
-  await recoverMeetings(repository, fileStore).catch((error) =>
-    errorReporter.reportError(error)
-  )
+  await recoverMeetings(repository, fileStore).catch(errorReporter.reportError)
 
   const processor = await createMeetingProcessor({
     ...dependencies,

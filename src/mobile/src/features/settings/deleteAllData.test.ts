@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest'
 import { MEETING_AUDIO_DIRECTORY } from '@/features/meetings/storage/meetingPaths'
 import { createEmitter } from '@/utils/createEmitter'
+import { waitForDelay } from '@/utils/timers'
 import { createFakeSharedContainer } from '../../../test/createFakeSharedContainer'
 import { createDictationFixture } from '../../../test/dictation/createDictationFixture'
 import {
@@ -58,7 +59,7 @@ it('keeps nothing of a dictation in progress', async () => {
 it('deletes the audio that a meeting writes while it stops', async () => {
   const { meetings, fileStore, deleteData } = await createDeletionFixture()
   meetings.cancelAll = async () => {
-    await new Promise((resolve) => setTimeout(resolve, 100))
+    await waitForDelay(100)
     await fileStore.appendBytes(
       `${MEETING_AUDIO_DIRECTORY}/id`,
       new Uint8Array(2)

@@ -26,9 +26,7 @@ export function createModelRunner({
 
   async function releaseModel(): Promise<void> {
     clearTimeout(idleTimer)
-    await loaded?.translator
-      .release()
-      .catch((error: unknown) => errorReporter.reportError(error))
+    await loaded?.translator.release().catch(errorReporter.reportError)
     loaded = null
   }
 

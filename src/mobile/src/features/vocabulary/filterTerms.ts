@@ -1,3 +1,4 @@
+import { removeAccents } from '@orbquill/keyboard/utils/letterCase'
 import { foldText } from '@/features/formatting/tokens'
 import type { Term } from './termSchema'
 
@@ -5,9 +6,7 @@ import type { Term } from './termSchema'
 const searchTextsByList = new WeakMap<Term[], string[]>()
 
 function foldAccents(text: string): string {
-  return foldText(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+  return removeAccents(foldText(text))
 }
 
 /** Folds all terms at once, because Hermes normalizes through a platform call. A term has no line break. */

@@ -2,15 +2,15 @@ import { widgetDocumentSchema } from '@orbquill/contracts/widget'
 import type { WidgetDocument } from '@orbquill/contracts/widget'
 import { subDays } from 'date-fns/subDays'
 import type { DictationRepository } from '@/features/dictation/storage/createDictationRepository'
-import { formatLocalDate } from '@/features/dictation/storage/dailyWordCounts'
-import { createCoalescedTask } from '@/features/handoff/createCoalescedTask'
 import {
   createDocumentPublisher,
   readDocument,
 } from '@/features/handoff/documents'
 import type { AccessStore } from '@/features/subscription/types'
 import type { AppServices } from '@/services/AppServices'
+import { createCoalescedTask } from '@/utils/createCoalescedTask'
 import type { Emitter, Unsubscribe } from '@/utils/createEmitter'
+import { formatLocalDate } from '@/utils/formatLocalDate'
 
 const CHART_DAY_COUNT = 7
 

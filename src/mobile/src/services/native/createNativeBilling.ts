@@ -7,9 +7,9 @@ import type {
 import { BILLING_ERROR_CODES, BillingError } from '../Billing'
 import type { Billing } from '../Billing'
 
-function throwBillingError(error: { code?: string }): never {
+function throwBillingError(error: Error & { code?: string }): never {
   const code = BILLING_ERROR_CODES.find((code) => code === error.code)
-  throw new BillingError(code ?? 'failed', { cause: error })
+  throw new BillingError(code ?? 'failed', error.message)
 }
 
 export function createNativeBilling(
@@ -21,6 +21,13 @@ export function createNativeBilling(
     ...receipt,
     platform,
   })
+
+  async function convertReceipts(
+    request: Promise<StoreReceipt[]>
+  ): Promise<Receipt[]> {
+    const receipts = await request.catch(throwBillingError)
+    return receipts.map(addPlatform)
+  }
 
   return {
     async getProducts() {
@@ -39,18 +46,9 @@ export function createNativeBilling(
       if (receipt) return { status: 'purchased', receipt: addPlatform(receipt) }
       return { status: status === 'pending' ? 'pending' : 'canceled' }
     },
-    async getReceipts() {
-      const receipts = await billingModule
-        .getReceipts(productIds)
-        .catch(throwBillingError)
-      return receipts.map(addPlatform)
-    },
-    async restorePurchases() {
-      const receipts = await billingModule
-        .restorePurchases(productIds)
-        .catch(throwBillingError)
-      return receipts.map(addPlatform)
-    },
+    getReceipts: () => convertReceipts(billingModule.getReceipts(productIds)),
+    restorePurchases: () =>
+      convertReceipts(billingModule.restorePurchases(productIds)),
     subscribeToPurchaseUpdates(listener) {
       const subscription = billingModule.onPurchaseUpdated(listener)
       return () => subscription.remove()

@@ -1,3 +1,4 @@
+import type { DictationErrorCode } from '@orbquill/contracts/handoff'
 import { useFocusEffect } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
 import { useCallback, useEffect, useRef, useState } from 'react'
@@ -8,11 +9,7 @@ import { INITIAL_PROGRESS } from '../createDictationController'
 import type { SessionHandle } from '../createDictationController'
 import type { Dictation } from '../dictationSchema'
 import type { SessionProgress } from '../session/types'
-import type {
-  DictationErrorCode,
-  DictationOutcome,
-  DictationRequest,
-} from '../types'
+import type { DictationOutcome, DictationRequest } from '../types'
 
 /** The screen waits for the user's choice. */
 export interface PausedState {

@@ -57,7 +57,7 @@ export function useResultEditor(dictation: Dictation): ResultEditor {
 
   // A new result can replace this one, and the system can end a hidden app, with no chance to ask.
   const preserveEdit = useEffectEvent(() => {
-    storeEdit().catch((error) => services.errorReporter.reportError(error))
+    storeEdit().catch(services.errorReporter.reportError)
   })
   useEffect(() => {
     const unsubscribe = services.lifecycle.subscribeToForeground(() =>

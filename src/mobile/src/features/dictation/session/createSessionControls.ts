@@ -1,4 +1,4 @@
-import { createDeferred } from '@/features/audio/createDeferred'
+import { createDeferred } from '@/utils/createDeferred'
 import type { DictationHandle } from '../types'
 
 export class CancellationError extends Error {

@@ -41,17 +41,13 @@ function createStoredDraft(
   {
     repository,
     accessStore,
-    errorReporter,
+    errorReporter: { reportError },
     findCurrentPlace,
   }: DictationDependencies,
   dictation: Dictation,
   file: RecordingFile
 ): Draft {
   const initialSampleCount = file.getSampleCount()
-
-  function reportError(error: unknown): void {
-    errorReporter.reportError(error)
-  }
 
   function createRevision(
     status: Dictation['status'],

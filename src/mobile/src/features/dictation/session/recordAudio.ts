@@ -1,12 +1,13 @@
 import { computeLevel } from '@/features/audio/computeLevel'
 import { RING_BUFFER_DURATION_MS } from '@/features/audio/createAudioStream'
-import { createDeferred } from '@/features/audio/createDeferred'
 import type { CaptureLease } from '@/features/audio/types'
 import { SAMPLE_RATE } from '@/services/Microphone'
+import { createDeferred } from '@/utils/createDeferred'
+import { waitForDelay } from '@/utils/timers'
 import { MAX_DICTATION_SEC } from '../dictationSettings'
 import { CancellationError } from './createSessionControls'
+import { DictationError } from './DictationError'
 import type { Draft } from './openDraft'
-import { DictationError } from './types'
 import type { DictationDependencies, Session } from './types'
 
 const MAX_SAMPLE_COUNT = MAX_DICTATION_SEC * SAMPLE_RATE
@@ -44,9 +45,10 @@ async function waitForEnd(
 ): Promise<void> {
   await Promise.race([controls.endRequest, failure])
   if (controls.isEndRequested() || request.origin !== 'keyboard') return
-  const timeout = createDeferred()
-  setTimeout(timeout.resolve, RING_BUFFER_DURATION_MS)
-  await Promise.race([controls.endRequest, timeout.promise])
+  await Promise.race([
+    controls.endRequest,
+    waitForDelay(RING_BUFFER_DURATION_MS),
+  ])
 }
 
 async function recordThroughGate(

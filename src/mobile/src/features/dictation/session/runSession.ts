@@ -4,12 +4,12 @@ import { StorageFullError } from '@/services/FileStore'
 import type { SerialQueue } from '@/utils/createSerialQueue'
 import type { DictationOrigin, DictationOutcome } from '../types'
 import { CancellationError } from './createSessionControls'
+import { DictationError } from './DictationError'
 import { openDraft } from './openDraft'
 import type { Draft } from './openDraft'
 import { recordAudio } from './recordAudio'
 import { startFormattedTranscription } from './startFormattedTranscription'
 import type { FormattedTranscription } from './startFormattedTranscription'
-import { DictationError } from './types'
 import type { DictationDependencies, Session } from './types'
 
 type AbortedOutcome = Extract<
@@ -116,7 +116,7 @@ async function processDraft(
       .runBackgroundTask(() =>
         abortDraft(draft, outcome, transcription.getPartialText())
       )
-      .catch((abortError) => errorReporter.reportError(abortError))
+      .catch(errorReporter.reportError)
     return outcome
   }
 }

@@ -4,8 +4,8 @@ import type { SelectedModel } from '@/features/models/types'
 import { ModelLoadError } from '@/features/speech/types'
 import type { Transcript, Transcription } from '@/features/speech/types'
 import { SAMPLE_RATE } from '@/services/Microphone'
+import { DictationError } from './DictationError'
 import type { Draft } from './openDraft'
-import { DictationError } from './types'
 import type { DictationDependencies, Session } from './types'
 
 /** A phone that keeps up has at most a phrase waiting when a segment is decoded. */
@@ -34,7 +34,7 @@ export function startFormattedTranscription(
   // Text without the vocabulary is better than no text.
   const termsLoad = getTerms().then(
     (loadedTerms) => (terms = loadedTerms),
-    (error) => errorReporter.reportError(error)
+    errorReporter.reportError
   )
 
   function formatText({ text, language }: Transcript): string {

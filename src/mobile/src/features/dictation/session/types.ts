@@ -11,11 +11,7 @@ import type { Permissions } from '@/services/Permissions'
 import type { DictationPlace } from '../dictationSchema'
 import type { DictationSettings } from '../dictationSettings'
 import type { DictationRepository } from '../storage/createDictationRepository'
-import type {
-  DictationErrorCode,
-  DictationProgress,
-  DictationRequest,
-} from '../types'
+import type { DictationProgress, DictationRequest } from '../types'
 import type { SessionControls } from './createSessionControls'
 
 export interface DictationDependencies {
@@ -52,15 +48,4 @@ export interface Session {
   request: DictationRequest
   controls: SessionControls
   updateProgress(changes: Partial<SessionProgress>): void
-}
-
-/** A failure that has its own message for the user. */
-export class DictationError extends Error {
-  override name = 'DictationError'
-  readonly code: DictationErrorCode
-
-  constructor(code: DictationErrorCode) {
-    super(`dictation failed with code ${code}`)
-    this.code = code
-  }
 }

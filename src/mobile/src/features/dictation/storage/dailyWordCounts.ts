@@ -1,10 +1,5 @@
-import { formatISO } from 'date-fns/formatISO'
 import type { Database, SqlStatement } from '@/services/Database'
-
-/** `2027-01-31`, in the phone's time zone. */
-export function formatLocalDate(date: Date): string {
-  return formatISO(date, { representation: 'date' })
-}
+import { formatLocalDate } from '@/utils/formatLocalDate'
 
 export function createAddWordsStatement(
   date: Date,

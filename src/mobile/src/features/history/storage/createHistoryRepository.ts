@@ -64,7 +64,7 @@ export function createHistoryRepository({
   const indexer = createSearchIndexer(database)
   // A search updates the index itself. Doing it after each write spares that search the wait.
   recordChanges.subscribe(() => {
-    indexer.updateIndex().catch((error) => errorReporter.reportError(error))
+    indexer.updateIndex().catch(errorReporter.reportError)
   })
 
   function selectItems(

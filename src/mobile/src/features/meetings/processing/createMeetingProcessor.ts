@@ -5,8 +5,8 @@ import type { Meeting } from '../meetingSchema'
 import type { Job, JobOptions } from '../storage/createJobRepository'
 import { finalizeRecording } from '../storage/recoverMeetings'
 import { loadStoredProgress } from './loadStoredProgress'
+import { ProcessingError } from './ProcessingError'
 import { runJob } from './runJob'
-import { ProcessingError } from './types'
 import type { JobProgress, JobRun, ProcessorDependencies } from './types'
 
 interface ProcessorState {
@@ -123,7 +123,7 @@ export async function createMeetingProcessor(
       updateProgress(meetingId, { phase: 'queued' })
       await enqueue(() =>
         attemptJob(meetingId, abortController.signal, options)
-      ).catch((error) => errorReporter.reportError(error))
+      ).catch(errorReporter.reportError)
     },
     pauseJob(meetingId) {
       if (!abortControllersById.has(meetingId)) return

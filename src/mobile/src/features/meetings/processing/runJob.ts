@@ -12,8 +12,8 @@ import { EMPTY_NOTES } from '../meetingSchema'
 import type { MeetingNotes } from '../meetingSchema'
 import type { Job, JobResult } from '../storage/createJobRepository'
 import { alignToSentences } from './alignToSentences'
+import { ProcessingError } from './ProcessingError'
 import { transcribeMeeting } from './transcribeMeeting'
-import { ProcessingError } from './types'
 import type { JobRun, ProcessorDependencies } from './types'
 
 /** In a conversation, "period" and "new line" are ordinary words. */

@@ -26,12 +26,9 @@ export function useCenterRequest(): CenterRequest {
 
   useEffect(() => {
     function refreshPermission(): void {
-      services.permissions.getStatus('location').then(
-        (status) => {
-          if (status !== 'requestable') setIsDenied(status === 'blocked')
-        },
-        (error: unknown) => services.errorReporter.reportError(error)
-      )
+      services.permissions.getStatus('location').then((status) => {
+        if (status !== 'requestable') setIsDenied(status === 'blocked')
+      }, services.errorReporter.reportError)
     }
     refreshPermission()
     return services.lifecycle.subscribeToForeground(refreshPermission)

@@ -14,6 +14,6 @@ export function createCoalescedTask(
     enqueue(() => {
       isScheduled = false
       return task()
-    }).catch((error) => errorReporter.reportError(error))
+    }).catch(errorReporter.reportError)
   }
 }
