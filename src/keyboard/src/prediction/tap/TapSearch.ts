@@ -6,10 +6,15 @@ import { EDIT_COSTS } from './parameters'
 import { getTapCost, type Tap } from './touchModel'
 
 /** A beam twice as wide corrects hardly any more words. */
-const BEAM_WIDTH = 44
+const BEAM_WIDTH = 52
 export const BEAM_MARGIN = 12
 /** How many of the best hypotheses may end their word at a missed space. */
 const SPLIT_COUNT = 2
+/**
+ * This much of a first word's cost is added only when the second word ends. Hypotheses that
+ * have paid for no word yet would otherwise crowd the second word out of the beam.
+ */
+const DEFERRED_COST = 3
 
 /** The word that a hypothesis is in: the first, or a second one after a missed space. */
 export interface Segment {
@@ -18,6 +23,7 @@ export interface Segment {
   firstWordNode: number
   /** Keeps the beam states of different segments apart. */
   stateOffset: number
+  deferredCost: number
 }
 
 /** A reading of the taps so far as the prefix at `node`. */
@@ -37,7 +43,12 @@ export class TapSearch {
   private segmentCount = 1
 
   constructor(readonly source: WordSource) {
-    const segment = { source, firstWordNode: NO_NODE, stateOffset: 0 }
+    const segment = {
+      source,
+      firstWordNode: NO_NODE,
+      stateOffset: 0,
+      deferredCost: 0,
+    }
     this.steps = [[{ node: ROOT, segment, cost: 0, score: 0 }]]
   }
 
@@ -192,8 +203,9 @@ export class TapSearch {
         source,
         firstWordNode: node,
         stateOffset: this.segmentCount++ * wordCosts.length,
+        deferredCost: DEFERRED_COST,
       }
-      const firstWordCost = cost + this.source.getCost(node)
+      const firstWordCost = cost + this.source.getCost(node) - DEFERRED_COST
       this.addHypothesis(ROOT, secondSegment, firstWordCost + tap.spaceCost)
       this.matchChildren(
         ROOT,

@@ -18,6 +18,7 @@ describe('English', () => {
     ['a wrong vowel', 'I will definately', 'definitely'],
     ['a spelling by sound', 'I saw an elefant', 'elephant'],
     ['an omitted space', 'Most ofthe', 'of the'],
+    ['an omitted space after one letter', 'I like it alot', 'a lot'],
     ['a letter for the space bar', 'Have a goodbday', 'good day'],
     ['an omitted apostrophe', 'It doesnt', "doesn't"],
     ['a rare word for a contraction', 'I cant', "can't"],

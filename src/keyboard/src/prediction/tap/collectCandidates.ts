@@ -89,7 +89,7 @@ function addWord(
   words.addEntry(segment.stateOffset + node, {
     node,
     segment,
-    score: cost + segment.source.getCost(node),
+    score: cost + segment.deferredCost + segment.source.getCost(node),
   })
 }
 

@@ -3,8 +3,8 @@ import { findEntries } from '../lexicon/findEntries'
 import type { Position } from '../position'
 
 const INNER_CAPITAL = /[a-zà-ÿ][A-ZÀ-Ý]/
-/** Three of a letter, or a final two of one that no misspelling doubles. */
-const LETTER_RUN = /(.)\1{2,}|([ahiuwy])\2$/g
+/** Three of a letter, or a final "hh" or "yy", which no misspelling has. */
+const LETTER_RUN = /(.)\1{2,}|([hy])\2$/g
 /** A slip adds one letter to a double ("prettty"), so a longer run is always emphasis. */
 const LONG_LETTER_RUN = /(.)\1{3}/
 

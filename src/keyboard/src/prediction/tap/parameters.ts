@@ -56,7 +56,7 @@ export const EDIT_COSTS = {
   repeatedPair: 8.8,
   /** One of the language's respellings: "fone". */
   respelling: 5.8,
-  omittedSpace: 6.8,
+  omittedSpace: 5.2,
   letterForSpace: 4.8,
 }
 
