@@ -105,6 +105,20 @@ describe('extractNotes', () => {
     }
   )
 
+  it('keeps the explicit items at the start of a long meeting', async () => {
+    const discussion = createSegments('The pump is broken. '.repeat(300))
+
+    const notes = await extractNotes({
+      sentences: [...STAND_UP, ...discussion],
+      language: 'en',
+    })
+
+    expect(notes).toMatchObject({
+      decisions: [{ text: 'We decided to move the release to Tuesday.' }],
+      actionItems: [{ text: 'Sarah will compress the images by Friday.' }],
+    })
+  })
+
   it('states a repeated point once', async () => {
     const sentences = createSegments(
       ...Array(30).fill('The search screen is too slow on older phones.')

@@ -4,8 +4,8 @@ import { findActionCandidate } from './sections/actionItems'
 import { findDecisionCandidate } from './sections/decisions'
 import { findKeyPointCandidate } from './sections/keyPoints'
 import { findQuestionCandidate } from './sections/openQuestions'
-import { listReversedDecisions } from './sections/reversals'
-import { computeProbability } from './sections/scoring'
+import { findReversals, type Reversal } from './sections/reversals'
+import { computeProbability, isShortCall } from './sections/scoring'
 import { omitCandidates, selectItems } from './sections/selectItems'
 import { selectKeyPoints } from './sections/selectKeyPoints'
 import { splitHighlights } from './sections/splitHighlights'
@@ -21,8 +21,8 @@ import type { Transcript } from './transcript/types'
 import type { Notes, NotesInput } from './types'
 
 /** Chosen by cross-validation: lower scores lengthen the lists and add under one point of F1. */
-const MIN_ACTION_SCORE = 0.15
-const MIN_DECISION_SCORE = 0.08
+const MIN_ACTION_SCORE = 0.2
+const MIN_DECISION_SCORE = 0.09
 
 async function scoreCandidates(
   transcript: Transcript,
@@ -44,6 +44,30 @@ async function scoreCandidates(
   return candidates.filter((candidate) => candidate !== null)
 }
 
+/** The qualified `candidates`, in which the sentence that reverses a candidate replaces it. */
+async function resolveCandidates(
+  transcript: Transcript,
+  candidates: ScoredCandidate[],
+  minScore: number
+): Promise<{ current: ScoredCandidate[]; reversed: Reversal[] }> {
+  const qualified = candidates.filter(
+    ({ isExplicit, score }) =>
+      isExplicit || (score >= minScore && !isShortCall(transcript))
+  )
+  const reversed = await findReversals(transcript, qualified)
+  const replacements = reversed.map(({ laterIndex }) => ({
+    index: laterIndex,
+    isExplicit: true,
+    features: {},
+    score: 1,
+  }))
+  const current = omitCandidates(
+    [...qualified, ...omitCandidates(replacements, qualified)],
+    reversed
+  )
+  return { current, reversed }
+}
+
 /**
  * Makes meeting notes out of a transcript's own sentences.
  * Yields to the event loop as it works.
@@ -53,43 +77,39 @@ export async function extractNotes(
   weights: SectionWeights = FITTED_WEIGHTS
 ): Promise<Notes> {
   const transcript = await analyzeTranscript(input)
-  const spokenDecisions = await scoreCandidates(
+  const decisionCandidates = await resolveCandidates(
     transcript,
-    findDecisionCandidate,
-    weights.decisions
+    await scoreCandidates(transcript, findDecisionCandidate, weights.decisions),
+    MIN_DECISION_SCORE
   )
-  const reversedDecisions = await listReversedDecisions(
+  const actionCandidates = await resolveCandidates(
     transcript,
-    spokenDecisions
+    await scoreCandidates(transcript, findActionCandidate, weights.actionItems),
+    MIN_ACTION_SCORE
   )
-  const decisionCandidates = omitCandidates(spokenDecisions, reversedDecisions)
-  const actionCandidates = await scoreCandidates(
-    transcript,
-    findActionCandidate,
-    weights.actionItems
-  )
+  const reversed = [
+    ...decisionCandidates.reversed,
+    ...actionCandidates.reversed,
+  ]
 
   // A sentence that fits both sections is an action item unless it is an explicit decision.
-  const explicitDecisions = decisionCandidates.filter(
+  const explicitDecisions = decisionCandidates.current.filter(
     ({ isExplicit }) => isExplicit
   )
   const actionItems = selectItems(
     transcript,
-    omitCandidates(actionCandidates, [
+    omitCandidates(actionCandidates.current, [
       ...explicitDecisions,
-      ...reversedDecisions,
-    ]),
-    MIN_ACTION_SCORE
+      ...reversed,
+    ])
   )
   const decisions = selectItems(
     transcript,
-    omitCandidates(decisionCandidates, actionItems),
-    MIN_DECISION_SCORE
+    omitCandidates(decisionCandidates.current, actionItems)
   )
   const openQuestions = selectItems(
     transcript,
-    await scoreCandidates(transcript, findQuestionCandidate),
-    0
+    await scoreCandidates(transcript, findQuestionCandidate)
   )
 
   const highlights = selectKeyPoints(
@@ -100,11 +120,15 @@ export async function extractNotes(
         findKeyPointCandidate,
         weights.keyPoints
       ),
-      reversedDecisions
+      reversed
     ),
     [...decisions, ...actionItems, ...openQuestions]
   )
-  const { summary, keyPoints } = splitHighlights(transcript, highlights)
+  const { summary, keyPoints } = splitHighlights(
+    transcript,
+    highlights,
+    reversed
+  )
   return {
     summary: joinSentences(formatItems(transcript, summary)),
     keyPoints: formatItems(transcript, keyPoints),

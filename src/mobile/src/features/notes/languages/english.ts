@@ -42,10 +42,11 @@ const TASK_VERBS = `send, email, mail, call, phone, ring, text, contact, book, s
   consult, produce, pack, clear out, clean, apply, avoid, ice, have a look, do some|the research`
 
 const TASK_GERUNDS =
-  'sending|writing|calling|booking|preparing|drafting|reviewing|checking|fixing|ordering|bringing|handling|working|looking|doing'
+  'sending|writing|calling|booking|preparing|drafting|reviewing|checking|fixing|ordering|bringing|picking|handling|working|looking|doing'
 
 const CUES: CueTable = {
-  commitment: `i will|shall|must, i am going to, i need|have|plan|promise to, i have got to, i can, let me`,
+  commitment: `i will|shall|must, i am going to, i need|have|plan|promise to, i have got to, i can, let me,
+    today|tonight|tomorrow i am ${TASK_GERUNDS}`,
   assignment: `${OWNERS} will|must|should, ${OWNERS} is|are going to, ${OWNERS} going to,
     ${OWNERS} needs|has|agreed|promised|offered|volunteered to, ${OWNERS} you will,
     ${OWNERS} you are going to, ${OWNERS} you need|have to,
@@ -53,7 +54,7 @@ const CUES: CueTable = {
   instruction: `he|she will, you will|must|should, you are going to, you need|have to, you two|guys|both will,
     you two|guys are going to, someone|somebody should|must, someone|somebody needs|has to, if|maybe you can|could, you|guys|two get to, you have got to,
     you are ${TASK_GERUNDS}, you do the, for you the|it, your task|job|assignment is`,
-  request: `can|could|would|will you, can|could someone|somebody, please, i want|need you to,
+  request: `can|could|will you, would you mind, @name would you, can|could someone|somebody, please, i want|need you to,
     i would like you to, i would like you guys|all|two to, make sure to|you, remember to, do not forget to, action item`,
   plan: `we will|must, we are going to, we need|have to, we have got to, we are just going to`,
   taskVerb: TASK_VERBS,
@@ -67,7 +68,7 @@ const CUES: CueTable = {
     this morning|afternoon|evening|week|weekend|month|sprint|quarter, by|before|until|in|on ${MONTHS},
     next week|month|sprint|quarter|meeting|time, by|before the end, by end, after|before lunch,
     after this|the call|meeting, in|within|for a|an|one|${NUMBERS}|@number hour|hours|day|days|week|weeks|month|months,
-    by|before @number, by|before the @number, once|twice|times a day, every morning|evening|night|day`,
+    by|before @number, by|before the @number, once|twice|times a day|week|month, every morning|evening|night|day`,
   nonFuture: 'yesterday, ago, usually, normally, sometimes, always',
   immediacy: 'here, just, now, for|in a second|moment|minute, in this meeting',
   decision: `decided, we|all|everyone|everybody|have|team|was|is|also|both agreed, we agree to|on|that, we all agree,
@@ -85,6 +86,7 @@ const CUES: CueTable = {
   directive: 'let us',
   proposal: `we should|could|can, should|shall|could|can we, why do not we, how|what about, what if we,
     i suggest|propose|recommend, i would suggest|recommend|say|go, we might, my suggestion|proposal`,
+  groupPronoun: 'we',
   requirement: `has|have|needs|need|got to be|have, must, we have to, we have got to, should be|have|only|also, we need`,
   preference:
     'we want|prefer, we also|just|do want, we would like, is better|best',
@@ -93,10 +95,12 @@ const CUES: CueTable = {
   exclusion: `we do not need, we do not really need, no need for, we are not going to, we will not, we are not using|doing|having`,
   wish: `i|they|people|everyone|everybody want, wants, i|they|he|she would like|love|prefer, would really like|love, we would love,
     i|we wish|hope, would|could|might be nice|great|cool|fun|lovely, ideally, hopefully, if only, someday`,
-  reversal: `instead, after all, change of plan|plans, changed my|our mind|minds, on second thought|thoughts, no longer, anymore, scratch that`,
+  reversal: `instead, after all, change of plan|plans, changed my|our mind|minds, on second thought|thoughts, scratch that`,
   retraction: 'forget|scrap|scratch the|about|our, never mind the',
-  cancellation:
-    'cancel, drop, skip, scrap, call off, leave out, get rid of, decided against',
+  replacement: 'instead of, rather than',
+  addition: 'also, too, another, as well, again, more',
+  cancellation: `cancel, drop, skip, scrap, call off, leave out, get rid of, decided against,
+    is|are|was|been cancelled|canceled|dropped|scrapped`,
   acknowledgement:
     'yes, yeah, yep, okay, ok, sure, right, alright, all right, fine, great, good, exactly, of course',
   agreement: `agreed, i|we agree, deal, good|great idea|plan|call, sounds good|great|fine|fair, that works,
@@ -130,10 +134,11 @@ const CUES: CueTable = {
   smallTalk: `hello, hi, hey, good morning|afternoon|evening, welcome, thanks, thank you, bye, goodbye, see you,
     how are you, how was your, nice|good to meet|see, have a good|nice|great day|weekend|one, that is all|it|everything,
     can you hear|see, can everyone hear|see, how can i help, on mute, take|have a seat, talk soon`,
-  procedure: `slide, slides, next item|topic|point, move|moving on, get started, let us start|begin|see|talk|discuss|look|say|hear|continue|finish|stop|end|take|have|think,
+  procedure: `slide, slides, next item|topic|point, move|moving on, get started, let us start|begin|see|talk|discuss|look|say|hear|continue|finish|stop|end|think, let us take|have a look|break, we can have a look, we can talk,
     wrap up, wrap it|this|that up, go through|over|around|back, start with|by|off, hand over, my screen, show you, tell you|me|us,
     talk about, walk you|me|us, explain, repeat, write that|it|this down, write down, anyway, ask you,
-    keep it|this quick|short|brief, to a|an close|end, inform you, close|finish|end the|this meeting`,
+    keep it|this quick|short|brief, to a|an close|end, inform you, close|finish|end the|this meeting,
+    let us close|check, skip to, let us go forward|on|and, present you, talk to you about`,
   overview: `agenda, purpose, goal, goals, objective, aim, we are here, this meeting, today we, calling about|because, want|wanted to talk about,
     discuss, discussed, present, presentation, presentations, to sum up, in summary, recap, overall, problem|issue is`,
   continuation: `which, by which, because, cause, although, whereas, so that, or, as well as, like, is, are, with, of, instead`,
@@ -171,7 +176,7 @@ export const ENGLISH_RULES: NoteRules = {
   ),
   auxiliaries:
     parsePhrases(`am, is, are, was, were, will, would, can, could, should, must, might, have, has, had,
-    do, need, want, going, got, to, just, also, really, probably, us`),
+    do, need, want, going, got, to, just, also, really, probably, actually`),
   coordinators: parsePhrases(
     `and, but, so, or, then, because, cause, okay, well, now, think`
   ),
@@ -182,9 +187,9 @@ export const ENGLISH_RULES: NoteRules = {
   repeatableWords: parsePhrases('had, one, zero, oh'),
   maxVerbDistance: 3,
   leadingMarkerPattern:
-    /^(?:(?:okay|ok|yeah|yep|yes|oh|ah|mm-hmm|uh-huh|mm|alright|all right|anyway|actually|basically|and|but|then|'kay|'cause|I mean|so(?! far| that| many| much)|well(?! done| over| under)|(?:right|now|no|like|look|sure|great|good|fine|perfect|also|sorry|you know|hi|hello|hey|honestly|to be honest)(?=,))[,.]?\s+)+/i,
+    /^(?:(?:okay|ok|yeah|yep|yes|oh|ah|mm-hmm|uh-huh|mm|alright|all right|anyway|actually|basically|and|but|then|'kay|'cause|I mean|so(?! far| that| many| much)|well(?! done| over| under)|(?:right|now|no|like|look|sure|great|good|fine|perfect|also|sorry|you know|hi|hello|hey|honestly|you're right|to be honest)(?=,))[,.]?\s+)+/i,
   innerMarkerPattern:
-    /,? \b(?:mm-hmm|uh-huh|eh|ah|yeah|basically|sorta|kinda)\b,?|, (?:like|well|okay|sorry|mm),|,? (?:you know|I mean)\b(?<!\b(?:do|did|don't|if|as|let|what|sure|since) \w+ \w+)(?! (?:that|how|what|if|when|where|who|why|about)\b),?| (?=(?:sort|kind) of\b)(?<!\b(?:a|the|this|that|what|which|some|any|same|different|one|new|every|other|right|wrong) )\w+ of|,? (?:or (?:something|whatever)|and (?:stuff|things))(?: like that)?(?=[.,?])|, (?:okay|right|so|well)(?=\.?$)/gi,
+    /,? \b(?:mm-hmm|uh-huh|eh|ah|yeah|basically|sorta|kinda)\b,?|, (?:like|well|okay|sorry|mm),|,? (?:you know|I mean)\b(?<!\b(?:do|did|don't|if|as|let|what|sure|since) \w+ \w+)(?! (?:that|how|what|if|when|where|who|why|about)\b),?| (?=(?:sort|kind) of\b)(?<!\b(?:a|the|this|that|what|which|some|any|same|different|one|new|every|other|right|wrong) )\w+ of|,? (?:or (?:something|whatever)|and (?:stuff|things))(?: like that)?(?=[.,?])|, (?:okay|right|so|well)(?=\.?$)|\b(?:the|our),? (?=(?:we|they|I'm|I'll|it's)\b)|,? (?:and|but)(?=\.?$)/gi,
   clauseBoundaryPattern:
     /[,;] (?=(?:and|but|so) )|,? (?=(?:and|but|so)(?: then)? (?:I|we|you|it|they|there)\b)|,(?<!\b[Ii]f [^,]*,) (?=(?:I|we|you|it's)\b)/g,
   questionOpeningPattern:

@@ -44,6 +44,7 @@ const CUES: CueTable = {
     pues|entonces vamos a`,
   proposal:
     'podríamos, deberíamos, podemos, propongo, sugiero, recomiendo, y si, qué tal si, por qué no, habría que',
+  groupPronoun: 'nosotros, nos, vamos, tenemos, hemos',
   requirement: 'tiene|tienen que ser|tener, debe|deben ser|tener, necesitamos',
   preference: 'queremos, es mejor',
   specification: 'será, serán, tendrá, tendrán, va|van a ser|tener',
@@ -51,7 +52,9 @@ const CUES: CueTable = {
   wish: 'gustaría, encantaría, quisiera, quiero, ojalá, sería genial|bonito|ideal, estaría bien|genial',
   reversal: `en vez|lugar de|del, en su lugar, al final, cambio de planes|plan, cambiado de idea|opinión, pensándolo bien|mejor, entonces mejor`,
   retraction: 'olvida|olvidemos|olvide el|la|los|las, olvídate de|del',
-  cancellation: inflectStems('cancel anul descart', 'ar amos'),
+  replacement: 'en vez|lugar de|del',
+  addition: 'también, además, otro, otra, más',
+  cancellation: inflectStems('cancel anul descart', 'ar amos ado ada'),
   acknowledgement: 'sí, ok, bien, claro, exacto, bueno, por supuesto',
   agreement: `de acuerdo, buena idea, me|nos parece bien, vale, perfecto, trato hecho, adelante, hagámoslo, muy bien, genial, dale,
     sin problema, no hay problema`,
@@ -102,7 +105,7 @@ export const SPANISH_RULES: NoteRules = {
   ),
   // These verb forms include their subject.
   clauseOpeners: parsePhrases(
-    'yo, voy, vamos, tengo, tenemos, hay, puedo, podemos, podríamos, deberíamos'
+    'voy, vamos, hemos, tengo, tenemos, hay, puedo, podemos, podríamos, deberíamos'
   ),
   auxiliaries: parsePhrases('a, que, he, hemos, es, está'),
   coordinators: parsePhrases('y, pero, o, pues, entonces, bueno'),

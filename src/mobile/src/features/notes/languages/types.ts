@@ -39,6 +39,7 @@ export interface CueTable {
   directive: string
   /** A proposal that needs agreement: "we could". */
   proposal: string
+  groupPronoun: string
   requirement: string
   /** Says how something is going to be: "will be". */
   specification: string
@@ -52,6 +53,10 @@ export interface CueTable {
   reversal: string
   /** Gives up the option that follows, and opens its clause: "forget the". */
   retraction: string
+  /** Precedes the option that a choice replaces: "instead of". */
+  replacement: string
+  /** Marks a choice as an addition to an earlier one: "also". */
+  addition: string
   /** A verb that negates its object: "cancel". */
   cancellation: string
   /** A reply that may only show attention: "yeah". */

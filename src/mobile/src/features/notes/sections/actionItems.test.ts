@@ -6,6 +6,7 @@ describe('action items', () => {
     ['en', 'Sarah will compress the product images.'],
     ['en', "I'll email you the quote tonight."],
     ['en', "I'll have the contract ready by the 15th."],
+    ['en', 'Mei is writing the release notes by Friday.'],
     ['en', 'Priya, could you review the contract?'],
     ['en', 'Alex to send the invitations by March 3rd.'],
     ['en', 'Take one tablet every morning with food.'],
@@ -46,6 +47,12 @@ describe('action items', () => {
 
   it('quotes the request that a commitment refers to', async () => {
     const text = "Someone needs to update the calendar. I'll do it by Friday."
+
+    expect(await extractSectionTexts('actionItems', text)).toEqual([text])
+  })
+
+  it('quotes the question that somebody has to ask', async () => {
+    const text = "Who feeds the cat? I'll have to ask the neighbors."
 
     expect(await extractSectionTexts('actionItems', text)).toEqual([text])
   })

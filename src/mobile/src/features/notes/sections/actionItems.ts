@@ -1,24 +1,24 @@
 import {
   countTermsOutside,
   hasCue,
+  isInsideCue,
   startsWithCue,
 } from '../transcript/sentenceQueries'
 import type { Sentence, Transcript } from '../transcript/types'
+import { getActionFeatures } from './actionFeatures'
 import { getReaction, isDelayedAnswer, listReplies } from './dialogue'
 import { findTask, type Task } from './findTask'
-import {
-  countNearbyCues,
-  getClosingProximity,
-  getRelativePosition,
-  isShortCall,
-} from './scoring'
+import { isConcrete, isNoun, isShortCall } from './scoring'
 import type { Candidate } from './types'
 
 const CONTEXT_SENTENCE_COUNT = 3
-const NEARBY_SENTENCE_COUNT = 8
 const OPENING_SENTENCE_COUNT = 2
 /** A shorter recording is a memo, whose first sentence can be its task. */
 const MIN_DISCUSSION_SENTENCE_COUNT = 10
+
+function hasOwner({ cue }: Task): boolean {
+  return cue === 'assignment' || cue === 'commitment' || cue === 'request'
+}
 
 /** The number of words that say what a task is about. */
 function countObjectTerms(sentence: Sentence): number {
@@ -72,6 +72,21 @@ function findDeadlineIndices(transcript: Transcript, index: number): number[] {
   return []
 }
 
+/** In a long meeting, most tasks with an unlisted verb, no owner or no object are asides: "I'll draw a cat". */
+function isAside(transcript: Transcript, index: number, task: Task): boolean {
+  if (isShortCall(transcript)) return false
+  const sentence = transcript.sentences[index]
+  const subject = sentence.words[task.startIndex]
+  const hasNamedOwner =
+    subject.symbol === '@name' && !isNoun(transcript, subject)
+  return (
+    !hasOwner(task) ||
+    !sentence.isFluent ||
+    !isConcrete(transcript, sentence) ||
+    (!task.hasTaskVerb && (!hasNamedOwner || hasCue(sentence, 'overview')))
+  )
+}
+
 function isExplicitTask(
   transcript: Transcript,
   index: number,
@@ -79,23 +94,24 @@ function isExplicitTask(
 ): boolean {
   const { sentences } = transcript
   const sentence = sentences[index]
-  if (hasCue(sentence, 'hedge')) return false
-  const hasOwner = ['assignment', 'commitment', 'request'].includes(task.cue)
-  if (hasCue(sentence, 'deadline')) return hasOwner || task.hasTaskVerb
+  if (
+    hasCue(sentence, 'hedge') ||
+    isInsideCue(sentence, task.startIndex - 1, 'condition', 'questionWord')
+  )
+    return false
+  if (hasCue(sentence, 'deadline')) return hasOwner(task) || task.hasTaskVerb
   if (task.cue !== 'assignment' && hasCue(sentence, 'immediacy')) return false
 
-  // In a long meeting, most tasks with an unlisted verb or no owner are asides: "I'll draw a cat".
-  const isShort = isShortCall(transcript)
-  const objectTermCount = countObjectTerms(sentence)
-  if (!task.hasTaskVerb) {
-    const hasNamedOwner = sentence.words[task.startIndex].symbol === '@name'
-    return objectTermCount > 1 && (hasNamedOwner || (hasOwner && isShort))
-  }
   const answersRequest = findAntecedentIndices(transcript, index).some(
     (other) =>
       sentences[other].isQuestion || hasCue(sentences[other], 'taskVerb')
   )
-  return (hasOwner || isShort) && (objectTermCount > 0 || answersRequest)
+  if (task.hasTaskVerb && hasOwner(task) && answersRequest) return true
+  if (isAside(transcript, index, task)) return false
+  const objectTermCount = countObjectTerms(sentence)
+  return task.hasTaskVerb
+    ? objectTermCount > 0 || answersRequest
+    : objectTermCount > 1 && hasOwner(task)
 }
 
 /** "Let me share my screen", or "Let me check" directly before the answer. */
@@ -168,24 +184,6 @@ export function findActionCandidate(
     index,
     contextIndices,
     isExplicit: isExplicitTask(transcript, index, task),
-    features: {
-      assignment: task.cue === 'assignment',
-      groupOwner: task.cue === 'plan' || task.cue === 'directive',
-      taskVerb: task.hasTaskVerb,
-      deadline: hasCue(sentence, 'deadline'),
-      condition: hasCue(sentence, 'condition'),
-      objectTerms: Math.log1p(countObjectTerms(sentence)),
-      nearbyAssignments: Math.log1p(
-        countNearbyCues(transcript, index, NEARBY_SENTENCE_COUNT, [
-          'assignment',
-          'instruction',
-        ])
-      ),
-      nearbyDeadlines: Math.log1p(
-        countNearbyCues(transcript, index, NEARBY_SENTENCE_COUNT, ['deadline'])
-      ),
-      closingProximity: getClosingProximity(transcript, index),
-      position: getRelativePosition(transcript, index),
-    },
+    features: getActionFeatures(transcript, index, task),
   }
 }

@@ -1,57 +1,54 @@
+import type { Cue } from '../languages/types'
 import { hasCue } from '../transcript/sentenceQueries'
-import type { TermUsage, Transcript } from '../transcript/types'
+import type { Transcript } from '../transcript/types'
 import {
   countNearbyCues,
   getClosingProximity,
   getRelativePosition,
+  getUsageSalience,
 } from './scoring'
 import type { Features } from './types'
 
 const NEARBY_SENTENCE_COUNT = 8
-/** About two minutes of discussion on either side. */
+/** About one minute of discussion. */
+const RECENT_SENTENCE_COUNT = 15
 const PASSAGE_SENTENCE_COUNT = 30
 
-/** Grows with how often the meeting uses the terms of the sentence at `index` in one way. */
-function getUsageSalience(
-  { sentences, termUsage }: Transcript,
-  index: number,
-  usage: keyof TermUsage
-): number {
-  let sum = 0
-  for (const term of sentences[index].terms)
-    sum += Math.log1p(termUsage.get(term)?.[usage] ?? 0)
-  return Math.log1p(sum)
+/** A decision has few of these: it mostly returns to a subject, as in a recap. */
+function countRecentTerms({ sentences }: Transcript, index: number): number {
+  const recentSentences = sentences.slice(
+    Math.max(0, index - RECENT_SENTENCE_COUNT),
+    index
+  )
+  return [...sentences[index].terms].filter((term) =>
+    recentSentences.some(({ terms }) => terms.has(term))
+  ).length
 }
 
 export function getDecisionFeatures(
   transcript: Transcript,
-  index: number
+  index: number,
+  isExplicit: boolean
 ): Features {
   const sentence = transcript.sentences[index]
+  const getLogCount = (cue: Cue, radius: number): number =>
+    Math.log1p(countNearbyCues(transcript, index, radius, [cue]))
   return {
-    decisionPhrase: hasCue(sentence, 'decision'),
-    choicePhrase: hasCue(sentence, 'choice'),
-    choiceVerb: hasCue(sentence, 'choiceVerb'),
-    questionWord: hasCue(sentence, 'questionWord'),
+    explicitWording: isExplicit,
+    exclusion: hasCue(sentence, 'exclusion'),
+    groupPronoun: hasCue(sentence, 'groupPronoun'),
     nounSalience: getUsageSalience(transcript, index, 'nounCount'),
     debateSalience: getUsageSalience(transcript, index, 'debateCount'),
     procedureSalience: getUsageSalience(transcript, index, 'procedureCount'),
-    nearbyPreferences: Math.log1p(
-      countNearbyCues(transcript, index, NEARBY_SENTENCE_COUNT, [
-        'preference',
-        'choice',
-        'requirement',
-      ])
+    recentTerms: Math.log1p(countRecentTerms(transcript, index)),
+    nearbyGroupPronouns: getLogCount('groupPronoun', NEARBY_SENTENCE_COUNT),
+    nearbyPersonalPronouns: getLogCount(
+      'personalPronoun',
+      NEARBY_SENTENCE_COUNT
     ),
-    nearbyPersonalPronouns: Math.log1p(
-      countNearbyCues(transcript, index, NEARBY_SENTENCE_COUNT, [
-        'personalPronoun',
-      ])
-    ),
-    passageAcknowledgements: Math.log1p(
-      countNearbyCues(transcript, index, PASSAGE_SENTENCE_COUNT, [
-        'acknowledgement',
-      ])
+    passageAcknowledgements: getLogCount(
+      'acknowledgement',
+      PASSAGE_SENTENCE_COUNT
     ),
     closingProximity: getClosingProximity(transcript, index),
     position: getRelativePosition(transcript, index),

@@ -74,11 +74,24 @@ describe('decisions', () => {
     'We never agreed to a pet fee.',
     "Let's not go with the blue logo.",
     "We won't use the old vendor.",
+    'These are the parts we use in kitchens.',
+    "Let's keep it quick.",
     'Have we decided on the venue?',
     'If we decided to move, the rent would double.',
     "Let's go with the blue logo. Actually, scratch that.",
   ])('omits "%s"', async (text) => {
     expect(await extractSectionTexts('decisions', text)).toEqual([])
+  })
+
+  it.each([
+    ['en', 'We should get a skylight someday. Agreed.'],
+    ['en', 'I wish we could use oak. Absolutely.'],
+    ['en', 'We want to use a faster server. Yeah.'],
+    ['fr', 'Idéalement on pourrait embaucher un comptable. Tout à fait.'],
+    ['de', 'Am liebsten sollten wir ans Meer ziehen. Gerne.'],
+    ['es', 'Me gustaría, podríamos abrir otra tienda. Genial.'],
+  ])('omits a wish in %s: %s', async (language, text) => {
+    expect(await extractSectionTexts('decisions', text, language)).toEqual([])
   })
 
   it('lists only the counterproposal', async () => {

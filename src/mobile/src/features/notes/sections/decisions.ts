@@ -2,22 +2,24 @@ import type { CueMatch } from '../cueMatching'
 import type { Language } from '../languages/loadLanguage'
 import type { Cue } from '../languages/types'
 import {
+  countTermsOutside,
   hasCue,
   isInsideCue,
   isSameClause,
   listMatches,
-  listTermsOutside,
   startsWithCue,
 } from '../transcript/sentenceQueries'
 import type { Sentence, Transcript } from '../transcript/types'
 import { getDecisionFeatures } from './decisionFeatures'
 import { getReaction, isNegated, type Reaction } from './dialogue'
 import { findGovernedVerb } from './findTask'
-import { isShortCall } from './scoring'
+import { isConcrete, isShortCall } from './scoring'
 import type { Candidate } from './types'
 
 /** Reaches the "not" of "we should really not". */
 const TRAILING_NEGATION_WORD_COUNT = 2
+/** A longer sentence argues for an option more often than it settles one. */
+const MAX_IMPLICIT_WORD_COUNT = 30
 const GROUP_CUES: Cue[] = ['choice', 'proposal', 'directive', 'plan']
 const IMPERSONAL_CUES: Cue[] = ['preference', 'requirement', 'specification']
 
@@ -27,9 +29,9 @@ interface Proposal {
   hasChoiceVerb: boolean
 }
 
-/** The terms that say what a decision is about. */
-export function listSubjectTerms(sentence: Sentence): string[] {
-  return listTermsOutside(
+/** The number of words that say what a decision is about. */
+function countSubjectTerms(sentence: Sentence): number {
+  return countTermsOutside(
     sentence,
     'decision',
     'choice',
@@ -66,23 +68,46 @@ function statesDecision(sentence: Sentence): boolean {
   )
 }
 
+/** "The parts we use" and "what should we choose" put nothing forward. */
+function isEmbedded(sentence: Sentence, { startIndex }: CueMatch): boolean {
+  const { words, bodyIndex } = sentence
+  if (words[startIndex].startsClause) return false
+  if (isInsideCue(sentence, startIndex - 1, 'questionWord')) return true
+  const nounIndex =
+    startIndex - (isInsideCue(sentence, startIndex - 1, 'anaphor') ? 2 : 1)
+  // A content word that opens the sentence is an adverb or a name: "Furthermore we".
+  return (
+    nounIndex > bodyIndex &&
+    words[nounIndex].term !== null &&
+    !isInsideCue(
+      sentence,
+      nounIndex,
+      'deadline',
+      'reversal',
+      'proposal',
+      'decision'
+    )
+  )
+}
+
+function listProposalMatches(sentence: Sentence): CueMatch[] {
+  const listMainMatches = (...cues: Cue[]): CueMatch[] =>
+    listMatches(sentence, ...cues).filter(
+      (match) => !isEmbedded(sentence, match)
+    )
+  return sentence.isQuestion
+    ? listMainMatches('proposal')
+    : [
+        ...listMainMatches(...GROUP_CUES),
+        ...listMatches(sentence, ...IMPERSONAL_CUES),
+      ]
+}
+
 function findProposal(sentence: Sentence, language: Language): Proposal | null {
-  if (hasCue(sentence, 'wish', 'smallTalk', 'deferral')) return null
-  if (hasCue(sentence, 'procedure') && !hasCue(sentence, 'deadline'))
-    return null
   if (hasCue(sentence, 'exclusion') && !sentence.isQuestion)
     return { cue: 'exclusion', hasChoiceVerb: false }
 
-  const matches = sentence.isQuestion
-    ? listMatches(sentence, 'proposal').filter(
-        // "What should we choose?" proposes nothing.
-        ({ startIndex }) =>
-          !isInsideCue(sentence, startIndex - 1, 'questionWord')
-      )
-    : [
-        ...listMatches(sentence, ...GROUP_CUES),
-        ...listMatches(sentence, ...IMPERSONAL_CUES),
-      ]
+  const matches = listProposalMatches(sentence)
   if (matches.length === 0) return null
   const verb = findGovernedVerb(sentence, matches[0], 'choiceVerb', language)
   const isNegative =
@@ -96,6 +121,13 @@ function findProposal(sentence: Sentence, language: Language): Proposal | null {
   return isNegative
     ? null
     : { cue: matches[0].cue, hasChoiceVerb: verb !== undefined }
+}
+
+function isAside(sentence: Sentence): boolean {
+  return (
+    hasCue(sentence, 'wish', 'smallTalk', 'deferral') ||
+    (hasCue(sentence, 'procedure') && !hasCue(sentence, 'deadline'))
+  )
 }
 
 /** A tentative proposal needs clear agreement, a plain one a reply, and a plan no objection. */
@@ -154,6 +186,7 @@ function isExplicitChoice(
 function isClearStatement(sentence: Sentence): boolean {
   return (
     sentence.isFluent &&
+    sentence.wordCount <= MAX_IMPLICIT_WORD_COUNT &&
     !sentence.isQuestion &&
     !startsWithCue(sentence, 'continuation', 'questionWord')
   )
@@ -177,17 +210,20 @@ export function findDecisionCandidate(
   let isExplicit = statesDecision(sentence)
   if (!isExplicit) {
     const proposal = findProposal(sentence, language)
-    if (!proposal) return null
+    if (!proposal || isAside(sentence)) return null
     const reaction = getReaction(transcript, index)
     if (!isAccepted(sentence, proposal, reaction)) return null
-    isExplicit = isExplicitChoice(transcript, sentence, proposal, reaction)
+    isExplicit =
+      isExplicitChoice(transcript, sentence, proposal, reaction) &&
+      (isShortCall(transcript) ||
+        (sentence.isFluent && isConcrete(transcript, sentence)))
   }
   if (!isExplicit && !isClearStatement(sentence)) return null
-  if (listSubjectTerms(sentence).length === 0) return null
+  if (countSubjectTerms(sentence) === 0) return null
   return {
     index,
     contextIndices: findAnswerIndices(transcript, index),
     isExplicit,
-    features: getDecisionFeatures(transcript, index),
+    features: getDecisionFeatures(transcript, index, isExplicit),
   }
 }

@@ -15,7 +15,7 @@ import type { Sentence, Transcript } from '../transcript/types'
 const REPLY_SENTENCE_COUNT = 3
 const MIN_NEW_SUBJECT_TERM_COUNT = 3
 /** Later replies react to a sentence with one of these. */
-const INITIATIVE_CUES: Cue[] = [
+export const INITIATIVE_CUES: Cue[] = [
   'proposal',
   'directive',
   'request',

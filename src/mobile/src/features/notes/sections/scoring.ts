@@ -1,6 +1,6 @@
 import type { Cue } from '../languages/types'
 import { hasCue, listTermPairs } from '../transcript/sentenceQueries'
-import type { Transcript } from '../transcript/types'
+import type { Sentence, TermUsage, Transcript, Word } from '../transcript/types'
 import type { Features, Weights } from './types'
 
 /** About three minutes of speech, in which a meeting hands out its tasks. */
@@ -11,6 +11,25 @@ const MAX_SHORT_CALL_WORD_COUNT = 750
 
 export function isShortCall({ wordCount }: Transcript): boolean {
   return wordCount <= MAX_SHORT_CALL_WORD_COUNT
+}
+
+/** Whether the meeting uses `word` after a determiner, which it does not do with a person's name. */
+export function isNoun({ termUsage }: Transcript, { term }: Word): boolean {
+  return term !== null && termUsage.get(term)?.nounCount !== 0
+}
+
+/** Whether `sentence` names a thing, a person or a date, unlike "Let's do that quickly". */
+export function isConcrete(
+  transcript: Transcript,
+  sentence: Sentence
+): boolean {
+  return (
+    hasCue(sentence, 'deadline') ||
+    // The first word has a capital in any case.
+    sentence.words
+      .slice(sentence.bodyIndex + 1)
+      .some((word) => word.symbol === '@name' || isNoun(transcript, word))
+  )
 }
 
 export function computeProbability(
@@ -44,6 +63,18 @@ export function sumPairSalience(transcript: Transcript, index: number): number {
     (sum, pair) => sum + getSalience(transcript, pair),
     0
   )
+}
+
+/** Grows with how often the meeting uses the terms of the sentence at `index` in one way. */
+export function getUsageSalience(
+  { sentences, termUsage }: Transcript,
+  index: number,
+  usage: keyof TermUsage
+): number {
+  let sum = 0
+  for (const term of sentences[index].terms)
+    sum += Math.log1p(termUsage.get(term)?.[usage] ?? 0)
+  return Math.log1p(sum)
 }
 
 /** From 0 at the start of the meeting to 1 at its end. */

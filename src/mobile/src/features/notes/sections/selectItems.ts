@@ -1,7 +1,6 @@
 import { countSharedTerms, isInsideCue } from '../transcript/sentenceQueries'
 import type { Sentence, Transcript } from '../transcript/types'
-import { isShortCall } from './scoring'
-import type { Candidate, ScoredCandidate } from './types'
+import type { Candidate, Quotation, ScoredCandidate } from './types'
 
 /** Also bounds the pairwise search for repeats. */
 const MAX_ITEM_COUNT = 60
@@ -11,13 +10,13 @@ const MIN_REPEATED_TERM_SHARE = 0.75
 export function listSentenceIndices({
   index,
   contextIndices = [],
-}: Candidate): number[] {
+}: Quotation): number[] {
   return [index, ...contextIndices].sort((first, second) => first - second)
 }
 
 export function omitCandidates(
   candidates: ScoredCandidate[],
-  omitted: Candidate[]
+  omitted: Quotation[]
 ): ScoredCandidate[] {
   const omittedIndices = new Set(omitted.flatMap(listSentenceIndices))
   return candidates.filter(({ index }) => !omittedIndices.has(index))
@@ -47,18 +46,13 @@ function countQuotedTerms(
   )
 }
 
-/** The candidates that are explicit or reach `minScore`, each stated once and in its fullest form. */
+/** The readable `candidates`, each stated once and in its fullest form. */
 export function selectItems(
   transcript: Transcript,
-  candidates: ScoredCandidate[],
-  minScore: number
+  candidates: ScoredCandidate[]
 ): Candidate[] {
   const { sentences } = transcript
   const qualified = candidates
-    .filter(
-      ({ isExplicit, score }) =>
-        isExplicit || (score >= minScore && !isShortCall(transcript))
-    )
     .filter(
       ({ index }) =>
         sentences[index].isComplete &&

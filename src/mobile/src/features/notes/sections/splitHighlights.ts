@@ -1,7 +1,7 @@
 import { countTermsOutside, hasCue } from '../transcript/sentenceQueries'
 import type { Transcript } from '../transcript/types'
 import { isShortCall } from './scoring'
-import type { Candidate } from './types'
+import type { Candidate, Quotation } from './types'
 
 const MAX_SUMMARY_SENTENCE_COUNT = 3
 /** A transcript without any highlight is very short or unpunctuated, so its start will do. */
@@ -9,10 +9,17 @@ const FALLBACK_SENTENCE_COUNT = 20
 const MIN_FALLBACK_TERM_COUNT = 2
 
 /** The sentence that says most, even if another section lists it. */
-function findFallbackSummary({ sentences }: Transcript): Candidate[] {
+function findFallbackSummary(
+  { sentences }: Transcript,
+  omitted: Quotation[]
+): Candidate[] {
   const termCounts = sentences
     .slice(0, FALLBACK_SENTENCE_COUNT)
-    .map((sentence) => countTermsOutside(sentence, 'smallTalk'))
+    .map((sentence, index) =>
+      omitted.some((item) => item.index === index)
+        ? 0
+        : countTermsOutside(sentence, 'smallTalk')
+    )
   const index = termCounts.indexOf(
     Math.max(MIN_FALLBACK_TERM_COUNT, ...termCounts)
   )
@@ -22,10 +29,11 @@ function findFallbackSummary({ sentences }: Transcript): Candidate[] {
 /** The summary takes the best of `highlights`, first those that announce the subject, and wishes last. */
 export function splitHighlights(
   transcript: Transcript,
-  highlights: Candidate[]
+  highlights: Candidate[],
+  omitted: Quotation[]
 ): { summary: Candidate[]; keyPoints: Candidate[] } {
   if (highlights.length === 0)
-    return { summary: findFallbackSummary(transcript), keyPoints: [] }
+    return { summary: findFallbackSummary(transcript, omitted), keyPoints: [] }
 
   const getPriority = ({ index }: Candidate): number =>
     Number(hasCue(transcript.sentences[index], 'overview')) -

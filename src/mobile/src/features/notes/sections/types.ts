@@ -1,11 +1,15 @@
 import type { Transcript } from '../transcript/types'
 
-/** A sentence that can become an item of a section. */
-export interface Candidate {
+/** The sentences of one item. */
+export interface Quotation {
   /** The index in `Transcript.sentences`. */
   index: number
   /** The sentences that the item also quotes, such as the request before "I'll do it". */
   contextIndices?: number[]
+}
+
+/** A sentence that can become an item of a section. */
+export interface Candidate extends Quotation {
   /** Whether its wording alone qualifies it, whatever its score. */
   isExplicit: boolean
   features: Features

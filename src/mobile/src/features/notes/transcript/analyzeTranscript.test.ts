@@ -48,6 +48,12 @@ describe('analyzeTranscript', () => {
     ['en', "I'll let you know."],
     ['en', 'So far the test passes.'],
     ['en', 'Take vitamin D daily.'],
+    ['en', "I doubt I'll make it."],
+    ['en', "I can, I'm free on Friday."],
+    ['en', "If we have to, we'll pay."],
+    ['en', 'We need to, I think, wait.'],
+    ['en', 'Send the new newsletter.'],
+    ['es', 'Lo que tenemos es una fuga.'],
     ['fr', 'Nous nous voyons lundi.'],
     ['de', 'Der Vertrag endet am 31. März.'],
   ])('leaves a fluent sentence whole in %s: %s', async (language, text) => {
@@ -55,6 +61,48 @@ describe('analyzeTranscript', () => {
       text,
     ])
   })
+
+  it.each([
+    ['en', "We need to, I'll call the bank.", "I'll call the bank."],
+    ['en', "I'll ask the— I'll call support.", "I'll call support."],
+    ['en', "I'll send it I'll send the files.", "I'll send the files."],
+    ['en', "I'm going to, my nurse will call.", 'My nurse will call.'],
+    ['en', 'The hose is, uh, fle flexible.', 'The hose is flexible.'],
+    ['fr', 'Je vais, je vous envoie le devis.', 'Je vous envoie le devis.'],
+    ['de', 'Ich werde, ich bestelle die Pumpe.', 'Ich bestelle die Pumpe.'],
+    ['es', 'Voy a, tengo que pagar hoy.', 'Tengo que pagar hoy.'],
+  ])(
+    'removes a false start in %s: %s',
+    async (language, spokenText, expectedText) => {
+      expect(
+        await listSentenceTexts(createSegments(spokenText), language)
+      ).toEqual([expectedText])
+    }
+  )
+
+  it.each([
+    [
+      'en',
+      "the trap is cracked so i'll order a new one",
+      ['The trap is cracked.', "I'll order a new one."],
+    ],
+    ['en', 'does the insurance cover it', ['Does the insurance cover it?']],
+    ['en', "if it is raining we'll cancel", ["If it is raining we'll cancel."]],
+    ['en', 'here are the parts we ordered', ['Here are the parts we ordered.']],
+    [
+      'fr',
+      'le siphon est fissuré je vous envoie le devis',
+      ['Le siphon est fissuré.', 'Je vous envoie le devis.'],
+    ],
+    ['de', 'wer zahlt das', ['Wer zahlt das?']],
+  ])(
+    'finds the sentences of unpunctuated text in %s: %s',
+    async (language, text, expectedTexts) => {
+      expect(await listSentenceTexts(createSegments(text), language)).toEqual(
+        expectedTexts
+      )
+    }
+  )
 
   it('joins a sentence that runs across segments', async () => {
     const segments = createSegments(

@@ -6,10 +6,15 @@ const MAX_ABANDONED_WORD_COUNT = 7
 /** What a recognizer writes where a speaker breaks off. */
 const BREAK_MARK = /[—–…]|--|\.\./
 
-export function isClauseOpener({ key }: Token, language: Language): boolean {
+/** "we" for "we'll". */
+function getSubject({ key }: Token): string {
+  return key.split("'")[0]
+}
+
+export function isClauseOpener(token: Token, language: Language): boolean {
   return (
-    language.clauseOpeners.has(key) ||
-    language.clauseOpeners.has(key.split("'")[0])
+    language.clauseOpeners.has(token.key) ||
+    language.clauseOpeners.has(getSubject(token))
   )
 }
 
@@ -21,12 +26,15 @@ function isClauseStart(
   return (
     index === 0 ||
     tokens[index].separator !== ' ' ||
-    language.coordinators.has(tokens[index - 1].key)
+    language.coordinators.has(tokens[index - 1].key) ||
+    isCueWord(tokens[index - 1].key, 'deadline', language.cueTrie)
   )
 }
 
 /** Whether `clause` is only a subject and auxiliaries: "we're going to". */
 function lacksMainVerb(clause: Token[], language: Language): boolean {
+  if (clause.length === 1 && language.clauseOpeners.has(clause[0].key))
+    return true
   const [subject, ...rest] = clause.flatMap(({ key }) =>
     language.normalizeWord(key).split(' ')
   )
@@ -34,8 +42,33 @@ function lacksMainVerb(clause: Token[], language: Language): boolean {
     isCueWord(subject, 'anaphor', language.cueTrie) ||
     isCueWord(subject, 'personalPronoun', language.cueTrie)
   return (
-    (isClauseOpener(clause[0], language) || (isPronoun && rest.length > 0)) &&
+    (isClauseOpener(clause[0], language) ||
+      (isPronoun && isCueWord(rest[0], 'polarQuestion', language.cueTrie))) &&
     rest.every((word) => language.auxiliaries.has(word))
+  )
+}
+
+/** Whether `restart` says the subject and the content words of `clause` again: "I'll put it I'll put them there". */
+function isRephrased(
+  clause: Token[],
+  restart: Token[],
+  language: Language
+): boolean {
+  const contentWords = clause
+    .slice(1)
+    .filter(({ key }) => !language.stopWords.has(key))
+  const isQualified = clause.some(
+    ({ key }) =>
+      language.subordinators.has(key) ||
+      isCueWord(key, 'negation', language.cueTrie)
+  )
+  return (
+    getSubject(clause[0]) === getSubject(restart[0]) &&
+    contentWords.length > 0 &&
+    !isQualified &&
+    contentWords.every((word) =>
+      restart.some(({ key }) => key.startsWith(word.key))
+    )
   )
 }
 
@@ -55,6 +88,21 @@ function isAbandoned(
   return !isElliptical && lacksMainVerb(clause, language)
 }
 
+/** Whether a comma, a noun subject and an auxiliary start at `index`: ", my nurse will". */
+function startsWithNounSubject(
+  tokens: Token[],
+  index: number,
+  { cueTrie }: Language
+): boolean {
+  const verb = tokens[index + 2]
+  return (
+    tokens[index].separator === ', ' &&
+    isCueWord(tokens[index].key, 'determiner', cueTrie) &&
+    verb?.separator === ' ' &&
+    isCueWord(verb.key, 'polarQuestion', cueTrie)
+  )
+}
+
 function startsNewClause(
   tokens: Token[],
   index: number,
@@ -67,7 +115,8 @@ function startsNewClause(
     language.coordinators.has(previousKey) ||
     language.subordinators.has(previousKey)
   return (
-    isClauseOpener(tokens[index], language) &&
+    (isClauseOpener(tokens[index], language) ||
+      startsWithNounSubject(tokens, index, language)) &&
     (!isLinked || language.auxiliaries.has(previousKey))
   )
 }
@@ -86,7 +135,11 @@ export function getFalseStartLength(
   for (let endIndex = index + 1; endIndex <= lastIndex; endIndex++) {
     if (!startsNewClause(tokens, endIndex, language)) continue
     const clause = tokens.slice(index, endIndex)
-    return isAbandoned(clause, tokens[endIndex], language) ? clause.length : 0
+    const restart = tokens.slice(endIndex, endIndex + clause.length + 1)
+    const isFalseStart =
+      isAbandoned(clause, restart[0], language) ||
+      isRephrased(clause, restart, language)
+    return isFalseStart ? clause.length : 0
   }
   return 0
 }

@@ -6,11 +6,11 @@ import {
 } from '@/features/formatting/tokens'
 import { isCueWord } from '../cueMatching'
 import type { Language } from '../languages/loadLanguage'
-import { getFalseStartLength } from './falseStarts'
+import { getFalseStartLength, isClauseOpener } from './falseStarts'
 
 const MAX_RESTART_WORD_COUNT = 5
-/** A shorter ending is an inflection: "the cook cooks". */
-const MIN_COMPLETION_LENGTH = 3
+/** "The cook cooks" has no broken-off word. */
+const INFLECTION = /^e?[dnrst]?$/
 /** Hesitation sounds that are no word in any language, and those of Chinese and Japanese. */
 const GENERIC_FILLER =
   /(?:えーっ?と|えっと|ええと|えー|あのー|そのー|うーん|[嗯呃]+|(?:あの|まあ|那个|那個)(?=[、，,]))[、，,]? ?|(?<=^| )(?:[Ee]h+m+|[Uu]h+m*|[Hh]m+|[Ээ]-?[эм]+),? /g
@@ -34,8 +34,9 @@ function isWordFragment(
   const isUnit = index > 0 && isNumber(tokens[index - 1], language)
   if (isUnit || next.separator !== ' ' || language.stopWords.has(key))
     return false
-  // A capital letter is a name, as in "plan B", unless the sentence restarts with it.
-  if (text !== key && !(index === 0 && isPrefix)) return false
+  // A capital letter is a name, as in "plan B", unless the sentence restarts after it.
+  const isRestart = index === 0 && (isPrefix || isClauseOpener(next, language))
+  if (text !== key && !isRestart) return false
   return (
     /^([b-w]|[stwc]h|[bcfgt]r|[bcfps]l|s[pt]|mm)$/.test(key) ||
     (isPrefix && (key.length <= 2 || language.stopWords.has(next.key)))
@@ -52,8 +53,8 @@ function isLongFragment(
   const next = tokens[index + 1]
   return (
     next?.separator === ' ' &&
-    next.text.length >= text.length + MIN_COMPLETION_LENGTH &&
     next.text.startsWith(key) &&
+    !INFLECTION.test(next.key.slice(key.length)) &&
     text === key &&
     !isNumber(tokens[index], language) &&
     !language.stopWords.has(key) &&
@@ -115,7 +116,8 @@ export function removeDisfluencies(
   const unmarkedText = text.replace(language.innerMarkerPattern, '')
   const spokenTokens = tokenizeCompoundWords(unmarkedText)
   const tokens = removeFillers(spokenTokens, language.formattingRules)
-  const hasFillers = tokens.length < spokenTokens.length
+  const hasFillers =
+    unmarkedText !== text || tokens.length < spokenTokens.length
   const wholeWords = dropWords(tokens, (index) =>
     Number(
       isWordFragment(tokens, index, language) ||

@@ -14,8 +14,10 @@ const RUN_ON_LENGTH = 170
 /** A shorter clause rarely makes sense alone. */
 const MIN_CLAUSE_LENGTH = 50
 const PUNCTUATED_TEXT = /^\P{Ll}|[.,!?…](?: |$)/u
-const OPENING_CUES: Cue[] = ['request', 'proposal', 'directive', 'agreement']
-const MAX_OPENING_WORD_COUNT = 3
+const OPENING_CUES: Cue[] = ['request', 'proposal', 'directive']
+const VERB_CUES: Cue[] = ['finiteTaskVerb', 'decision', 'deferral']
+/** Reaches the end of "je ne sais pas". */
+const MAX_OPENING_WORD_COUNT = 4
 
 function splitRunOnSentence(text: string, language: Language): string[] {
   if (text.length <= RUN_ON_LENGTH) return [text]
@@ -37,15 +39,24 @@ function listSymbols(tokens: Token[], language: Language): string[] {
   return tokens.flatMap(({ key }) => language.normalizeWord(key).split(/[ -]/))
 }
 
-/** Whether `tokens` begin with a subject, a farewell or a phrase such as "can you". */
+/** Whether `tokens` begin with a farewell, a phrase such as "can you", or a subject and a known verb. */
 function canOpenSentence(tokens: Token[], language: Language): boolean {
-  return (
-    isClauseOpener(tokens[0], language) ||
-    isCueWord(tokens[0].key, 'smallTalk', language.cueTrie) ||
-    matchCues(listSymbols(tokens, language), language.cueTrie).some(
-      ({ cue, startIndex, endIndex }) =>
-        startIndex === 0 && endIndex > 1 && OPENING_CUES.includes(cue)
+  const symbols = listSymbols(tokens, language)
+  const matches = matchCues(symbols, language.cueTrie)
+  const phrases = matches.filter(
+    ({ startIndex, endIndex }) => startIndex === 0 && endIndex > 1
+  )
+  if (!isClauseOpener(tokens[0], language)) {
+    return (
+      isCueWord(symbols[0], 'smallTalk', language.cueTrie) ||
+      phrases.some(({ cue }) => OPENING_CUES.includes(cue))
     )
+  }
+  // Any other subject can be part of a longer sentence: "the parts i ordered".
+  return (
+    phrases.length > 0 ||
+    language.auxiliaries.has(symbols[1]) ||
+    matches.some(({ cue }) => VERB_CUES.includes(cue))
   )
 }
 
@@ -68,9 +79,9 @@ function canEndSentence(tokens: Token[], language: Language): boolean {
 
 /** The number of words such as "okay so" at the end of `tokens`. */
 function countTrailingMarkers(tokens: Token[], language: Language): number {
-  const lastWordIndex = tokens.findLastIndex(
-    ({ key }) => !language.leadingMarkerPattern.test(`${key} `)
-  )
+  const lastWordIndex = tokens
+    .map(({ key }) => language.leadingMarkerPattern.test(`${key} `))
+    .lastIndexOf(false)
   return tokens.length - 1 - lastWordIndex
 }
 

@@ -1,4 +1,5 @@
 import { endsWithAbbreviation } from '@orbquill/keyboard/insertion/cursorContext'
+import { isCueWord } from '../cueMatching'
 import type { Language } from '../languages/loadLanguage'
 import type { NoteItem, TimedText } from '../types'
 
@@ -39,6 +40,15 @@ function* splitText(text: string): Generator<string> {
   yield* text.slice(startIndex).match(BOUNDED_TEXT) ?? []
 }
 
+/** True for "the" and "to"; false for the "can" of "yes we can". */
+function awaitsNextWord(word: string, language: Language): boolean {
+  return (
+    language.danglingWords.has(word) ||
+    (language.auxiliaries.has(word) &&
+      !isCueWord(word, 'polarQuestion', language.cueTrie))
+  )
+}
+
 function continuesSentence(
   fragment: TimedText,
   next: TimedText,
@@ -49,7 +59,7 @@ function continuesSentence(
   if (gapSec < MIN_GAP_SEC || gapSec > MAX_GAP_SEC) return false
   if (text.length > MAX_FRAGMENT_LENGTH || hasFinalMark(text)) return false
   const lastWord = text.slice(text.lastIndexOf(' ') + 1)
-  if (language?.danglingWords.has(lastWord)) return true
+  if (language && awaitsNextWord(lastWord, language)) return true
   // Without a capital, a missing final mark does not show that the sentence goes on.
   if (!/^[¿¡]?\p{Lu}/u.test(text)) return false
   return /^[\p{Ll}\d]/u.test(next.text) || text.endsWith(',')
