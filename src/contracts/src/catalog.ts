@@ -13,6 +13,19 @@ export const remoteFileSchema = z.object({
 })
 export type RemoteFile = z.infer<typeof remoteFileSchema>
 
+/** A list that is not empty and repeats no id. */
+export function createEntryListSchema<Entry extends { id: string }>(
+  entrySchema: z.ZodMiniType<Entry>
+): z.ZodMiniType<Entry[]> {
+  return z.array(entrySchema).check(
+    z.minLength(1),
+    z.refine(
+      (entries) => new Set(entries.map(({ id }) => id)).size === entries.length,
+      'ids must be unique'
+    )
+  )
+}
+
 export const MAX_RATING = 5
 const ratingSchema = z.int().check(z.minimum(1), z.maximum(MAX_RATING))
 
@@ -37,12 +50,6 @@ export type SpeechModel = z.infer<typeof speechModelSchema>
 
 /** The response of `GET /catalog`. */
 export const catalogSchema = z.object({
-  models: z.array(speechModelSchema).check(
-    z.minLength(1),
-    z.refine(
-      (models) => new Set(models.map(({ id }) => id)).size === models.length,
-      'model ids must be unique'
-    )
-  ),
+  models: createEntryListSchema(speechModelSchema),
 })
 export type Catalog = z.infer<typeof catalogSchema>

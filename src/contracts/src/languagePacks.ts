@@ -1,5 +1,9 @@
 import * as z from 'zod/mini'
-import { entryIdSchema, remoteFileSchema } from './catalog'
+import {
+  createEntryListSchema,
+  entryIdSchema,
+  remoteFileSchema,
+} from './catalog'
 import type { RemoteFile } from './catalog'
 
 /** Every pack translates to and from this language, and other pairs go through it. */
@@ -46,13 +50,7 @@ export type LanguagePack = z.infer<typeof languagePackSchema>
 
 /** The response of `GET /language-packs`. */
 export const languagePackListSchema = z.object({
-  packs: z.array(languagePackSchema).check(
-    z.minLength(1),
-    z.refine(
-      (packs) => new Set(packs.map(({ id }) => id)).size === packs.length,
-      'pack ids must be unique'
-    )
-  ),
+  packs: createEntryListSchema(languagePackSchema),
 })
 export type LanguagePackList = z.infer<typeof languagePackListSchema>
 

@@ -1,23 +1,15 @@
 import { DEFAULT_APPEARANCE } from '@orbquill/contracts/appearance'
 import { shallow } from 'zustand/vanilla/shallow'
+import { deleteAllRows } from '@/database/deleteAllRows'
+import { listFilePaths } from '@/features/audio/recordingDirectory'
 import { DICTATION_AUDIO_DIRECTORY } from '@/features/dictation/storage/audioPaths'
 import { MEETING_AUDIO_DIRECTORY } from '@/features/meetings/storage/meetingPaths'
-import { deleteAllRows } from '@/features/settings/deleteAllRows'
 import type { SqlStatement } from '@/services/Database'
-import type { FileStore } from '@/services/FileStore'
 import { BackupError } from './BackupError'
 import type { BackupContents } from './backupSchema'
 import type { ProgressReporter } from './createProgressReporter'
 import { createMergeStatements } from './storage/createMergeStatements'
 import type { BackupDependencies, RestoreMode } from './types'
-
-async function listPaths(
-  fileStore: FileStore,
-  directory: string
-): Promise<string[]> {
-  const fileNames = await fileStore.listFiles(directory)
-  return fileNames.map((fileName) => `${directory}/${fileName}`)
-}
 
 /** Unlike Delete all data, it discards nothing before the commit, which can fail. */
 async function replaceRecords(
@@ -32,8 +24,8 @@ async function replaceRecords(
 ): Promise<void> {
   // Listed in advance, so that a recording that starts during the commit keeps its audio.
   const audioPaths = [
-    ...(await listPaths(fileStore, DICTATION_AUDIO_DIRECTORY)),
-    ...(await listPaths(fileStore, MEETING_AUDIO_DIRECTORY)),
+    ...(await listFilePaths(fileStore, DICTATION_AUDIO_DIRECTORY)),
+    ...(await listFilePaths(fileStore, MEETING_AUDIO_DIRECTORY)),
   ]
   const isRecording =
     dictationController.store.getState().progressById.size > 0 ||

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini'
+import { placeSchema } from '@/features/places/placeSchema'
 
 export const dictationSchema = z.object({
   id: z.uuid(),
@@ -15,8 +16,8 @@ export const dictationSchema = z.object({
   /** Null once the status is `done`. */
   audioPath: z.nullable(z.string()),
   placeId: z.nullable(z.uuid()),
-  lat: z.nullable(z.number().check(z.gte(-90), z.lte(90))),
-  lon: z.nullable(z.number().check(z.gte(-180), z.lte(180))),
+  lat: z.nullable(placeSchema.shape.lat),
+  lon: z.nullable(placeSchema.shape.lon),
   wordCount: z.int().check(z.nonnegative()),
   /** False only for a free user's latest result, which their next result replaces. */
   isSaved: z.boolean(),

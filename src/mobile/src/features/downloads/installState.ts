@@ -54,6 +54,21 @@ export function findDownload<Entry extends Installable>(
   return state.downloads.find(({ entry }) => entry.id === id)
 }
 
+/** The newest version of each entry: `catalog`, then the entries on the phone that it lacks. */
+export function listKnownEntries<Entry extends Installable>(
+  catalog: Entry[],
+  { downloads, installedEntries }: InstallState<Entry>
+): Entry[] {
+  const entries = [
+    ...catalog,
+    ...downloads.map(({ entry }) => entry),
+    ...installedEntries,
+  ]
+  return entries.filter(
+    (entry, index) => index === entries.findIndex(({ id }) => id === entry.id)
+  )
+}
+
 /** The versions of an entry whose files must stay on disk. */
 export function getRetainedEntries<Entry extends Installable>(
   state: InstallState<Entry>,

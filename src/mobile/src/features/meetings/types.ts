@@ -1,8 +1,8 @@
 import type { i18n as I18n } from 'i18next'
+import type { RepositoryDependencies } from '@/database/createRecordWriter'
 import type { DictationDependencies } from '@/features/dictation/session/types'
 import type { ModelLibrary } from '@/features/models/createModelLibrary'
 import type { KeepAwake } from '@/services/KeepAwake'
-import type { RepositoryDependencies } from './storage/createMeetingRepository'
 
 export interface MeetingDependencies
   extends
@@ -12,6 +12,7 @@ export interface MeetingDependencies
       | 'audioCapture'
       | 'speechPipeline'
       | 'errorReporter'
+      | 'fileStore'
       | 'getTerms'
       | 'findCurrentPlace'
     > {

@@ -2,6 +2,7 @@ import type { SpeechModel } from '@orbquill/contracts/catalog'
 import {
   findDownload,
   findInstalledEntry,
+  listKnownEntries,
 } from '@/features/downloads/installState'
 import type { Download } from '@/features/downloads/installState'
 import type { ModelLibraryState } from './createModelLibrary'
@@ -25,16 +26,8 @@ export interface ModelItem {
   hasUpdate: boolean
 }
 
-/** The catalog, followed by the models on the phone that it no longer lists. */
 export function listKnownModels(state: ModelLibraryState): SpeechModel[] {
-  const models = [
-    ...state.catalog,
-    ...state.downloads.map(({ entry }) => entry),
-    ...state.installedEntries,
-  ]
-  return models.filter(
-    (model, index) => index === models.findIndex(({ id }) => id === model.id)
-  )
+  return listKnownEntries(state.catalog, state)
 }
 
 /** `language` filters the list, and the recommendation follows it. */

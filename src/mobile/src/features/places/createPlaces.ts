@@ -1,3 +1,4 @@
+import type { RepositoryDependencies } from '@/database/createRecordWriter'
 import type { DictationPlace } from '@/features/dictation/dictationSchema'
 import type { AccessStore } from '@/features/subscription/types'
 import type { ErrorReporter } from '@/services/ErrorReporter'
@@ -9,10 +10,7 @@ import type {
 import type { Permissions } from '@/services/Permissions'
 import { findNearestPlace } from './findNearestPlace'
 import { createPlaceRepository } from './storage/createPlaceRepository'
-import type {
-  PlaceRepository,
-  RepositoryDependencies,
-} from './storage/createPlaceRepository'
+import type { PlaceRepository } from './storage/createPlaceRepository'
 
 /** Consecutive dictations share one fix, and a walker stays within 100 m of it. */
 const RECORDING_FIX_OPTIONS: FixOptions = {

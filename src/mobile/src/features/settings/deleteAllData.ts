@@ -1,3 +1,4 @@
+import { deleteAllRows } from '@/database/deleteAllRows'
 import type { DictationController } from '@/features/dictation/createDictationController'
 import { DICTATION_AUDIO_DIRECTORY } from '@/features/dictation/storage/audioPaths'
 import type { HandoffServer } from '@/features/handoff/startHandoffServer'
@@ -7,7 +8,6 @@ import type { Meetings } from '@/features/meetings/createMeetings'
 import { MEETING_AUDIO_DIRECTORY } from '@/features/meetings/storage/meetingPaths'
 import type { AppServices } from '@/services/AppServices'
 import type { Emitter } from '@/utils/createEmitter'
-import { deleteAllRows } from './deleteAllRows'
 
 /** The documents in which an extension can leave text. The app rewrites its own on `recordChanges`. */
 const EXTENSION_DOCUMENT_NAMES = ['request', 'shared-text']

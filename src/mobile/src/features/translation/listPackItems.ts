@@ -2,6 +2,7 @@ import type { LanguagePack } from '@orbquill/contracts/languagePacks'
 import {
   findDownload,
   findInstalledEntry,
+  listKnownEntries,
 } from '@/features/downloads/installState'
 import type { Download, InstallState } from '@/features/downloads/installState'
 
@@ -23,22 +24,13 @@ export function listPackItems(
   catalog: LanguagePack[],
   state: InstallState<LanguagePack>
 ): PackItem[] {
-  const packs = [
-    ...catalog,
-    ...state.installedEntries,
-    ...state.downloads.map(({ entry }) => entry),
-  ]
-  return packs
-    .filter(
-      (pack, index) => packs.findIndex(({ id }) => id === pack.id) === index
-    )
-    .map((pack) => {
-      const installedPack = findInstalledEntry(state, pack.id)
-      return {
-        pack,
-        isInstalled: installedPack !== undefined,
-        hasUpdate: getVersionKey(installedPack ?? pack) !== getVersionKey(pack),
-        download: findDownload(state, pack.id),
-      }
-    })
+  return listKnownEntries(catalog, state).map((pack) => {
+    const installedPack = findInstalledEntry(state, pack.id)
+    return {
+      pack,
+      isInstalled: installedPack !== undefined,
+      hasUpdate: getVersionKey(installedPack ?? pack) !== getVersionKey(pack),
+      download: findDownload(state, pack.id),
+    }
+  })
 }

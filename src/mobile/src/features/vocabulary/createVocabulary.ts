@@ -1,3 +1,4 @@
+import type { RepositoryDependencies } from '@/database/createRecordWriter'
 import type { VocabularyTerm } from '@/features/formatting/applyVocabulary'
 import type { AccessStore } from '@/features/subscription/types'
 import type { ContactPicker } from '@/services/ContactPicker'
@@ -5,10 +6,7 @@ import { importContacts } from './importContacts'
 import type { ImportResult } from './importContacts'
 import { createTermCache } from './storage/createTermCache'
 import { createTermRepository } from './storage/createTermRepository'
-import type {
-  RepositoryDependencies,
-  TermRepository,
-} from './storage/createTermRepository'
+import type { TermRepository } from './storage/createTermRepository'
 
 export interface Vocabulary {
   repository: TermRepository

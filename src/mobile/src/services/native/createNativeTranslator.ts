@@ -2,7 +2,7 @@ import RNFS from 'react-native-fs'
 import { toByteArray } from 'react-native-quick-base64'
 import { loadOnnxModel } from '@/services/onnx/loadOnnxModel'
 import type { Translator } from '@/services/Translator'
-import { decodeUtf8 } from './nativeCipher'
+import { decodeUtf8 } from './decodeUtf8'
 
 async function readBytes(path: string): Promise<Uint8Array> {
   return toByteArray(await RNFS.readFile(path, 'base64'))

@@ -1,18 +1,13 @@
 import { fromByteArray, toByteArray } from 'react-native-quick-base64'
 import {
-  bufferToString,
   createCipheriv,
   createDecipheriv,
   pbkdf2,
   randomBytes,
-  toArrayBuffer,
 } from 'react-native-quick-crypto'
 import type { Cipher } from '../Cipher'
 import { createCipher } from '../crypto/createCipher'
-
-export function decodeUtf8(bytes: Uint8Array): string {
-  return bufferToString(toArrayBuffer(bytes), 'utf8')
-}
+import { decodeUtf8 } from './decodeUtf8'
 
 /** Metro loads a named import where it is first read, which keeps OpenSSL out of the launch. */
 function loadCipher(): Cipher {

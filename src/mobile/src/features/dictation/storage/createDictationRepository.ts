@@ -1,13 +1,19 @@
+import { createRecordWriter } from '@/database/createRecordWriter'
+import type { RepositoryDependencies } from '@/database/createRecordWriter'
+import {
+  createDeleteStatement,
+  createUpdateStatement,
+} from '@/database/recordStatements'
+import type { ColumnValues } from '@/database/recordStatements'
 import { countWords } from '@/features/formatting/countWords'
-import type { Database, SqlStatement, SqlValue } from '@/services/Database'
-import type { FileStore } from '@/services/FileStore'
-import type { Emitter } from '@/utils/createEmitter'
+import type { AppServices } from '@/services/AppServices'
+import type { SqlValue } from '@/services/Database'
 import type { Dictation, DictationPlace } from '../dictationSchema'
 import { getAudioPath } from './audioPaths'
 import { createAddWordsStatement, readWordCount } from './dailyWordCounts'
 import {
   createInsertStatement,
-  createUpsertStatement,
+  createDictationUpsertStatement,
   DICTATION_COLUMNS,
   parseDictationRow,
 } from './dictationRows'
@@ -34,17 +40,12 @@ export interface DictationRepository {
   deleteDictation(id: string): Promise<void>
 }
 
-interface RepositoryDependencies {
-  database: Database
-  fileStore: FileStore
-  recordChanges: Emitter<void>
-}
+export function createDictationRepository(
+  dependencies: RepositoryDependencies & Pick<AppServices, 'fileStore'>
+): DictationRepository {
+  const { database, fileStore } = dependencies
+  const commitStatements = createRecordWriter(dependencies)
 
-export function createDictationRepository({
-  database,
-  fileStore,
-  recordChanges,
-}: RepositoryDependencies): DictationRepository {
   async function selectDictations(
     clause: string,
     parameters?: SqlValue[]
@@ -56,22 +57,8 @@ export function createDictationRepository({
     return rows.map(parseDictationRow)
   }
 
-  async function commitStatements(
-    ...statements: SqlStatement[]
-  ): Promise<void> {
-    await database.executeTransaction(statements)
-    recordChanges.emit()
-  }
-
-  function updateDictation(
-    id: string,
-    assignments: string,
-    values: SqlValue[]
-  ): Promise<void> {
-    return commitStatements({
-      sql: `UPDATE dictations SET ${assignments}, updated_at = ? WHERE id = ?`,
-      parameters: [...values, new Date().toISOString(), id],
-    })
+  function updateDictation(id: string, changes: ColumnValues): Promise<void> {
+    return commitStatements([createUpdateStatement('dictations', id, changes)])
   }
 
   return {
@@ -86,11 +73,11 @@ export function createDictationRepository({
       selectDictations(`WHERE status <> 'done' ORDER BY created_at DESC`),
     getWordCount: (date) => readWordCount(database, date),
     storeDictation: (dictation) =>
-      commitStatements(createUpsertStatement(dictation)),
+      commitStatements([createDictationUpsertStatement(dictation)]),
     storeResult: (dictation) =>
-      commitStatements(
+      commitStatements([
         { sql: 'DELETE FROM dictations WHERE is_saved = 0' },
-        createUpsertStatement(dictation),
+        createDictationUpsertStatement(dictation),
         {
           sql: 'INSERT OR REPLACE INTO latest_result VALUES (1, ?)',
           parameters: [dictation.id],
@@ -98,29 +85,25 @@ export function createDictationRepository({
         createAddWordsStatement(
           new Date(dictation.updatedAt),
           dictation.wordCount
-        )
-      ),
-    restoreResult: (dictation) =>
-      commitStatements(createInsertStatement(dictation), {
-        sql: 'INSERT OR IGNORE INTO latest_result VALUES (1, ?)',
-        parameters: [dictation.id],
-      }),
-    updateText: (id, text) =>
-      updateDictation(id, 'text = ?, word_count = ?', [text, countWords(text)]),
-    saveToHistory: (id) => updateDictation(id, 'is_saved = ?', [1]),
-    setPlace: (id, { placeId, lat, lon }) =>
-      updateDictation(id, 'place_id = ?, lat = ?, lon = ?', [
-        placeId,
-        lat,
-        lon,
+        ),
       ]),
+    restoreResult: (dictation) =>
+      commitStatements([
+        createInsertStatement(dictation),
+        {
+          sql: 'INSERT OR IGNORE INTO latest_result VALUES (1, ?)',
+          parameters: [dictation.id],
+        },
+      ]),
+    updateText: (id, text) =>
+      updateDictation(id, { text, word_count: countWords(text) }),
+    saveToHistory: (id) => updateDictation(id, { is_saved: 1 }),
+    setPlace: (id, { placeId, lat, lon }) =>
+      updateDictation(id, { place_id: placeId, lat, lon }),
     async deleteDictation(id) {
       // The audio goes first: on a full disk, that frees the space that the commit needs.
       await fileStore.deleteFile(getAudioPath(id))
-      await commitStatements({
-        sql: 'DELETE FROM dictations WHERE id = ?',
-        parameters: [id],
-      })
+      await commitStatements([createDeleteStatement('dictations', id)])
     },
   }
 }

@@ -39,7 +39,9 @@ export function createInsertStatement(dictation: Dictation): SqlStatement {
 }
 
 /** An existing row keeps its place, which a location fix can set at any time. */
-export function createUpsertStatement(dictation: Dictation): SqlStatement {
+export function createDictationUpsertStatement(
+  dictation: Dictation
+): SqlStatement {
   const { sql, parameters } = createInsertStatement(dictation)
   return {
     sql: `${sql} ON CONFLICT (id) DO UPDATE SET text = excluded.text,

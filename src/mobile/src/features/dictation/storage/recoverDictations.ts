@@ -1,4 +1,5 @@
 import { openRecordingFile } from '@/features/audio/openRecordingFile'
+import { deleteUnreferencedFiles } from '@/features/audio/recordingDirectory'
 import type { FileStore } from '@/services/FileStore'
 import { SAMPLE_RATE } from '@/services/Microphone'
 import { DICTATION_AUDIO_DIRECTORY, getAudioPath } from './audioPaths'
@@ -12,10 +13,11 @@ export async function recoverDictations(
   const dictations = await repository.listIncompleteDictations()
 
   const referencedPaths = new Set(dictations.map(({ id }) => getAudioPath(id)))
-  for (const fileName of await fileStore.listFiles(DICTATION_AUDIO_DIRECTORY)) {
-    const path = `${DICTATION_AUDIO_DIRECTORY}/${fileName}`
-    if (!referencedPaths.has(path)) await fileStore.deleteFile(path)
-  }
+  await deleteUnreferencedFiles(
+    fileStore,
+    DICTATION_AUDIO_DIRECTORY,
+    referencedPaths
+  )
 
   for (const dictation of dictations) {
     if (dictation.status !== 'recording') continue

@@ -4,12 +4,12 @@ import { endOfMonth } from 'date-fns/endOfMonth'
 import { getUnixTime } from 'date-fns/getUnixTime'
 import { startOfDay } from 'date-fns/startOfDay'
 import { startOfMonth } from 'date-fns/startOfMonth'
+import type { RepositoryDependencies } from '@/database/createRecordWriter'
 import { SEQUENCE_BIT_COUNT } from '@/database/migrations/005-search'
 import { createSearchIndexer } from '@/features/search/createSearchIndexer'
 import { searchItems } from '@/features/search/searchItems'
-import type { Database, SqlValue } from '@/services/Database'
-import type { ErrorReporter } from '@/services/ErrorReporter'
-import type { Emitter } from '@/utils/createEmitter'
+import type { AppServices } from '@/services/AppServices'
+import type { SqlValue } from '@/services/Database'
 import type { HistoryItem, HistoryPage, PageRequest } from '../types'
 import { ITEM_COLUMNS, RECORD_JOINS } from './historyRows'
 
@@ -26,12 +26,6 @@ export interface HistoryRepository {
   /** The item count of each local day in the month of `date`. Index 0 is the 1st. */
   countItemsByDay(date: Date): Promise<number[]>
   listSourceApps(): Promise<string[]>
-}
-
-interface RepositoryDependencies {
-  database: Database
-  errorReporter: ErrorReporter
-  recordChanges: Emitter<void>
 }
 
 // DISTINCT would read the whole index. This seeks once for each app.
@@ -60,7 +54,8 @@ export function createHistoryRepository({
   database,
   errorReporter,
   recordChanges,
-}: RepositoryDependencies): HistoryRepository {
+}: RepositoryDependencies &
+  Pick<AppServices, 'errorReporter'>): HistoryRepository {
   const indexer = createSearchIndexer(database)
   // A search updates the index itself. Doing it after each write spares that search the wait.
   recordChanges.subscribe(() => {

@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
-import { useSyncExternalStore } from 'react'
+import { useIsScreenVisible } from '@/navigation/useIsScreenVisible'
 import { useServices } from '@/runtime/RuntimeContext'
 import type { SystemKeyboardStatus } from '@/services/SystemKeyboard'
 
@@ -9,16 +8,12 @@ const POLL_INTERVAL_MS = 1_000
 
 /** Undefined until the first answer. It is read again whenever the screen returns to view. */
 export function useKeyboardStatus(): SystemKeyboardStatus | undefined {
-  const { systemKeyboard, lifecycle } = useServices()
-  const isFocused = useIsFocused()
-  const isForeground = useSyncExternalStore(
-    lifecycle.subscribeToForeground,
-    lifecycle.isForeground
-  )
+  const { systemKeyboard } = useServices()
+  const isVisible = useIsScreenVisible()
   return useQuery({
     queryKey: ['systemKeyboard'],
     queryFn: () => systemKeyboard.getStatus(),
-    enabled: isFocused && isForeground,
+    enabled: isVisible,
     staleTime: 0,
     refetchInterval: ({ state }) => !state.data?.isSelected && POLL_INTERVAL_MS,
   }).data

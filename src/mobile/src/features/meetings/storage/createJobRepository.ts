@@ -1,12 +1,10 @@
+import { createRecordWriter } from '@/database/createRecordWriter'
+import type { RepositoryDependencies } from '@/database/createRecordWriter'
+import { createUpdateStatement } from '@/database/recordStatements'
 import type { TranscriptSegment } from '@/features/speech/types'
 import type { SqlStatement } from '@/services/Database'
 import type { MeetingNotes } from '../meetingSchema'
-import type { RepositoryDependencies } from './createMeetingRepository'
-import {
-  createMeetingUpdateStatement,
-  getNotesColumns,
-  getTranscriptColumns,
-} from './meetingRows'
+import { getNotesColumns, getTranscriptColumns } from './meetingRows'
 
 export interface JobOptions {
   /** Null follows the active model. */
@@ -50,17 +48,19 @@ export interface JobRepository {
 
 type JobRow = Omit<Job, 'shouldReplaceNotes'> & { shouldReplaceNotes: number }
 
-function createDeleteStatement(meetingId: string): SqlStatement {
+function createJobDeleteStatement(meetingId: string): SqlStatement {
   return {
     sql: 'DELETE FROM meeting_jobs WHERE meeting_id = ?',
     parameters: [meetingId],
   }
 }
 
-export function createJobRepository({
-  database,
-  recordChanges,
-}: RepositoryDependencies): JobRepository {
+export function createJobRepository(
+  dependencies: RepositoryDependencies
+): JobRepository {
+  const { database } = dependencies
+  // Only `completeJob` changes a record, so the other writes emit nothing.
+  const commitStatements = createRecordWriter(dependencies)
   return {
     async listJobs() {
       const rows = await database.execute<JobRow>(
@@ -82,7 +82,7 @@ export function createJobRepository({
     async createJob(meetingId, options) {
       const { modelId, language, shouldReplaceNotes } = options
       await database.executeTransaction([
-        createDeleteStatement(meetingId),
+        createJobDeleteStatement(meetingId),
         {
           sql: 'INSERT INTO meeting_jobs VALUES (?, ?, ?, ?, 0)',
           parameters: [
@@ -109,19 +109,17 @@ export function createJobRepository({
           parameters: [meetingId, startIndex + offset, text, startSec, endSec],
         })),
       ]),
-    async completeJob(meetingId, { language, segments, notes }) {
-      await database.executeTransaction([
-        createMeetingUpdateStatement(meetingId, {
+    completeJob: (meetingId, { language, segments, notes }) =>
+      commitStatements([
+        createUpdateStatement('meetings', meetingId, {
           status: 'ready',
           language,
           ...getTranscriptColumns(segments),
           ...(notes && getNotesColumns(notes)),
         }),
-        createDeleteStatement(meetingId),
-      ])
-      recordChanges.emit()
-    },
+        createJobDeleteStatement(meetingId),
+      ]),
     deleteJob: (meetingId) =>
-      database.executeTransaction([createDeleteStatement(meetingId)]),
+      database.executeTransaction([createJobDeleteStatement(meetingId)]),
   }
 }

@@ -1,20 +1,24 @@
+import { createRecordWriter } from '@/database/createRecordWriter'
+import type { RepositoryDependencies } from '@/database/createRecordWriter'
+import {
+  createDeleteStatement,
+  createUpdateStatement,
+} from '@/database/recordStatements'
+import type { ColumnValues } from '@/database/recordStatements'
 import type { TranscriptSegment } from '@/features/speech/types'
-import type { Database, SqlStatement } from '@/services/Database'
-import type { FileStore } from '@/services/FileStore'
-import type { Emitter } from '@/utils/createEmitter'
+import type { AppServices } from '@/services/AppServices'
 import { createSerialQueue } from '@/utils/createSerialQueue'
 import type { Meeting, MeetingNotes, MeetingOverview } from '../meetingSchema'
 import { getMeetingAudioPath } from './meetingPaths'
 import {
   createMeetingInsertStatement,
-  createMeetingUpdateStatement,
   getNotesColumns,
   getTranscriptColumns,
   MEETING_COLUMNS,
   MEETING_OVERVIEW_COLUMNS,
   parseMeetingRow,
 } from './meetingRows'
-import type { ColumnValues, MeetingRow } from './meetingRows'
+import type { MeetingRow } from './meetingRows'
 
 export type NotesEdit = (notes: MeetingNotes) => Partial<MeetingNotes>
 export type TranscriptEdit = (
@@ -41,17 +45,11 @@ export interface MeetingRepository {
   deleteMeeting(id: string): Promise<void>
 }
 
-export interface RepositoryDependencies {
-  database: Database
-  fileStore: FileStore
-  recordChanges: Emitter<void>
-}
-
-export function createMeetingRepository({
-  database,
-  fileStore,
-  recordChanges,
-}: RepositoryDependencies): MeetingRepository {
+export function createMeetingRepository(
+  dependencies: RepositoryDependencies & Pick<AppServices, 'fileStore'>
+): MeetingRepository {
+  const { database, fileStore } = dependencies
+  const commitStatements = createRecordWriter(dependencies)
   const enqueueEdit = createSerialQueue()
 
   async function getMeeting(id: string): Promise<Meeting | null> {
@@ -62,15 +60,8 @@ export function createMeetingRepository({
     return rows.map(parseMeetingRow).at(0) ?? null
   }
 
-  async function commitStatements(
-    ...statements: SqlStatement[]
-  ): Promise<void> {
-    await database.executeTransaction(statements)
-    recordChanges.emit()
-  }
-
   function updateMeeting(id: string, changes: ColumnValues): Promise<void> {
-    return commitStatements(createMeetingUpdateStatement(id, changes))
+    return commitStatements([createUpdateStatement('meetings', id, changes)])
   }
 
   function editMeeting(
@@ -90,14 +81,16 @@ export function createMeetingRepository({
         `SELECT ${MEETING_OVERVIEW_COLUMNS} FROM meetings ORDER BY started_at DESC`
       ),
     insertMeeting: (meeting) =>
-      commitStatements(createMeetingInsertStatement(meeting)),
+      commitStatements([createMeetingInsertStatement(meeting)]),
     markRecorded: (id, durationSec) =>
       updateMeeting(id, { status: 'processing', duration_sec: durationSec }),
     markFailed: (id) =>
-      commitStatements({
-        sql: `UPDATE meetings SET status = 'failed' WHERE id = ? AND status = 'processing'`,
-        parameters: [id],
-      }),
+      commitStatements([
+        {
+          sql: `UPDATE meetings SET status = 'failed' WHERE id = ? AND status = 'processing'`,
+          parameters: [id],
+        },
+      ]),
     setTitle: (id, title) => updateMeeting(id, { title }),
     setPlace: (id, placeId) => updateMeeting(id, { place_id: placeId }),
     editNotes: (id, edit) =>
@@ -113,10 +106,7 @@ export function createMeetingRepository({
     async deleteMeeting(id) {
       // The audio goes first: on a full disk, that frees the space that the commit needs.
       await fileStore.deleteFile(getMeetingAudioPath(id))
-      await commitStatements({
-        sql: 'DELETE FROM meetings WHERE id = ?',
-        parameters: [id],
-      })
+      await commitStatements([createDeleteStatement('meetings', id)])
     },
   }
 }

@@ -1,5 +1,6 @@
+import type { ColumnValues } from '@/database/recordStatements'
 import type { TranscriptSegment } from '@/features/speech/types'
-import type { SqlStatement, SqlValue } from '@/services/Database'
+import type { SqlStatement } from '@/services/Database'
 import type { Meeting, MeetingNotes, NoteItem } from '../meetingSchema'
 
 const COMMON_COLUMNS = `id, title, started_at AS startedAt, duration_sec AS durationSec, status,
@@ -23,9 +24,6 @@ export type MeetingRow = {
       ? number
       : Meeting[Key]
 }
-
-/** Keys are column names. They become SQL text, so they are always literals. */
-export type ColumnValues = Record<string, SqlValue>
 
 export function parseMeetingRow(row: MeetingRow): Meeting {
   return {
@@ -89,21 +87,5 @@ export function createMeetingInsertStatement(meeting: Meeting): SqlStatement {
   return {
     sql: `INSERT INTO meetings (${names.join(', ')}) VALUES (${names.map(() => '?').join(', ')})`,
     parameters: Object.values(columns),
-  }
-}
-
-/** Also sets `updated_at`. */
-export function createMeetingUpdateStatement(
-  id: string,
-  changes: ColumnValues
-): SqlStatement {
-  const columns: ColumnValues = {
-    ...changes,
-    updated_at: new Date().toISOString(),
-  }
-  const assignments = Object.keys(columns).map((name) => `${name} = ?`)
-  return {
-    sql: `UPDATE meetings SET ${assignments.join(', ')} WHERE id = ?`,
-    parameters: [...Object.values(columns), id],
   }
 }

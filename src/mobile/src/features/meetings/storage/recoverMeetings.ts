@@ -1,4 +1,5 @@
 import { openRecordingFile } from '@/features/audio/openRecordingFile'
+import { deleteUnreferencedFiles } from '@/features/audio/recordingDirectory'
 import type { FileStore } from '@/services/FileStore'
 import { SAMPLE_RATE } from '@/services/Microphone'
 import type { MeetingRepository } from './createMeetingRepository'
@@ -28,10 +29,11 @@ export async function recoverMeetings(
   const meetings = await repository.listMeetings()
 
   const referencedPaths = new Set(meetings.map(({ audioPath }) => audioPath))
-  for (const fileName of await fileStore.listFiles(MEETING_AUDIO_DIRECTORY)) {
-    const path = `${MEETING_AUDIO_DIRECTORY}/${fileName}`
-    if (!referencedPaths.has(path)) await fileStore.deleteFile(path)
-  }
+  await deleteUnreferencedFiles(
+    fileStore,
+    MEETING_AUDIO_DIRECTORY,
+    referencedPaths
+  )
 
   for (const { id, status } of meetings) {
     if (status === 'recording')

@@ -1,6 +1,10 @@
-import type { Database, SqlStatement } from '@/services/Database'
+import { createRecordWriter } from '@/database/createRecordWriter'
+import type { RepositoryDependencies } from '@/database/createRecordWriter'
+import {
+  createDeleteStatement,
+  createUpdateStatement,
+} from '@/database/recordStatements'
 import type { Coordinates } from '@/services/Geolocation'
-import type { Emitter } from '@/utils/createEmitter'
 import { createId } from '@/utils/createId'
 import type { Place, PlaceDraft } from '../placeSchema'
 import { createPlaceInsertStatement, PLACE_COLUMNS } from './placeRows'
@@ -14,19 +18,11 @@ export interface PlaceRepository {
   deletePlace(id: string): Promise<void>
 }
 
-export interface RepositoryDependencies {
-  database: Database
-  recordChanges: Emitter<void>
-}
-
-export function createPlaceRepository({
-  database,
-  recordChanges,
-}: RepositoryDependencies): PlaceRepository {
-  async function commitStatement(statement: SqlStatement): Promise<void> {
-    await database.executeTransaction([statement])
-    recordChanges.emit()
-  }
+export function createPlaceRepository(
+  dependencies: RepositoryDependencies
+): PlaceRepository {
+  const { database } = dependencies
+  const commitStatements = createRecordWriter(dependencies)
 
   return {
     async listPlaces() {
@@ -38,24 +34,20 @@ export function createPlaceRepository({
       )
     },
     addPlace: (draft, { lat, lon }) =>
-      commitStatement(
+      commitStatements([
         createPlaceInsertStatement({
           ...draft,
           id: createId(),
           lat,
           lon,
           updatedAt: new Date().toISOString(),
-        })
-      ),
+        }),
+      ]),
     updatePlace: (id, { name, radiusM }) =>
-      commitStatement({
-        sql: 'UPDATE places SET name = ?, radius_m = ?, updated_at = ? WHERE id = ?',
-        parameters: [name, radiusM, new Date().toISOString(), id],
-      }),
+      commitStatements([
+        createUpdateStatement('places', id, { name, radius_m: radiusM }),
+      ]),
     deletePlace: (id) =>
-      commitStatement({
-        sql: 'DELETE FROM places WHERE id = ?',
-        parameters: [id],
-      }),
+      commitStatements([createDeleteStatement('places', id)]),
   }
 }

@@ -1,5 +1,5 @@
+import type { RepositoryDependencies } from '@/database/createRecordWriter'
 import type { VocabularyTerm } from '@/features/formatting/applyVocabulary'
-import type { RepositoryDependencies } from './createTermRepository'
 
 /** Create it before any `recordChanges` listener that reads it, since listeners run in order. */
 export function createTermCache({

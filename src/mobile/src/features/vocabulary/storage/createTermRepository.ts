@@ -1,5 +1,6 @@
-import type { Database, SqlStatement } from '@/services/Database'
-import type { Emitter } from '@/utils/createEmitter'
+import { createRecordWriter } from '@/database/createRecordWriter'
+import type { RepositoryDependencies } from '@/database/createRecordWriter'
+import { createDeleteStatement } from '@/database/recordStatements'
 import { createId } from '@/utils/createId'
 import { getPhraseKey } from '../termSchema'
 import type { Term, TermDraft } from '../termSchema'
@@ -10,7 +11,7 @@ import {
 } from './termRows'
 
 /**
- * A phrase is stored once. A term that is added or edited takes over its duplicate, and
+ * A phrase is stored once. A term that is added or edited replaces its duplicate, and
  * inherits that replacement if it has none of its own.
  */
 export interface TermRepository {
@@ -25,19 +26,11 @@ export interface TermRepository {
   restoreTerm(term: Term): Promise<void>
 }
 
-export interface RepositoryDependencies {
-  database: Database
-  recordChanges: Emitter<void>
-}
-
-export function createTermRepository({
-  database,
-  recordChanges,
-}: RepositoryDependencies): TermRepository {
-  async function commitStatements(statements: SqlStatement[]): Promise<void> {
-    await database.executeTransaction(statements)
-    recordChanges.emit()
-  }
+export function createTermRepository(
+  dependencies: RepositoryDependencies
+): TermRepository {
+  const { database } = dependencies
+  const commitStatements = createRecordWriter(dependencies)
 
   async function findTerm(phrase: string): Promise<Term | null> {
     const terms = await database.execute<Term>(
@@ -78,10 +71,7 @@ export function createTermRepository({
     },
     updateTerm: (term, draft) =>
       storeTerms([{ ...term, ...draft, updatedAt: new Date().toISOString() }]),
-    deleteTerm: (id) =>
-      commitStatements([
-        { sql: 'DELETE FROM terms WHERE id = ?', parameters: [id] },
-      ]),
+    deleteTerm: (id) => commitStatements([createDeleteStatement('terms', id)]),
     restoreTerm: (term) => commitStatements([createTermMergeStatement(term)]),
   }
 }

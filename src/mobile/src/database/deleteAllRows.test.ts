@@ -5,9 +5,9 @@ import { expect, it, onTestFinished } from 'vitest'
 import { createInsertStatement } from '@/features/dictation/storage/dictationRows'
 import { createMeetingInsertStatement } from '@/features/meetings/storage/meetingRows'
 import { createSearchIndexer } from '@/features/search/createSearchIndexer'
-import { createTestDatabase } from '../../../test/createTestDatabase'
-import { createDictation } from '../../../test/dictation/createDictation'
-import { createMeeting } from '../../../test/meetings/createMeeting'
+import { createTestDatabase } from '../../test/createTestDatabase'
+import { createDictation } from '../../test/dictation/createDictation'
+import { createMeeting } from '../../test/meetings/createMeeting'
 import { deleteAllRows } from './deleteAllRows'
 
 async function createFileDatabase() {
