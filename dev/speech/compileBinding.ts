@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process'
 import { createHash } from 'node:crypto'
 import { existsSync } from 'node:fs'
-import { mkdir, readFile } from 'node:fs/promises'
+import { mkdir, readFile, realpath } from 'node:fs/promises'
 import { availableParallelism } from 'node:os'
 import { join, relative } from 'node:path'
 import { fileURLToPath } from 'node:url'
@@ -85,6 +85,6 @@ export async function compileBinding(): Promise<string> {
   for (const program of REQUIRED_PROGRAMS) await assertProgramExists(program)
   console.error('Compiling the speech engine once; it takes a minute or two.')
   await mkdir(outputDirectory, { recursive: true })
-  await runMake(outputDirectory)
+  await runMake(await realpath(outputDirectory))
   return addonPath
 }

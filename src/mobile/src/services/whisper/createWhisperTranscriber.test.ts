@@ -44,8 +44,8 @@ async function recognizeSamples({
 }
 
 it.each([
-  [1, 512],
-  [8, 768],
+  [1, 768],
+  [13, 1024],
   [22.5, 1280],
 ])(
   'decodes %d s with an audio context of %d',

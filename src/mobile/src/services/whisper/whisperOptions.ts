@@ -8,8 +8,8 @@ const POSITIONS_PER_SECOND = 50
 /** Flash attention pads the context to a multiple of this, and reads the padding unmasked. */
 const CONTEXT_STEP = 256
 
-/** At 256 positions the models repeat most short clips. */
-const MIN_CONTEXT = 512
+/** At 512 positions the models mishear more, and Micro repeats three segments in ten. */
+const MIN_CONTEXT = 768
 
 /** The largest context that needs no padding. */
 const MAX_CONTEXT = 1280
