@@ -1,10 +1,9 @@
-import { createStore } from 'zustand/vanilla'
 import type { StoreApi } from 'zustand/vanilla'
+import { createProgressTracker } from '@/utils/createProgressTracker'
 import { createSerialQueue } from '@/utils/createSerialQueue'
-import type { Meeting } from '../meetingSchema'
-import type { Job, JobOptions } from '../storage/createJobRepository'
-import { finalizeRecording } from '../storage/recoverMeetings'
+import type { JobOptions } from '../storage/createJobRepository'
 import { loadStoredProgress } from './loadStoredProgress'
+import { openJob } from './openJob'
 import { ProcessingError } from './ProcessingError'
 import { runJob } from './runJob'
 import type { JobProgress, JobRun, ProcessorDependencies } from './types'
@@ -31,46 +30,26 @@ export interface MeetingProcessor {
 export async function createMeetingProcessor(
   dependencies: ProcessorDependencies
 ): Promise<MeetingProcessor> {
-  const { errorReporter, fileStore, jobRepository, repository } = dependencies
-  const storedProgress = await loadStoredProgress(dependencies)
-  const store = createStore<ProcessorState>(() => ({
-    progressById: storedProgress,
-  }))
+  const { errorReporter, jobRepository, repository } = dependencies
+  const { store, getProgress, setProgress } = createProgressTracker(
+    await loadStoredProgress(dependencies)
+  )
   const abortControllersById = new Map<string, AbortController>()
+  // Options stay here until their job is stored, so that a pause in the queue keeps them.
+  const pendingOptionsById = new Map<string, JobOptions>()
   const enqueue = createSerialQueue()
 
-  /** Null removes the entry. */
-  function updateProgress(
+  function setPhase(
     meetingId: string,
-    changes: (Partial<JobProgress> & Pick<JobProgress, 'phase'>) | null
+    progress: Omit<JobProgress, 'fraction'>
   ): void {
-    const progressById = new Map(store.getState().progressById)
-    const fraction = progressById.get(meetingId)?.fraction ?? 0
-    if (changes) progressById.set(meetingId, { fraction, ...changes })
-    else progressById.delete(meetingId)
-    store.setState({ progressById })
+    const fraction = getProgress(meetingId)?.fraction ?? 0
+    setProgress(meetingId, { ...progress, fraction })
   }
 
   function abortRun(meetingId: string): void {
     abortControllersById.get(meetingId)?.abort()
     abortControllersById.delete(meetingId)
-  }
-
-  async function openJob(
-    { id, language, status }: Meeting,
-    options?: JobOptions
-  ): Promise<Job> {
-    if (status !== 'ready') await finalizeRecording(repository, fileStore, id)
-    if (options) return jobRepository.createJob(id, options)
-    const jobs = await jobRepository.listJobs()
-    return (
-      jobs.find(({ meetingId }) => meetingId === id) ??
-      jobRepository.createJob(id, {
-        modelId: null,
-        language,
-        shouldReplaceNotes: status !== 'ready',
-      })
-    )
   }
 
   async function handleFailure(
@@ -81,34 +60,32 @@ export async function createMeetingProcessor(
       error instanceof ProcessingError ? error.code : 'engineFailed'
     if (errorCode === 'engineFailed') errorReporter.reportError(error)
     abortControllersById.delete(meetingId)
-    updateProgress(meetingId, { phase: 'failed', errorCode })
+    setPhase(meetingId, { phase: 'failed', errorCode })
     await repository.markFailed(meetingId)
   }
 
   async function attemptJob(
     meetingId: string,
-    signal: AbortSignal,
-    options?: JobOptions
+    signal: AbortSignal
   ): Promise<void> {
     const run: JobRun = {
       signal,
       reportProgress(progress) {
-        if (!signal.aborted) updateProgress(meetingId, progress)
+        if (!signal.aborted) setProgress(meetingId, progress)
       },
     }
     try {
       const meeting = await repository.getMeeting(meetingId)
       if (signal.aborted) return
       if (!meeting) throw new Error(`meeting ${meetingId} does not exist`)
-      const result = await runJob(
-        dependencies,
-        await openJob(meeting, options),
-        run
-      )
+      const options = pendingOptionsById.get(meetingId)
+      pendingOptionsById.delete(meetingId)
+      const job = await openJob(dependencies, meeting, options)
+      const result = await runJob(dependencies, job, run)
       if (signal.aborted) return
       abortControllersById.delete(meetingId)
       await jobRepository.completeJob(meetingId, result)
-      updateProgress(meetingId, null)
+      setProgress(meetingId, null)
     } catch (error) {
       if (!signal.aborted) await handleFailure(meetingId, error)
     }
@@ -118,21 +95,23 @@ export async function createMeetingProcessor(
     store,
     async processMeeting(meetingId, options) {
       abortRun(meetingId)
+      if (options) pendingOptionsById.set(meetingId, options)
       const abortController = new AbortController()
       abortControllersById.set(meetingId, abortController)
-      updateProgress(meetingId, { phase: 'queued' })
-      await enqueue(() =>
-        attemptJob(meetingId, abortController.signal, options)
-      ).catch(errorReporter.reportError)
+      setPhase(meetingId, { phase: 'queued' })
+      await enqueue(() => attemptJob(meetingId, abortController.signal)).catch(
+        errorReporter.reportError
+      )
     },
     pauseJob(meetingId) {
       if (!abortControllersById.has(meetingId)) return
       abortRun(meetingId)
-      updateProgress(meetingId, { phase: 'paused' })
+      setPhase(meetingId, { phase: 'paused' })
     },
     async cancelJob(meetingId) {
       abortRun(meetingId)
-      updateProgress(meetingId, null)
+      pendingOptionsById.delete(meetingId)
+      setProgress(meetingId, null)
       await jobRepository.deleteJob(meetingId)
     },
   }

@@ -3,7 +3,7 @@ import { createMeeting } from '../../../../test/meetings/createMeeting'
 import { createMeetingsFixture } from '../../../../test/meetings/createMeetingsFixture'
 import { encodeSpeech } from '../../../../test/speech/encodedSpeech'
 
-const AGAIN_OPTIONS = {
+const JOB_OPTIONS = {
   modelId: 'mini',
   language: 'en',
   shouldReplaceNotes: false,
@@ -23,7 +23,17 @@ describe('transcribing again', () => {
   it('uses the chosen model', async () => {
     const { id, processor, transcriber } = await createReadyFixture()
 
-    await processor.processMeeting(id, AGAIN_OPTIONS)
+    await processor.processMeeting(id, JOB_OPTIONS)
+
+    expect(transcriber.requests[0].path).toContain('mini')
+  })
+
+  it('uses the chosen model after a pause in the queue', async () => {
+    const { id, processor, transcriber } = await createReadyFixture()
+    void processor.processMeeting(id, JOB_OPTIONS)
+    processor.pauseJob(id)
+
+    await processor.processMeeting(id)
 
     expect(transcriber.requests[0].path).toContain('mini')
   })
@@ -31,7 +41,7 @@ describe('transcribing again', () => {
   it('replaces the transcript and keeps the notes', async () => {
     const { id, processor, repository } = await createReadyFixture()
 
-    await processor.processMeeting(id, AGAIN_OPTIONS)
+    await processor.processMeeting(id, JOB_OPTIONS)
 
     expect(await repository.getMeeting(id)).toMatchObject({
       segments: [{ text: 'Good morning.' }],
@@ -44,7 +54,7 @@ describe('transcribing again', () => {
     const { id, processor, repository } = await createReadyFixture()
 
     await processor.processMeeting(id, {
-      ...AGAIN_OPTIONS,
+      ...JOB_OPTIONS,
       shouldReplaceNotes: true,
     })
 
@@ -57,7 +67,7 @@ describe('transcribing again', () => {
     transcriber.transcript = () => Promise.reject(new Error('engine failed'))
 
     await processor.processMeeting(id, {
-      ...AGAIN_OPTIONS,
+      ...JOB_OPTIONS,
       shouldReplaceNotes: true,
     })
 
@@ -74,7 +84,7 @@ describe('transcribing again', () => {
     transcriber.onLoad = () => processor.cancelJob(id)
 
     await processor.processMeeting(id, {
-      ...AGAIN_OPTIONS,
+      ...JOB_OPTIONS,
       shouldReplaceNotes: true,
     })
 
@@ -85,7 +95,7 @@ describe('transcribing again', () => {
     const { id, processor, repository, fileStore } = await createReadyFixture()
     await fileStore.deleteFile('meetings')
 
-    await processor.processMeeting(id, AGAIN_OPTIONS)
+    await processor.processMeeting(id, JOB_OPTIONS)
 
     expect(await repository.getMeeting(id)).toMatchObject({ segments })
   })
