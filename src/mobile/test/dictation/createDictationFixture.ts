@@ -102,7 +102,6 @@ export async function createDictationFixture({
     startKeyboardMode: () =>
       dependencies.audioCapture.acquireLease({
         purpose: 'keyboardMode',
-        onLost() {},
         onStopRequested() {},
       }),
   }

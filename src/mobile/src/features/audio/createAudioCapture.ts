@@ -102,7 +102,7 @@ export function createAudioCapture({
       if (canRestart && (await restartMicrophone())) return
       const lostLeases = [...leases]
       await releaseLeases(lostLeases)
-      for (const lease of lostLeases) lease.onLost(reason)
+      for (const lease of lostLeases) lease.onLost?.(reason)
     }).catch(reportError)
   }
 

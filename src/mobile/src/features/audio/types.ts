@@ -6,8 +6,8 @@ export type CaptureLossReason = 'interrupted' | 'stalled'
 
 export interface CaptureLeaseOptions {
   purpose: CapturePurpose
-  /** Capture ended and its one restart failed. The lease is already released. */
-  onLost(reason: CaptureLossReason): void
+  /** Capture ended and its one restart failed. The lease is released and the gate is closed. */
+  onLost?(reason: CaptureLossReason): void
   /** The user tapped the action of the notification that names this purpose. */
   onStopRequested(): void
   /** A buffer arrived. It carries no audio, so it can drive a heartbeat. */

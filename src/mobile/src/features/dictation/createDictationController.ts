@@ -1,7 +1,8 @@
-import { createStore } from 'zustand/vanilla'
 import type { StoreApi } from 'zustand/vanilla'
 import { shallow } from 'zustand/vanilla/shallow'
 import { createId } from '@/utils/createId'
+import { createProgressTracker } from '@/utils/createProgressTracker'
+import type { ProgressTracker } from '@/utils/createProgressTracker'
 import { createSerialQueue } from '@/utils/createSerialQueue'
 import { createSessionControls } from './session/createSessionControls'
 import { runSession, selectModel } from './session/runSession'
@@ -52,6 +53,28 @@ export interface DictationController extends DictationStarter {
   preloadModel(origin: DictationOrigin): void
 }
 
+function isRecording({ mode, controls }: Session): boolean {
+  return mode !== 'finish' && !controls.isEndRequested()
+}
+
+function updateProgress(
+  tracker: ProgressTracker<SessionProgress>,
+  { dictationId, request }: Session,
+  changes: Partial<SessionProgress>
+): void {
+  const previous = tracker.getProgress(dictationId)
+  if (previous === undefined) return
+  const progress = { ...previous, ...changes }
+  if (shallow(previous, progress)) return
+  tracker.setProgress(dictationId, progress)
+
+  const { status, partialText } = progress
+  const isUnchanged =
+    status === previous.status && partialText === previous.partialText
+  if (status !== 'starting' && !isUnchanged)
+    request.onProgress?.({ status, partialText })
+}
+
 /** Resolves once the dictations that the last run left behind are recovered. */
 export async function createDictationController(
   dependencies: DictationDependencies
@@ -68,34 +91,11 @@ export async function createDictationController(
   )
 
   const outcomesBySession = new Map<Session, Promise<DictationOutcome>>()
-  const progressById = new Map<string, SessionProgress>()
-  const store = createStore<DictationState>(() => ({ progressById: new Map() }))
+  const tracker = createProgressTracker<SessionProgress>()
   const enqueueRecording = createSerialQueue()
 
-  function publishProgress(): void {
-    store.setState({ progressById: new Map(progressById) })
-  }
-
-  function updateProgress(
-    { dictationId, request }: Session,
-    changes: Partial<SessionProgress>
-  ): void {
-    const previous = progressById.get(dictationId)
-    if (previous === undefined) return
-    const progress = { ...previous, ...changes }
-    if (shallow(previous, progress)) return
-    progressById.set(dictationId, progress)
-    publishProgress()
-
-    const { status, partialText } = progress
-    const isUnchanged =
-      status === previous.status && partialText === previous.partialText
-    if (status !== 'starting' && !isUnchanged)
-      request.onProgress?.({ status, partialText })
-  }
-
   function hasConflict(session: Session): boolean {
-    if (progressById.has(session.dictationId)) return true
+    if (tracker.getProgress(session.dictationId)) return true
     return (
       isRecording(session) && [...outcomesBySession.keys()].some(isRecording)
     )
@@ -104,14 +104,12 @@ export async function createDictationController(
   async function trackSession(session: Session): Promise<DictationOutcome> {
     if (hasConflict(session))
       return { status: 'error', errorCode: 'microphoneBusy' }
-    progressById.set(session.dictationId, INITIAL_PROGRESS)
-    publishProgress()
+    tracker.setProgress(session.dictationId, INITIAL_PROGRESS)
     const outcome = runSession(dependencies, session, enqueueRecording)
     outcomesBySession.set(session, outcome)
     await outcome
     outcomesBySession.delete(session)
-    progressById.delete(session.dictationId)
-    publishProgress()
+    tracker.setProgress(session.dictationId, null)
     return outcome
   }
 
@@ -126,7 +124,7 @@ export async function createDictationController(
       dictationId,
       request,
       controls,
-      updateProgress: (changes) => updateProgress(session, changes),
+      updateProgress: (changes) => updateProgress(tracker, session, changes),
     }
     return {
       dictationId,
@@ -137,7 +135,7 @@ export async function createDictationController(
   }
 
   return {
-    store,
+    store: tracker.store,
     startDictation: (request) => startSession('new', createId(), request),
     continueDictation: (dictationId, request) =>
       startSession('continue', dictationId, request),
@@ -155,8 +153,4 @@ export async function createDictationController(
       if (model) void speechPipeline.preloadModel(model)
     },
   }
-}
-
-function isRecording({ mode, controls }: Session): boolean {
-  return mode !== 'finish' && !controls.isEndRequested()
 }

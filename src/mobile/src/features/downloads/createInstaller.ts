@@ -5,10 +5,9 @@ import type { StoreApi } from 'zustand/vanilla'
 import type { AppServices } from '@/services/AppServices'
 import { StorageFullError } from '@/services/FileStore'
 import { createPersistedStore } from '@/utils/createPersistedStore'
-import { createSerialQueue } from '@/utils/createSerialQueue'
-import type { SerialQueue } from '@/utils/createSerialQueue'
-import { createDownloader } from './createDownloader'
 import type { DownloaderServices } from './createDownloader'
+import { createEntryDirectories } from './createEntryDirectories'
+import type { EntryDirectoryOptions } from './createEntryDirectories'
 import { DownloadError } from './DownloadError'
 import type { DownloadErrorCode } from './DownloadError'
 import {
@@ -18,26 +17,16 @@ import {
   getRetainedEntries,
 } from './installState'
 import type { EntryChange, Installable, InstallState } from './installState'
-import {
-  deleteOtherFiles,
-  getFilePath,
-  hasAllFiles,
-  verifyFiles,
-} from './localFiles'
 
 export type InstallerServices = DownloaderServices &
   Pick<AppServices, 'errorReporter' | 'keyValueStorage'>
 
-/** Received bytes by entry id. Apart from the state, since it changes often and is not saved. */
+/** Received bytes by entry id. Separate from the state, since it changes often and is not saved. */
 export type ProgressStore = StoreApi<Partial<Record<string, number>>>
 
-export interface InstallerOptions<Entry> {
+interface InstallerOptions<Entry> extends EntryDirectoryOptions<Entry> {
   services: InstallerServices
-  /** Holds one directory for each entry, and prefixes the storage key. */
-  rootDirectory: string
   entrySchema: ZodMiniType<Entry>
-  getFiles(entry: Entry): RemoteFile[]
-  retryDelaysMs?: number[]
 }
 
 export interface Installer<Entry> {
@@ -57,16 +46,18 @@ export interface Installer<Entry> {
   getFilePath(id: string, file: RemoteFile): string
 }
 
-/** Installs entries whole or not at all, and resumes the last launch's downloads. */
-export async function createInstaller<Entry extends Installable>({
-  services,
-  rootDirectory,
-  entrySchema,
-  getFiles,
-  retryDelaysMs,
-}: InstallerOptions<Entry>): Promise<Installer<Entry>> {
-  const { errorReporter, fileStore } = services
-  const downloader = createDownloader(services, retryDelaysMs)
+function getErrorCode(error: unknown): DownloadErrorCode {
+  if (error instanceof DownloadError) return error.code
+  return error instanceof StorageFullError ? 'storageFull' : 'unexpected'
+}
+
+/** Installs each entry atomically, and resumes the last launch's downloads. */
+export async function createInstaller<Entry extends Installable>(
+  options: InstallerOptions<Entry>
+): Promise<Installer<Entry>> {
+  const { services, rootDirectory, entrySchema } = options
+  const { reportError } = services.errorReporter
+  const directories = createEntryDirectories(options)
   const store = await createPersistedStore<InstallState<Entry>>({
     storage: services.keyValueStorage,
     key: `${rootDirectory}.installState`,
@@ -75,46 +66,15 @@ export async function createInstaller<Entry extends Installable>({
   })
   const progressStore: ProgressStore = createStore(() => ({}))
   const controllersById = new Map<string, AbortController>()
-  const queuesById = new Map<string, SerialQueue>()
-
-  function getDirectory(id: string): string {
-    return `${rootDirectory}/${id}`
-  }
 
   function changeEntry(id: string, change: EntryChange<Entry>): void {
     store.setState((state) => applyEntryChange(state, id, change))
   }
 
-  /** One task at a time touches a directory, so a canceled write cannot follow its cleanup. */
-  function enqueueTask<Result>(
-    id: string,
-    task: () => Promise<Result>
-  ): Promise<Result> {
-    const queue = queuesById.get(id) ?? createSerialQueue()
-    queuesById.set(id, queue)
-    return queue(task)
-  }
-
   function deleteUnusedFiles(id: string): Promise<void> {
-    return enqueueTask(id, () => {
-      const files = getRetainedEntries(store.getState(), id).flatMap(getFiles)
-      return deleteOtherFiles(fileStore, getDirectory(id), files)
-    }).catch(errorReporter.reportError)
-  }
-
-  function classifyError(error: unknown): DownloadErrorCode {
-    if (error instanceof DownloadError) return error.code
-    if (error instanceof StorageFullError) return 'storageFull'
-    errorReporter.reportError(error)
-    return 'unexpected'
-  }
-
-  function downloadEntry(entry: Entry, signal: AbortSignal): Promise<void> {
-    return downloader.downloadFiles(getDirectory(entry.id), getFiles(entry), {
-      signal,
-      onProgress: (receivedBytes) =>
-        progressStore.setState({ [entry.id]: receivedBytes }),
-    })
+    return directories
+      .pruneDirectory(id, () => getRetainedEntries(store.getState(), id))
+      .catch(reportError)
   }
 
   async function installEntry(entry: Entry): Promise<void> {
@@ -125,12 +85,17 @@ export async function createInstaller<Entry extends Installable>({
     progressStore.setState({ [id]: 0 })
     changeEntry(id, { download: { entry, errorCode: null } })
     try {
-      await enqueueTask(id, () => downloadEntry(entry, controller.signal))
+      await directories.downloadEntry(entry, {
+        signal: controller.signal,
+        onProgress: (byteCount) => progressStore.setState({ [id]: byteCount }),
+      })
       if (controller.signal.aborted) return
       changeEntry(id, { installedEntry: entry, download: null })
     } catch (error) {
       if (controller.signal.aborted) return
-      changeEntry(id, { download: { entry, errorCode: classifyError(error) } })
+      const errorCode = getErrorCode(error)
+      if (errorCode === 'unexpected') reportError(error)
+      changeEntry(id, { download: { entry, errorCode } })
     }
     await deleteUnusedFiles(id)
   }
@@ -144,11 +109,7 @@ export async function createInstaller<Entry extends Installable>({
   async function removeIfCorrupt(id: string): Promise<boolean> {
     const entry = findInstalledEntry(store.getState(), id)
     if (!entry) return false
-    const isIntact = await verifyFiles(
-      fileStore,
-      getDirectory(id),
-      getFiles(entry)
-    )
+    const isIntact = await directories.verifyEntry(entry)
     const wasReplaced = findInstalledEntry(store.getState(), id) !== entry
     if (isIntact || wasReplaced) return false
     await stopDownload(id, {
@@ -165,8 +126,7 @@ export async function createInstaller<Entry extends Installable>({
   async function reconcileWithDisk(): Promise<void> {
     const { installedEntries, downloads } = store.getState()
     for (const entry of installedEntries) {
-      const directory = getDirectory(entry.id)
-      if (!(await hasAllFiles(fileStore, directory, getFiles(entry)))) {
+      if (!(await directories.hasEntry(entry))) {
         changeEntry(entry.id, { installedEntry: null })
       }
     }
@@ -190,6 +150,6 @@ export async function createInstaller<Entry extends Installable>({
     cancelDownload: (id) => stopDownload(id, { download: null }),
     uninstallEntry: (id) =>
       stopDownload(id, { installedEntry: null, download: null }),
-    getFilePath: (id, file) => getFilePath(getDirectory(id), file),
+    getFilePath: directories.getFilePath,
   }
 }

@@ -1,7 +1,5 @@
 import {
-  HEARTBEAT_TIMEOUT_MS,
   isProgressResponse,
-  isRecent,
   requestDocumentSchema,
 } from '@orbquill/contracts/handoff'
 import type {
@@ -10,25 +8,23 @@ import type {
   RequestDocument,
 } from '@orbquill/contracts/handoff'
 import { createCoalescedTask } from '@/utils/createCoalescedTask'
-import { answerTranslation } from './answerTranslation'
+import { createRequestFilter } from './createRequestFilter'
 import {
   createSessionPublisher,
   HEARTBEAT_INTERVAL_MS,
 } from './createSessionPublisher'
-import { readDocument, USER_ACTION_TIMEOUT_MS } from './documents'
+import { readDocument } from './documents'
+import { handleTranslationRequest } from './handleTranslationRequest'
 import { startKeyboardDictation } from './startKeyboardDictation'
 import type { KeyboardDictation } from './startKeyboardDictation'
 import type { HandoffDependencies } from './types'
-
-/** Far more requests than fit in the time for which one is accepted. */
-const MAX_KNOWN_ID_COUNT = 128
 
 export interface HandoffServer {
   /** Cancels the current request and removes its text from the container. */
   eraseResponse(): void
 }
 
-/** Answers the keyboard's requests, one at a time, for the life of the process. */
+/** Serves the keyboard's requests, one at a time, for the life of the process. */
 export function startHandoffServer(
   dependencies: HandoffDependencies
 ): HandoffServer {
@@ -36,7 +32,7 @@ export function startHandoffServer(
     dependencies
   const session = createSessionPublisher(dependencies)
   const scheduleRead = createCoalescedTask(readRequest, errorReporter)
-  let knownRequestIds: string[] = []
+  const { addHandledIds, canStartRequest } = createRequestFilter(keyboardMode)
   let currentRequestId: string | null = null
   let dictation: KeyboardDictation | null = null
   let pollTimer: ReturnType<typeof setInterval> | undefined
@@ -68,32 +64,14 @@ export function startHandoffServer(
     setResponse(null)
   }
 
-  function addKnownIds(requestIds: string[]): void {
-    knownRequestIds = [...new Set([...knownRequestIds, ...requestIds])].slice(
-      -MAX_KNOWN_ID_COUNT
-    )
-  }
-
-  function canStart({ type, requestId, startedAt }: HandoffRequest): boolean {
-    if (knownRequestIds.includes(requestId)) return false
-    if (type === 'translation')
-      return isRecent(startedAt, Date.now(), USER_ACTION_TIMEOUT_MS)
-    // A request never opens the microphone: it must have been made during this Keyboard Mode.
-    const modeStartedAt = keyboardMode.store.getState().startedAt ?? Infinity
-    return (
-      startedAt >= modeStartedAt &&
-      isRecent(startedAt, Date.now(), HEARTBEAT_TIMEOUT_MS)
-    )
-  }
-
   function startRequest(request: HandoffRequest): void {
-    // A keyboard that restarted has left this one behind. Its text goes to Home.
+    // A restarted keyboard orphans the running dictation, whose text then appears only on Home.
     dictation?.stopAtLastHeartbeat()
     dictation = null
     currentRequestId = request.requestId
-    addKnownIds([request.requestId])
+    addHandledIds([request.requestId])
     if (request.type === 'translation') {
-      void answerTranslation(dependencies, request, handleResponse)
+      void handleTranslationRequest(dependencies, request, handleResponse)
     } else {
       dictation = startKeyboardDictation(dependencies, request, {
         onResponse: handleResponse,
@@ -107,14 +85,14 @@ export function startHandoffServer(
     closedRequestIds,
     heartbeatAt,
   }: RequestDocument): void {
-    addKnownIds(closedRequestIds)
+    addHandledIds(closedRequestIds)
     if (
       currentRequestId !== null &&
       closedRequestIds.includes(currentRequestId)
     ) {
       eraseResponse()
     }
-    if (request && canStart(request)) startRequest(request)
+    if (request && canStartRequest(request)) startRequest(request)
     if (
       request?.type === 'dictation' &&
       request.requestId === dictation?.requestId

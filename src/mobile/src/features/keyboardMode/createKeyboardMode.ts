@@ -1,10 +1,7 @@
 import { createStore } from 'zustand/vanilla'
 import type { StoreApi } from 'zustand/vanilla'
-import type {
-  AudioCapture,
-  CaptureLease,
-  CaptureLossReason,
-} from '@/features/audio/types'
+import { createLeaseHolder } from '@/features/audio/createLeaseHolder'
+import type { AudioCapture, CaptureLossReason } from '@/features/audio/types'
 import type { DictationController } from '@/features/dictation/createDictationController'
 import { createEmitter } from '@/utils/createEmitter'
 import type { Unsubscribe } from '@/utils/createEmitter'
@@ -48,35 +45,29 @@ export function createKeyboardMode(
   const store = createStore(() => OFF_STATE)
   const buffers = createEmitter()
   const enqueue = createSerialQueue()
-  let lease: CaptureLease | null = null
+  const leaseHolder = createLeaseHolder(audioCapture, {
+    purpose: 'keyboardMode',
+    onLost: setOffState,
+    onStopRequested: () => void turnOff(),
+    onBufferArrived: buffers.emit,
+  })
 
   function setOffState(failure: KeyboardModeState['failure']): void {
-    lease = null
     store.setState({ ...OFF_STATE, failure })
   }
 
   async function acquireMicrophone(): Promise<void> {
-    if (lease) return
+    if (store.getState().status === 'on') return
     store.setState({ status: 'starting', failure: null })
-    try {
-      lease = await audioCapture.acquireLease({
-        purpose: 'keyboardMode',
-        onLost: setOffState,
-        onStopRequested: () => void turnOff(),
-        onBufferArrived: buffers.emit,
-      })
-    } catch {
-      return setOffState('unavailable')
-    }
+    if (!(await leaseHolder.acquireLease())) return setOffState('unavailable')
     store.setState({ status: 'on', startedAt: Date.now() })
     dictationController.preloadModel('keyboard')
   }
 
-  async function releaseMicrophone(): Promise<void> {
-    const releasedLease = lease
+  function releaseMicrophone(): Promise<void> {
     // The state goes first, because iOS suspends the app soon after the microphone closes.
     setOffState(null)
-    await releasedLease?.release()
+    return leaseHolder.releaseLease()
   }
 
   function turnOff(): Promise<void> {

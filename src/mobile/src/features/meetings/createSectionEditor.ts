@@ -1,3 +1,4 @@
+import type { TranscriptSegment } from '@/features/speech/types'
 import { applyEditedSummary } from './refining/summaryEdits'
 import type { Section, SectionItem } from './sections'
 import type { MeetingRepository } from './storage/createMeetingRepository'
@@ -9,52 +10,56 @@ export interface SectionEditor {
   removeItem(index: number): Promise<void>
 }
 
+/** `endIndex` is exclusive. */
+type ItemRange = [startIndex: number, endIndex: number]
+
+function replaceRange<Item>(
+  storedItems: Item[],
+  [startIndex, endIndex]: ItemRange,
+  newItems: Item[]
+): Item[] {
+  return [
+    ...storedItems.slice(0, startIndex),
+    ...newItems,
+    ...storedItems.slice(endIndex),
+  ]
+}
+
+function convertToSegment({
+  text,
+  startSec,
+  endSec,
+}: SectionItem): TranscriptSegment {
+  return { text, startSec: startSec ?? 0, endSec: endSec ?? 0 }
+}
+
 export function createSectionEditor(
   repository: MeetingRepository,
   meetingId: string,
   section: Section
 ): SectionEditor {
-  function spliceItems(
-    index: number,
-    removedCount: number,
-    items: SectionItem[]
-  ): Promise<void> {
-    function splice<Item>(storedItems: Item[], addedItems: Item[]): Item[] {
-      return [
-        ...storedItems.slice(0, index),
-        ...addedItems,
-        ...storedItems.slice(index + removedCount),
-      ]
-    }
-
+  function replaceItems(range: ItemRange, items: SectionItem[]): Promise<void> {
     if (section === 'summary') {
-      return repository.editNotes(
-        meetingId,
-        applyEditedSummary(items.at(0)?.text ?? '')
-      )
+      const summary = items.at(0)?.text ?? ''
+      return repository.editNotes(meetingId, applyEditedSummary(summary))
     }
     if (section === 'transcript') {
-      const segments = items.map(({ text, startSec, endSec }) => ({
-        text,
-        startSec: startSec ?? 0,
-        endSec: endSec ?? 0,
-      }))
-      return repository.editTranscript(meetingId, (storedSegments) =>
-        splice(storedSegments, segments)
+      return repository.editTranscript(meetingId, (segments) =>
+        replaceRange(segments, range, items.map(convertToSegment))
       )
     }
-    const notes =
+    const noteItems =
       section === 'actionItems'
         ? items.map((item) => ({ done: false, ...item }))
         : items
-    return repository.editNotes(meetingId, (storedNotes) => ({
-      [section]: splice(storedNotes[section], notes),
+    return repository.editNotes(meetingId, (notes) => ({
+      [section]: replaceRange(notes[section], range, noteItems),
     }))
   }
 
   return {
-    insertItem: (index, item) => spliceItems(index, 0, [item]),
-    replaceItem: (index, item) => spliceItems(index, 1, [item]),
-    removeItem: (index) => spliceItems(index, 1, []),
+    insertItem: (index, item) => replaceItems([index, index], [item]),
+    replaceItem: (index, item) => replaceItems([index, index + 1], [item]),
+    removeItem: (index) => replaceItems([index, index + 1], []),
   }
 }

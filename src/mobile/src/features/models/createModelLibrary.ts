@@ -15,6 +15,7 @@ import { createPersistedStore } from '@/utils/createPersistedStore'
 import { fetchCatalog } from './api/fetchCatalog'
 import {
   findBestModel,
+  findKeyboardModel,
   fitsInMemory,
   getModelFiles,
   isUnlocked,
@@ -87,15 +88,12 @@ export async function createModelLibrary({
     const models = listUnlockedModels()
     const activeModel =
       models.find(({ id }) => id === chosenModelId) ?? findBestModel(models)
-    const keyboardModel = activeModel?.isFastEnoughForKeyboard
-      ? activeModel
-      : findBestModel(models.filter((model) => model.isFastEnoughForKeyboard))
     return {
       ...installer.store.getState(),
       catalog,
       isEntitled,
       activeModel,
-      keyboardModel,
+      keyboardModel: findKeyboardModel(models, activeModel),
     }
   }
 
@@ -108,10 +106,7 @@ export async function createModelLibrary({
       savedStore.setState({ chosenModelId: activeModelId })
   }
 
-  function createSelectedModel(
-    model: SpeechModel | null
-  ): SelectedModel | null {
-    if (!model) return null
+  function createSelectedModel(model: SpeechModel): SelectedModel {
     return {
       modelId: model.id,
       name: model.name,
@@ -135,10 +130,15 @@ export async function createModelLibrary({
     cancelDownload: installer.cancelDownload,
     deleteModel: installer.uninstallEntry,
     removeIfCorrupt: installer.removeIfCorrupt,
-    listUsableModels: () =>
-      listUnlockedModels().flatMap((model) => createSelectedModel(model) ?? []),
-    getActiveModel: () => createSelectedModel(store.getState().activeModel),
-    getKeyboardModel: () => createSelectedModel(store.getState().keyboardModel),
+    listUsableModels: () => listUnlockedModels().map(createSelectedModel),
+    getActiveModel() {
+      const { activeModel } = store.getState()
+      return activeModel && createSelectedModel(activeModel)
+    },
+    getKeyboardModel() {
+      const { keyboardModel } = store.getState()
+      return keyboardModel && createSelectedModel(keyboardModel)
+    },
     async refreshCatalog() {
       const catalog = await fetchCatalog(services.httpClient)
       savedStore.setState({ catalog })

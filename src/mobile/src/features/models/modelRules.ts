@@ -50,7 +50,15 @@ export function findBestModel(models: SpeechModel[]): SpeechModel | null {
   return rankedModels[0] ?? null
 }
 
-/** The phone's languages that some model knows, as catalog codes, most preferred first. */
+export function findKeyboardModel(
+  models: SpeechModel[],
+  activeModel: SpeechModel | null
+): SpeechModel | null {
+  if (activeModel?.isFastEnoughForKeyboard) return activeModel
+  return findBestModel(models.filter((model) => model.isFastEnoughForKeyboard))
+}
+
+/** The phone's languages that some model supports, as catalog codes, most preferred first. */
 export function getPreferredLanguages(
   models: SpeechModel[],
   languageTags: string[]

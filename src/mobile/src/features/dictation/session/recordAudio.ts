@@ -29,8 +29,6 @@ async function acquireMicrophone(
   try {
     return await audioCapture.acquireLease({
       purpose: 'dictation',
-      // The gate has already reported the interruption that precedes a loss.
-      onLost() {},
       onStopRequested: () => controls.stop(Date.now()),
     })
   } catch {

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla'
 import type { StoreApi } from 'zustand/vanilla'
+import { createLeaseHolder } from '@/features/audio/createLeaseHolder'
 import { openRecordingFile } from '@/features/audio/openRecordingFile'
-import type { CaptureLease } from '@/features/audio/types'
 import { StorageFullError } from '@/services/FileStore'
 import { createSerialQueue } from '@/utils/createSerialQueue'
 import type { MeetingRepository } from '../storage/createMeetingRepository'
@@ -16,7 +16,7 @@ import type { AudioWriter } from './openAudioWriter'
 /** Bounds a forgotten recording at 461 MB. */
 export const MAX_MEETING_HOURS = 4
 
-export type RecorderErrorCode =
+type RecorderErrorCode =
   'microphoneUnavailable' | 'microphoneBusy' | 'interrupted' | 'storageFull'
 
 export interface RecorderState {
@@ -68,14 +68,18 @@ export function createMeetingRecorder({
 }: RecorderDependencies): MeetingRecorder {
   const store = createStore(() => IDLE_STATE)
   const enqueue = createSerialQueue()
-  let lease: CaptureLease | null = null
+  const { acquireLease, releaseLease } = createLeaseHolder(audioCapture, {
+    purpose: 'meeting',
+    onStopRequested: () => stopRecording().catch(reportUnexpectedError),
+    onBufferArrived: resumeAfterInterruption,
+  })
   let writer: AudioWriter | null = null
 
-  function reportError(error: unknown): void {
+  function reportUnexpectedError(error: unknown): void {
     if (!(error instanceof StorageFullError)) errorReporter.reportError(error)
   }
 
-  /** Capture restarts by itself after a brief interruption, and nobody watches a locked phone. */
+  /** Capture restarts by itself after a brief interruption, and a locked phone shows no Resume button. */
   function resumeAfterInterruption(): void {
     const isInterrupted = (): boolean =>
       store.getState().errorCode === 'interrupted'
@@ -83,34 +87,20 @@ export function createMeetingRecorder({
     enqueue(async () => {
       // A pause or a stop can precede this task in the queue.
       if (isInterrupted()) await openWriter()
-    }).catch(reportError)
+    }).catch(reportUnexpectedError)
   }
 
   async function acquireMicrophone(): Promise<boolean> {
-    try {
-      lease ??= await audioCapture.acquireLease({
-        purpose: 'meeting',
-        onLost: () => (lease = null),
-        onStopRequested: () => stopRecording().catch(reportError),
-        onBufferArrived: resumeAfterInterruption,
-      })
-      return true
-    } catch {
-      store.setState({ errorCode: 'microphoneUnavailable' })
-      return false
-    }
-  }
-
-  async function releaseMicrophone(): Promise<void> {
-    await lease?.release()
-    lease = null
+    const hasLease = await acquireLease()
+    if (!hasLease) store.setState({ errorCode: 'microphoneUnavailable' })
+    return hasLease
   }
 
   function handleWritten(recordedSec: number): void {
     if (recordedSec === store.getState().recordedSec) return
     store.setState({ recordedSec })
     if (recordedSec >= MAX_MEETING_HOURS * 3600)
-      stopRecording().catch(reportError)
+      stopRecording().catch(reportUnexpectedError)
   }
 
   async function openWriter(): Promise<void> {
@@ -124,10 +114,11 @@ export function createMeetingRecorder({
       return store.setState({ errorCode: 'microphoneBusy' })
     writer = openAudioWriter(audioCapture, file, {
       onWritten: handleWritten,
-      onInterruption: () => pauseRecording('interrupted').catch(reportError),
+      onInterruption: () =>
+        pauseRecording('interrupted').catch(reportUnexpectedError),
       onWriteError(error) {
-        reportError(error)
-        pauseRecording('storageFull').catch(reportError)
+        reportUnexpectedError(error)
+        pauseRecording('storageFull').catch(reportUnexpectedError)
       },
     })
     store.setState({ isRecording: true, errorCode: null })
@@ -159,7 +150,7 @@ export function createMeetingRecorder({
     return enqueue(async () => {
       const { meetingId } = store.getState()
       if (meetingId === null) return
-      await closeWriter(stoppedAtMs, null).finally(releaseMicrophone)
+      await closeWriter(stoppedAtMs, null).finally(releaseLease)
       await finalize(meetingId)
       store.setState(IDLE_STATE)
     })
@@ -186,11 +177,11 @@ export function createMeetingRecorder({
     try {
       await repository.insertMeeting(meeting)
     } catch (error) {
-      await releaseMicrophone()
+      await releaseLease()
       throw error
     }
     store.setState({ meetingId: meeting.id, errorCode: null })
-    attachPlace(meeting.id).catch(reportError)
+    attachPlace(meeting.id).catch(reportUnexpectedError)
     await openWriter()
   }
 

@@ -1,7 +1,7 @@
 import type { KeyboardTranslationRequest } from '@orbquill/contracts/handoff'
 import type { HandoffDependencies, ResponseListener } from './types'
 
-export async function answerTranslation(
+export async function handleTranslationRequest(
   { translateSelection, lifecycle, errorReporter }: HandoffDependencies,
   { requestId, selectedText, language }: KeyboardTranslationRequest,
   onResponse: ResponseListener
