@@ -22,6 +22,8 @@ const ANDROID_ICON_SIZE_DP = 108
 const ANDROID_SPLASH_SIZE_DP = 288
 const ANDROID_SCALES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 }
 const DOCS_ICON_SIZE_PX = 256
+/** Approximates the mask that iOS applies to an icon. */
+const DOCS_ICON_CORNER_PERCENT = 22
 
 const ICON_VIEW_BOX_SIZE = 300
 /** Keeps the nib inside the 66 dp circle that no launcher mask crops. */
@@ -188,7 +190,7 @@ async function buildDocsIcon(page: Page): Promise<void> {
     page,
     ICON_BACKGROUND + COLOR_LOGO,
     ICON_VIEW_BOX_SIZE,
-    22
+    DOCS_ICON_CORNER_PERCENT
   )
   await writeImage('docs/images/icon.png', icon, DOCS_ICON_SIZE_PX)
 }

@@ -25,7 +25,7 @@ export function getCachePath({ sha256 }: { sha256: string }): string {
   return join(MODEL_DIRECTORY, sha256)
 }
 
-/** Opus-MT, or t5-small where Opus-MT cannot be downloaded. Cached files settle it without a request. */
+/** Opus-MT, or t5-small where Opus-MT cannot be downloaded. Makes no request when either has a cached file. */
 export async function listAvailablePacks(): Promise<LanguagePack[]> {
   const cachedPacks = [LANGUAGE_PACKS, T5_PACKS].find((packs) =>
     packs.flatMap(listPackFiles).map(getCachePath).some(existsSync)

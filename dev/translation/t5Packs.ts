@@ -5,7 +5,7 @@ import { HEAD_COUNT, HEAD_SIZE } from './conversion/t5Layers'
 
 export const T5_URL = 'https://huggingface.co/google-t5/t5-small/resolve/main'
 
-/** What `convertT5` makes of `T5_URL`. Known in advance, so that listing the packs waits for no download. */
+/** The output of `convertT5` for `T5_URL`. Constant, so that listing the packs needs no download. */
 const T5_FILES: TranslationFiles<RemoteFile> = {
   encoder: {
     url: T5_URL,

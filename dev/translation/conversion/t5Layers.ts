@@ -189,7 +189,7 @@ export function addAttention(
   return addProduct(graph, merged, addMatrix(graph, `${name}.o`))
 }
 
-/** Adds to `states` what `addSublayer` makes of their normalized form. */
+/** Computes `states + sublayer(norm(states))`. */
 export function addResidual(
   graph: T5Graph,
   states: string,

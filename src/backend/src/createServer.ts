@@ -19,7 +19,7 @@ export interface ServerOptions extends EntitlementOptions {
   logLevel: LogLevel
   /** Default: standard output. */
   logStream?: { write(line: string): void }
-  /** Addresses or CIDR ranges whose `X-Forwarded-For` header is believed. */
+  /** Addresses or CIDR ranges whose `X-Forwarded-For` header is trusted. */
   trustedProxies?: string[]
 }
 

@@ -1,6 +1,6 @@
 export { addAlpha, splitAlpha } from './color'
 export { drawOrb, ORB_STYLES } from './drawOrb'
-export type { OrbOptions, OrbStyle } from './drawOrb'
+export type { OrbStyle } from './drawOrb'
 export { smoothLevel } from './level'
 export { createPalette, ORB_COLORS } from './palette'
 export type { Drawing, GradientStop, HexColor, Paint, Shape } from './shapes'

@@ -6,7 +6,7 @@ import type { LanguagePack } from '@orbquill/contracts/languagePacks'
  * Points `file` at `storageUrl/SHA256`, or leaves the publisher's URL when there is
  * no `storageUrl`. Publishers reuse file names; a checksum is unique and immutable.
  */
-export function relocateFile<File extends RemoteFile>(
+function relocateFile<File extends RemoteFile>(
   file: File,
   storageUrl: string | undefined
 ): File {

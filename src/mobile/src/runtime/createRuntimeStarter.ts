@@ -16,7 +16,7 @@ import { createKeyboardRuntime } from './createKeyboardRuntime'
 import type { KeyboardRuntime } from './createKeyboardRuntime'
 import { createRecordingRuntime } from './createRecordingRuntime'
 import type { RecordingRuntime } from './createRecordingRuntime'
-import { createWakeLockFactory, keepAwakeDuringActivity } from './keepAwake'
+import { createWakeLockFactory, holdWakeLockDuringActivity } from './wakeLocks'
 
 /**
  * Returns a function that starts the runtime. After a rejection, the next call keeps the
@@ -47,7 +47,7 @@ export function createRuntimeStarter(
       core.services.keyValueStorage
     )
 
-    keepAwakeDuringActivity(createWakeLock(), {
+    holdWakeLockDuringActivity(createWakeLock(), {
       network: services.network,
       dictationStore: recording.dictationController.store,
       installStores: [modelLibrary.store, translation.packLibrary.store],

@@ -30,34 +30,34 @@ import type { Translator } from './Translator'
 
 /** Everything that the app needs from outside JavaScript. The entry point supplies it. */
 export interface AppServices {
+  billing: Billing
+  biometrics: Biometrics
+  cipher: Cipher
   clipboard: Clipboard
+  contactPicker: ContactPicker
   database: Database
   device: Device
   dialogs: Dialogs
+  documentPicker: DocumentPicker
   errorReporter: ErrorReporter
   fileStore: FileStore
+  geolocation: Geolocation
   haptics: Haptics
   /** Its `baseURL` is the backend's address. */
   httpClient: AxiosInstance
+  keepAwake: KeepAwake
   keyValueStorage: KeyValueStorage
   lifecycle: Lifecycle
   links: Links
   microphone: Microphone
   microphoneService: MicrophoneService
   network: Network
+  pdfRenderer: PdfRenderer
   permissions: Permissions
+  refiner: Refiner
   sharedContainer: SharedContainer
   shareSheet: ShareSheet
   systemKeyboard: SystemKeyboard
-  billing: Billing
-  keepAwake: KeepAwake
-  pdfRenderer: PdfRenderer
-  refiner: Refiner
-  translator: Translator
-  contactPicker: ContactPicker
-  geolocation: Geolocation
-  cipher: Cipher
-  biometrics: Biometrics
-  documentPicker: DocumentPicker
   transcriber: Transcriber
+  translator: Translator
 }

@@ -5,25 +5,28 @@ const FAULTS = {
   none() {},
   killApp: (fixture) => fixture.app.kill(),
   restartApp,
-  killKeyboard: (fixture, amount) => fixture.keyboard.kill(amount),
+  killKeyboard: (fixture, magnitude) => fixture.keyboard.kill(magnitude),
   restartKeyboard: (fixture) => fixture.restartKeyboard(),
   hideKeyboard: (fixture) => fixture.keyboard.hideKeyboard(),
-  changeField: (fixture, amount) =>
-    fixture.keyboard.showKeyboard({ id: `field-${amount}` }),
-  dropNotifications: ({ container }, amount) =>
-    container.dropNotifications(amount * 1_000),
-  replayRequest: ({ container }, amount) =>
-    container.replayDocument('request', amount),
-  replaySession: ({ container }, amount) =>
-    container.replayDocument('session', amount),
+  changeField: (fixture, magnitude) =>
+    fixture.keyboard.showKeyboard({ id: `field-${magnitude}` }),
+  dropNotifications: ({ container }, magnitude) =>
+    container.dropNotifications(magnitude * 1_000),
+  replayRequest: ({ container }, magnitude) =>
+    container.replayDocument('request', magnitude),
+  replaySession: ({ container }, magnitude) =>
+    container.replayDocument('session', magnitude),
   corruptRequest: ({ container }) => container.corruptDocument('request'),
   corruptSession: ({ container }) => container.corruptDocument('session'),
-} satisfies Record<string, (fixture: HandoffFixture, amount: number) => unknown>
+} satisfies Record<
+  string,
+  (fixture: HandoffFixture, magnitude: number) => unknown
+>
 
 const faultsArbitrary = fc.array(
   fc.record({
     name: fc.constantFrom(...(Object.keys(FAULTS) as (keyof typeof FAULTS)[])),
-    amount: fc.nat(6),
+    magnitude: fc.nat(6),
     delayMs: fc.constantFrom(0, 0, 100, 200, 700),
   }),
   { maxLength: 2 }
@@ -60,8 +63,8 @@ async function applyFaults(
   fixture: HandoffFixture,
   faults: Readonly<ValueOf<typeof faultsArbitrary>>
 ) {
-  for (const { name, amount, delayMs } of faults) {
-    await FAULTS[name](fixture, amount)
+  for (const { name, magnitude, delayMs } of faults) {
+    await FAULTS[name](fixture, magnitude)
     await fixture.advanceTime(delayMs)
     activateElement(fixture, 'voice-accept')
   }

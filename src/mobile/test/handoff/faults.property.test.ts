@@ -65,12 +65,12 @@ describe(
         const finishedTexts = fixture.container.history.session.flatMap(
           (content) => JSON.parse(content).response?.pendingText ?? []
         )
-        const canceled = fixture.dictations.filter(
+        const canceledDictations = fixture.dictations.filter(
           ({ outcome }) => outcome.status === 'canceled'
         )
 
         expect(storedTexts).toEqual(expect.arrayContaining(finishedTexts))
-        expect(canceled.length).toBeLessThanOrEqual(cancelTapCount)
+        expect(canceledDictations.length).toBeLessThanOrEqual(cancelTapCount)
       }))
 
     it('no dictation keeps recording without its keyboard', () =>

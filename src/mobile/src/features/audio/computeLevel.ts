@@ -5,7 +5,7 @@ const SILENT_DBFS = -55
 /** A raised voice at arm's length. */
 const LOUD_DBFS = -15
 
-/** A quarter of the samples gives the same level to the eye, and Hermes has no JIT. */
+/** Every fourth sample is precise enough for a meter, and Hermes has no JIT. */
 const SAMPLE_STRIDE = 4
 
 /** The loudness of `samples`, from 0 to 1. */

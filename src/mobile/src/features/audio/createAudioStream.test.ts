@@ -17,7 +17,7 @@ function createStreamFixture() {
   const onInterruption = vi.fn()
   let capturedUntilMs = 0
 
-  function advanceTo(timeMs: number) {
+  function advanceClockTo(timeMs: number) {
     for (
       ;
       capturedUntilMs + BUFFER_MS <= timeMs;
@@ -37,7 +37,14 @@ function createStreamFixture() {
       onSamples: (samples) => passedSamples.push(...samples),
       onInterruption,
     })
-  return { storage, stream, passedSamples, onInterruption, advanceTo, openGate }
+  return {
+    storage,
+    stream,
+    passedSamples,
+    onInterruption,
+    advanceClockTo,
+    openGate,
+  }
 }
 
 function listSamples(startMs: number, endMs: number) {
@@ -48,30 +55,30 @@ function listSamples(startMs: number, endMs: number) {
 }
 
 it('passes exactly the samples between the start and the stop', () => {
-  const { advanceTo, openGate, passedSamples } = createStreamFixture()
-  advanceTo(1_230)
+  const { advanceClockTo, openGate, passedSamples } = createStreamFixture()
+  advanceClockTo(1_230)
   const gate = openGate(1_230)
-  advanceTo(1_570)
+  advanceClockTo(1_570)
 
   void gate.close(1_570)
-  advanceTo(2_000)
+  advanceClockTo(2_000)
 
   expect(passedSamples).toEqual(listSamples(1_230, 1_570))
 })
 
 it('takes the audio of a delayed start from the ring buffer', () => {
-  const { advanceTo, openGate, passedSamples } = createStreamFixture()
-  advanceTo(2_500)
+  const { advanceClockTo, openGate, passedSamples } = createStreamFixture()
+  advanceClockTo(2_500)
 
   openGate(1_510)
-  advanceTo(2_600)
+  advanceClockTo(2_600)
 
   expect(passedSamples).toEqual(listSamples(1_510, 2_600))
 })
 
 it('holds no more than the last second', async () => {
-  const { advanceTo, openGate, passedSamples } = createStreamFixture()
-  advanceTo(5_000)
+  const { advanceClockTo, openGate, passedSamples } = createStreamFixture()
+  advanceClockTo(5_000)
 
   await openGate(0).close(5_000)
 
@@ -79,17 +86,17 @@ it('holds no more than the last second', async () => {
 })
 
 it('counts only the samples before a late stop', async () => {
-  const { advanceTo, openGate } = createStreamFixture()
+  const { advanceClockTo, openGate } = createStreamFixture()
   const gate = openGate(0)
-  advanceTo(3_000)
+  advanceClockTo(3_000)
 
   expect(await gate.close(1_250)).toBe(1_250 * SAMPLES_PER_MS)
 })
 
 it('closes now when the stop time is in the future', () => {
-  const { advanceTo, openGate, stream } = createStreamFixture()
+  const { advanceClockTo, openGate, stream } = createStreamFixture()
   const gate = openGate(0)
-  advanceTo(1_000)
+  advanceClockTo(1_000)
 
   void gate.close(60_000)
 
@@ -114,8 +121,8 @@ it('refuses a second open gate', () => {
 })
 
 it('zeroes the ring buffer at a reset', () => {
-  const { advanceTo, stream, storage } = createStreamFixture()
-  advanceTo(3_000)
+  const { advanceClockTo, stream, storage } = createStreamFixture()
+  advanceClockTo(3_000)
 
   stream.reset()
 
@@ -123,9 +130,10 @@ it('zeroes the ring buffer at a reset', () => {
 })
 
 it('completes a pending stop at a reset, with no interruption', async () => {
-  const { advanceTo, openGate, stream, onInterruption } = createStreamFixture()
+  const { advanceClockTo, openGate, stream, onInterruption } =
+    createStreamFixture()
   const gate = openGate(0)
-  advanceTo(550)
+  advanceClockTo(550)
   const closing = gate.close(550)
 
   stream.reset()
@@ -135,11 +143,11 @@ it('completes a pending stop at a reset, with no interruption', async () => {
 })
 
 it('counts the samples before a stop that arrives after a reset', async () => {
-  const { advanceTo, openGate, stream } = createStreamFixture()
+  const { advanceClockTo, openGate, stream } = createStreamFixture()
   const gate = openGate(0)
-  advanceTo(1_000)
+  advanceClockTo(1_000)
   stream.reset()
-  advanceTo(1_500)
+  advanceClockTo(1_500)
 
   expect(await gate.close(700)).toBe(700 * SAMPLES_PER_MS)
 })

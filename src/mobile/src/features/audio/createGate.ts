@@ -19,11 +19,11 @@ export function createGate(
   let passedCount = 0
   let stopTimeMs = Infinity
   let isOpen = true
-  const closure = createDeferred()
+  const closed = createDeferred()
 
   function markClosed(): void {
     isOpen = false
-    closure.resolve()
+    closed.resolve()
   }
 
   function passSamples(): void {
@@ -57,7 +57,7 @@ export function createGate(
       // A timestamp from the future must not hold the gate open.
       stopTimeMs = Math.min(stopTimeMs, stoppedAtMs, Date.now())
       passSamples()
-      await closure.promise
+      await closed.promise
       const countBeforeStop = clock.getSampleIndex(stopTimeMs) - startIndex
       return Math.max(0, Math.min(passedCount, countBeforeStop))
     },

@@ -2,7 +2,7 @@ import { SAMPLE_RATE } from '@/services/Microphone'
 
 const SAMPLES_PER_MS = SAMPLE_RATE / 1000
 
-/** About a second: long enough to hold a prompt delivery, too short for drift to add up. */
+/** About a second: long enough to include a low-latency buffer, too short for drift to accumulate. */
 const ESTIMATE_COUNT = 10
 
 /** Maps Unix time to sample indexes, from the times at which buffers arrive. */
@@ -24,7 +24,7 @@ export function createSampleClock(): SampleClock {
   return {
     recordBuffer(sampleCount, arrivedAtMs) {
       // A blocked thread receives its backlog in a burst. The burst counts as one
-      // estimate, or its late buffers would push out all of the prompt ones.
+      // estimate, or its late buffers would evict every low-latency estimate.
       const isInBurst =
         arrivedAtMs - previousArrivalMs < sampleCount / SAMPLES_PER_MS / 2
       if (isInBurst) originEstimatesMs.pop()

@@ -4,7 +4,7 @@ const STALL_TIMEOUT_MS = 2_000
 const CONFIRMATION_DELAY_MS = 200
 
 export interface Watchdog {
-  /** Starts the timeout again. */
+  /** Restarts the timeout. */
   reset(): void
   stop(): void
 }

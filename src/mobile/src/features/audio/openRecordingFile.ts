@@ -26,7 +26,7 @@ export async function openRecordingFile(
 ): Promise<RecordingFile> {
   const byteCount = (await fileStore.getFileSize(path)) ?? 0
   let sampleCount = Math.floor(byteCount / BYTES_PER_SAMPLE)
-  // Half a sample from an interrupted write would turn everything after it into noise.
+  // An odd byte count from an interrupted write would misalign every later sample.
   if (byteCount % BYTES_PER_SAMPLE !== 0) {
     await fileStore.truncateFile(path, sampleCount * BYTES_PER_SAMPLE)
   }

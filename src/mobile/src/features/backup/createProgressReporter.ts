@@ -1,7 +1,7 @@
 import { yieldToEventLoop } from '@/utils/timers'
 import { BackupError } from './BackupError'
 
-/** A timer can take a whole frame to fire, so yielding after every batch would mostly wait. */
+/** A timer can take a whole frame to fire, so yielding after every batch would leave the thread mostly idle. */
 const YIELD_INTERVAL_MS = 50
 
 export interface BackupProgress {

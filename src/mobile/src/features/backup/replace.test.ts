@@ -17,7 +17,7 @@ const backupDictation = createDictation({ text: 'Restored words.' })
 const bytes = await exportRecords({ dictations: [backupDictation] })
 
 /** Has a record of each kind. Its meeting is unfinished and has audio. */
-async function createUsedPhone() {
+async function createPopulatedFixture() {
   const phone = await createBackupFixture({
     dictations: [createDictation({ text: 'Local words.' })],
     places: [createPlace()],
@@ -29,7 +29,7 @@ async function createUsedPhone() {
 }
 
 it('leaves only the backup’s records', async () => {
-  const phone = await createUsedPhone()
+  const phone = await createPopulatedFixture()
 
   await phone.restoreBytes(bytes, REPLACE)
 
@@ -43,7 +43,7 @@ it('leaves only the backup’s records', async () => {
 })
 
 it('deletes the audio of the replaced records', async () => {
-  const phone = await createUsedPhone()
+  const phone = await createPopulatedFixture()
   await phone.fileStore.appendBytes('dictations/a.pcm', new Uint8Array(2))
 
   await phone.restoreBytes(bytes, REPLACE)
@@ -52,7 +52,7 @@ it('deletes the audio of the replaced records', async () => {
 })
 
 it('discards the job of a replaced meeting', async () => {
-  const { database, fileStore } = await createUsedPhone()
+  const { database, fileStore } = await createPopulatedFixture()
   const relaunchedPhone = await createBackupFixture({}, { database, fileStore })
 
   await relaunchedPhone.restoreBytes(bytes, REPLACE)
@@ -63,7 +63,7 @@ it('discards the job of a replaced meeting', async () => {
 })
 
 it('takes the backup’s appearance', async () => {
-  const phone = await createUsedPhone()
+  const phone = await createPopulatedFixture()
   phone.appearanceStore.setState({ theme: 'dark' })
 
   await phone.restoreBytes(bytes, REPLACE)
@@ -72,7 +72,7 @@ it('takes the backup’s appearance', async () => {
 })
 
 it('makes search find the restored text instead of the replaced text', async () => {
-  const phone = await createUsedPhone()
+  const phone = await createPopulatedFixture()
   const history = createHistoryRepository(phone)
   const searchItems = async (query: string) =>
     (
@@ -91,7 +91,7 @@ it('makes search find the restored text instead of the replaced text', async () 
 })
 
 it('keeps the old records and audio when a write fails', async () => {
-  const phone = await createUsedPhone()
+  const phone = await createPopulatedFixture()
   const expectedRecords = await phone.readRecords()
   await phone.database.execute(
     `CREATE TRIGGER fail AFTER INSERT ON dictations BEGIN SELECT RAISE(ABORT, 'disk full'); END`
@@ -104,7 +104,7 @@ it('keeps the old records and audio when a write fails', async () => {
 })
 
 it('changes nothing when it is canceled just before the commit', async () => {
-  const phone = await createUsedPhone()
+  const phone = await createPopulatedFixture()
   const expectedRecords = await phone.readRecords()
   const reportProgress = cancelInPhase('committing')
 

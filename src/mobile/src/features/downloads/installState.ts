@@ -2,7 +2,7 @@ import * as z from 'zod/mini'
 import { DOWNLOAD_ERROR_CODES } from './DownloadError'
 import type { DownloadErrorCode } from './DownloadError'
 
-/** Something that is installed as a whole: a speech model, a language pack. */
+/** A speech model or a language pack. Its files are installed atomically. */
 export interface Installable {
   id: string
 }
@@ -19,7 +19,7 @@ export interface InstallState<Entry> {
   downloads: Download<Entry>[]
 }
 
-/** After these, the received bytes are still good and Retry continues from them. */
+/** After these, the received bytes remain valid and Retry continues from them. */
 const RESUMABLE_ERROR_CODES: DownloadErrorCode[] = [
   'connection',
   'server',

@@ -69,7 +69,7 @@ export async function requestRange(
         : convertHttpError(error)
     })
     .finally(() => {
-      // Aborting also mutes a throttled progress event that is still to arrive.
+      // Aborting also suppresses a pending throttled progress event.
       abortRequest()
       clearTimeout(stallTimer)
       signal.removeEventListener('abort', abortRequest)

@@ -12,8 +12,8 @@ export interface RetryOptions {
 }
 
 /**
- * Runs `sendRequest` when the phone is online. Time offline is waited out without
- * limit; a connection or server error while online gets one retry for each delay.
+ * Runs `sendRequest` when the phone is online. Waiting for a connection has no
+ * timeout; a connection or server error while online gets one retry for each delay.
  */
 export async function retryWhenOnline<Result>(
   sendRequest: () => Promise<Result>,

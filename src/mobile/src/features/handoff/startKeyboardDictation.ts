@@ -19,7 +19,7 @@ export interface KeyboardDictation {
   cancel(): void
 }
 
-/** The layout chooses among the keyboard's languages. Any other setting was made on purpose. */
+/** The layout's language overrides `languageSetting` only when that setting is an enabled layout. */
 function selectLanguage(
   request: KeyboardDictationRequest,
   languageSetting: string
@@ -30,7 +30,7 @@ function selectLanguage(
 }
 
 /** Cuts between code points, because Swift rejects JSON that holds half a surrogate pair. */
-function takePartialText(text: string): string {
+function truncatePartialText(text: string): string {
   return text.slice(-MAX_PARTIAL_TEXT_LENGTH).replace(/^[\udc00-\udfff]/, '')
 }
 
@@ -81,7 +81,7 @@ export function startKeyboardDictation(
       onResponse({
         requestId,
         status,
-        partialText: takePartialText(partialText),
+        partialText: truncatePartialText(partialText),
       }),
   })
   void handle.outcome.then((outcome) => {

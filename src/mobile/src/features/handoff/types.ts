@@ -8,7 +8,7 @@ import type { DictationStarter } from '@/features/dictation/types'
 import type { KeyboardMode } from '@/features/keyboardMode/createKeyboardMode'
 import type { AppServices } from '@/services/AppServices'
 
-export type SelectionTranslation =
+export type TranslationOutcome =
   | { status: 'done'; text: string }
   | { status: 'error'; errorCode: TranslationErrorCode }
 
@@ -22,7 +22,7 @@ export interface HandoffDependencies extends Pick<
   translateSelection(
     text: string,
     keyboardLanguage: string
-  ): Promise<SelectionTranslation>
+  ): Promise<TranslationOutcome>
 }
 
 export type ResponseListener = (response: HandoffResponse) => void

@@ -9,7 +9,7 @@ import type { AccessStore } from '@/features/subscription/types'
 import type { WidgetPublisher } from '@/features/widgets/createWidgetPublisher'
 import type { RootStackParamList } from '@/navigation/types'
 import type { SharedContainer } from '@/services/SharedContainer'
-import { takeSharedText } from './sharedText'
+import { consumeSharedText } from './sharedText'
 
 // React Native's URL class does not parse the host of a custom scheme.
 const LINK_PATTERN =
@@ -119,7 +119,7 @@ export async function resolveLink(
         routeName: 'Tabs',
         params: {
           screen: 'Translate',
-          params: { text: await takeSharedText(sharedContainer) },
+          params: { text: await consumeSharedText(sharedContainer) },
         },
       }
     default:

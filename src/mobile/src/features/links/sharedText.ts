@@ -23,7 +23,7 @@ async function readRecentText(
 }
 
 /** Returns the text that was just shared for translation, and erases it from the container. */
-export async function takeSharedText(
+export async function consumeSharedText(
   sharedContainer: SharedContainer
 ): Promise<string | undefined> {
   const text = await readRecentText(sharedContainer)

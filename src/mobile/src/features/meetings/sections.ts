@@ -8,7 +8,6 @@ export const LIST_SECTIONS = [
 ] as const
 export const SECTIONS = ['transcript', 'summary', ...LIST_SECTIONS] as const
 
-export type ListSection = (typeof LIST_SECTIONS)[number]
 export type Section = (typeof SECTIONS)[number]
 
 export interface SectionItem extends NoteItem {

@@ -9,8 +9,8 @@ import { createSerialQueue } from '@/utils/createSerialQueue'
 import { listTags } from './searchQuery'
 import { normalizeText } from './tokenizeText'
 
-// A batch occupies the JavaScript thread, then the connection. Small batches let a dictation
-// and the screens go on while a large restore is indexed.
+// A batch occupies the JavaScript thread, then the connection. Small batches keep dictation
+// and rendering responsive while a large restore is indexed.
 const MAX_BATCH_ITEM_COUNT = 200
 const MAX_BATCH_BYTES = 30_000
 

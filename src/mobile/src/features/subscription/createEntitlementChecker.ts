@@ -79,7 +79,7 @@ export function createEntitlementChecker({
       return false
     }
     retryDelayMs = FIRST_RETRY_DELAY_MS
-    // A slow answer must not replace the verdict of a check that started later.
+    // A slow response must not replace the verdict of a check that started later.
     if (checkNumber > savedCheckNumber) {
       savedCheckNumber = checkNumber
       saveVerdict(verdict, unverifiedReceipt)

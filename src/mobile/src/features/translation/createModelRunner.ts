@@ -21,13 +21,13 @@ export function createModelRunner({
   errorReporter,
 }: ModelRunnerServices): ModelRunner {
   const enqueueTask = createSerialQueue()
-  let loaded: { key: string; translator: SentenceTranslator } | null = null
+  let loadedModel: { key: string; translator: SentenceTranslator } | null = null
   let idleTimer: ReturnType<typeof setTimeout> | undefined
 
   async function releaseModel(): Promise<void> {
     clearTimeout(idleTimer)
-    await loaded?.translator.release().catch(errorReporter.reportError)
-    loaded = null
+    await loadedModel?.translator.release().catch(errorReporter.reportError)
+    loadedModel = null
   }
 
   function enqueueRelease(): void {
@@ -38,11 +38,11 @@ export function createModelRunner({
     model: LocalTranslationModel
   ): Promise<SentenceTranslator> {
     const key = JSON.stringify(model)
-    if (loaded?.key !== key) {
+    if (loadedModel?.key !== key) {
       await releaseModel()
-      loaded = { key, translator: await translator.loadModel(model) }
+      loadedModel = { key, translator: await translator.loadModel(model) }
     }
-    return loaded.translator
+    return loadedModel.translator
   }
 
   lifecycle.subscribeToMemoryWarnings(enqueueRelease)

@@ -41,8 +41,8 @@ export function createPairStore({
   })
 }
 
-/** When packs change, the pair leaves a language that has none for the newest one. */
-export function followInstalledPacks(
+/** When a language of the pair has no pack, resets the pair to the newest installed pack. */
+export function syncPairWithPacks(
   pairStore: StoreApi<LanguagePair>,
   installStore: StoreApi<InstallState<LanguagePack>>
 ): void {

@@ -4,7 +4,7 @@ import type { StoreApi } from 'zustand/vanilla'
 import type { InstallerServices } from '@/features/downloads/createInstaller'
 import type {
   HandoffDependencies,
-  SelectionTranslation,
+  TranslationOutcome,
 } from '@/features/handoff/types'
 import type { AccessStore } from '@/features/subscription/types'
 import type { LocalTranslationModel } from '@/services/Translator'
@@ -13,7 +13,7 @@ import { createModelRunner } from './createModelRunner'
 import type { ModelRunnerServices } from './createModelRunner'
 import { createPackLibrary } from './createPackLibrary'
 import type { PackLibrary } from './createPackLibrary'
-import { createPairStore, followInstalledPacks } from './createPairStore'
+import { createPairStore, syncPairWithPacks } from './createPairStore'
 import { findRoute } from './languagePairs'
 import type { RouteStep } from './languagePairs'
 import {
@@ -37,7 +37,7 @@ export interface Translation extends Pick<
     text: string,
     pair: LanguagePair,
     options?: TranslationOptions
-  ): Promise<SelectionTranslation>
+  ): Promise<TranslationOutcome>
 }
 
 interface TranslationDependencies {
@@ -52,10 +52,13 @@ export async function createTranslation({
   const pairStore = await createPairStore(services)
   // Last, because it resumes downloads: a later failure and its retry would run each twice.
   const packLibrary = await createPackLibrary(services)
-  followInstalledPacks(pairStore, packLibrary.store)
+  syncPairWithPacks(pairStore, packLibrary.store)
   const runWithModel = createModelRunner(services)
 
-  function locateModel({ packId, model }: RouteStep): LocalTranslationModel {
+  function resolveModelPaths({
+    packId,
+    model,
+  }: RouteStep): LocalTranslationModel {
     const paths = mapFiles(model, (file) =>
       services.fileStore.getAbsolutePath(packLibrary.getFilePath(packId, file))
     )
@@ -67,7 +70,7 @@ export async function createTranslation({
     pair: LanguagePair,
     options: TranslationOptions = {},
     maxLength = MAX_TEXT_LENGTH
-  ): Promise<SelectionTranslation> {
+  ): Promise<TranslationOutcome> {
     const { isEntitled } = accessStore.getState()
     if (!isEntitled) return { status: 'error', errorCode: 'notEntitled' }
     if (text.length > maxLength)
@@ -76,7 +79,7 @@ export async function createTranslation({
     if (!route) return { status: 'error', errorCode: 'missingPacks' }
 
     try {
-      const models = route.map(locateModel)
+      const models = route.map(resolveModelPaths)
       return {
         status: 'done',
         text: await translateAlongRoute(runWithModel, models, text, options),

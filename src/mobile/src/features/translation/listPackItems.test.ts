@@ -6,7 +6,7 @@ import {
 } from '../../../test/translation/createLanguagePack'
 import { listPackItems } from './listPackItems'
 
-function listWithFrenchInstalled(catalog: LanguagePack[]) {
+function listItemsWithFrenchPack(catalog: LanguagePack[]) {
   return listPackItems(catalog, {
     installedEntries: [createLanguagePack('fr')],
     downloads: [],
@@ -14,7 +14,7 @@ function listWithFrenchInstalled(catalog: LanguagePack[]) {
 }
 
 it('lists an installed pack that the catalog has dropped', () => {
-  expect(listWithFrenchInstalled([])).toMatchObject([{ isInstalled: true }])
+  expect(listItemsWithFrenchPack([])).toMatchObject([{ isInstalled: true }])
 })
 
 it('offers an update when a checksum changes', () => {
@@ -23,7 +23,7 @@ it('offers an update when a checksum changes', () => {
     sha256: 'b'.repeat(64),
   })
 
-  expect(listWithFrenchInstalled([pack])).toMatchObject([{ hasUpdate: true }])
+  expect(listItemsWithFrenchPack([pack])).toMatchObject([{ hasUpdate: true }])
 })
 
 it('offers no update when only a URL changes', () => {
@@ -32,5 +32,5 @@ it('offers no update when only a URL changes', () => {
     url: 'https://cdn.invalid/a',
   })
 
-  expect(listWithFrenchInstalled([pack])).toMatchObject([{ hasUpdate: false }])
+  expect(listItemsWithFrenchPack([pack])).toMatchObject([{ hasUpdate: false }])
 })

@@ -8,7 +8,7 @@ import { translateSegment } from './text/translateSegment'
 /** Fits the transcript of a meeting of nearly two hours. */
 export const MAX_TEXT_LENGTH = 100_000
 
-/** Lends `task` the loaded `model`. */
+/** Loads `model` and runs `task` with it. */
 export type ModelRunner = <Result>(
   model: LocalTranslationModel,
   task: (translator: SentenceTranslator) => Promise<Result>
@@ -17,7 +17,7 @@ export type ModelRunner = <Result>(
 export interface TranslationProgress {
   /** From 0 to 1. */
   fraction: number
-  /** The start of the translation. Empty while the text is on its way to the pivot language. */
+  /** The start of the translation. Empty during the translation into the pivot language. */
   partialText: string
 }
 

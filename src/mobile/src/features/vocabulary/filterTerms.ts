@@ -2,7 +2,7 @@ import { removeAccents } from '@orbquill/keyboard/utils/letterCase'
 import { foldText } from '@/features/formatting/tokens'
 import type { Term } from './termSchema'
 
-/** Folding costs more than matching, so only the first keystroke pays for it. */
+/** Folding is slower than matching, so its result is cached for each list. */
 const searchTextsByList = new WeakMap<Term[], string[]>()
 
 function foldAccents(text: string): string {

@@ -90,7 +90,7 @@ function createStoredDraft(
         language,
         isSaved,
       })
-      // The text is safe. If this fails, the next launch deletes the file.
+      // The text is committed. If the deletion fails, the next launch deletes the file.
       await file.delete().catch(reportError)
     },
     async suspend(status, partialText) {
@@ -148,7 +148,7 @@ export async function openDraft(
           settingsStore.getState().language
         )
       : await repository.getDictation(session.dictationId)
-  // It was deleted or completed after Resume was offered.
+  // The dictation was deleted or completed after Resume was offered.
   if (dictation === null || dictation.status === 'done')
     throw new CancellationError()
 

@@ -92,7 +92,7 @@ async function recordThroughGate(
   await lastWrite
   if (controls.isCanceled()) throw new CancellationError()
 
-  // A failure is harmless if it came after the stop and cost none of the audio before it.
+  // A failure is ignored if it follows `stoppedAtMs` and every earlier sample is on disk.
   const sampleCount = Math.min(
     initialSampleCount + passedCount,
     MAX_SAMPLE_COUNT

@@ -33,7 +33,7 @@ function convertErrorToOutcome(
   if (error instanceof CancellationError) return { status: 'canceled' }
   if (error instanceof DictationError)
     return { status: 'error', errorCode: error.code }
-  // Capture and the engine have their own codes, which leaves the file and the database.
+  // Capture and the engine throw `DictationError`, so any other error is a failed file or database write.
   if (!(error instanceof StorageFullError)) errorReporter.reportError(error)
   return { status: 'error', errorCode: 'storageFull' }
 }

@@ -8,7 +8,7 @@ import { DictationError } from './DictationError'
 import type { Draft } from './openDraft'
 import type { DictationDependencies, Session } from './types'
 
-/** A phone that keeps up has at most a phrase waiting when a segment is decoded. */
+/** At real-time decoding speed, the backlog after a segment is at most one phrase. */
 const MAX_NORMAL_BACKLOG_SEC = 10
 
 /** A transcription whose text has passed through formatting and vocabulary. */
@@ -31,7 +31,7 @@ export function startFormattedTranscription(
   let partialText = ''
   let recordedSec = 0
   let terms: readonly VocabularyTerm[] = []
-  // Text without the vocabulary is better than no text.
+  // If `getTerms` rejects, the text is formatted without the vocabulary.
   const termsLoad = getTerms().then(
     (loadedTerms) => (terms = loadedTerms),
     errorReporter.reportError

@@ -57,7 +57,7 @@ export function createHistoryRepository({
 }: RepositoryDependencies &
   Pick<AppServices, 'errorReporter'>): HistoryRepository {
   const indexer = createSearchIndexer(database)
-  // A search updates the index itself. Doing it after each write spares that search the wait.
+  // A search updates the index itself. Updating after each write lowers the latency of that search.
   recordChanges.subscribe(() => {
     indexer.updateIndex().catch(errorReporter.reportError)
   })

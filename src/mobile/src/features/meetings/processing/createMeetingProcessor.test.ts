@@ -26,7 +26,7 @@ async function processSpeech(
   return id
 }
 
-async function processHalf(fixture: MeetingsFixture) {
+async function processFirstHalf(fixture: MeetingsFixture) {
   const id = await fixture.storeRecording(encodeSpeech(LONG_TEXT))
   fixture.processor.store.subscribe(() => {
     if ((fixture.getProgress(id)?.fraction ?? 0) > 0.5)
@@ -135,7 +135,7 @@ describe('processing', () => {
 describe('after a relaunch', () => {
   it('shows the saved progress', async () => {
     const fixture = await createMeetingsFixture()
-    const id = await processHalf(fixture)
+    const id = await processFirstHalf(fixture)
 
     const { getProgress } = await relaunchApp(fixture)
 
@@ -147,7 +147,7 @@ describe('after a relaunch', () => {
 
   it('completes the transcript', async () => {
     const fixture = await createMeetingsFixture()
-    const id = await processHalf(fixture)
+    const id = await processFirstHalf(fixture)
     const { processor, getTranscript } = await relaunchApp(fixture)
 
     await processor.processMeeting(id)
@@ -158,7 +158,7 @@ describe('after a relaunch', () => {
 
   it('does not decode the saved part again', async () => {
     const fixture = await createMeetingsFixture()
-    const id = await processHalf(fixture)
+    const id = await processFirstHalf(fixture)
     const { processor, transcriber } = await relaunchApp(fixture)
 
     await processor.processMeeting(id)

@@ -2,7 +2,7 @@ import { ContextExceededError } from '@/services/Refiner'
 import type { Refiner } from '@/services/Refiner'
 
 /** The instructions and the response need the rest of the context window. */
-const PROMPT_CONTEXT_SHARE = 0.6
+const PROMPT_CONTEXT_FRACTION = 0.6
 
 /** Holds for Latin scripts. A denser prompt exceeds the context and is halved. */
 const CHARACTERS_PER_TOKEN = 3
@@ -75,7 +75,7 @@ export async function summarizeTranscript(
 ): Promise<string> {
   const tokenCount = await refiner.getContextTokenCount()
   let maxLength = Math.floor(
-    tokenCount * PROMPT_CONTEXT_SHARE * CHARACTERS_PER_TOKEN
+    tokenCount * PROMPT_CONTEXT_FRACTION * CHARACTERS_PER_TOKEN
   )
   for (;;) {
     try {

@@ -47,7 +47,7 @@ export function createCharacterPatterns(characters: string[]): string[] {
   ]
 }
 
-/** Adjacent spans are merged, since fewer placeholders survive better. */
+/** Adjacent spans are merged, since the models drop placeholders less often when there are few. */
 export function splitProtectedSpans(
   sentence: string,
   extraPatterns: string[]

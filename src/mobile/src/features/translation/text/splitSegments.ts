@@ -20,17 +20,18 @@ function isSegmentEnd(
 ): boolean {
   const [ending, punctuation] = match
   if (!punctuation) return true
-  const before = text.slice(
+  const textBefore = text.slice(
     Math.max(0, match.index - CONTEXT_LENGTH),
     match.index + 1
   )
   const nextCharacter = text.charAt(match.index + ending.length)
-  const isEllipsisOrQuote = /(\.\.|…)$/.test(before) || punctuation.length > 1
+  const isEllipsisOrQuote =
+    /(\.\.|…)$/.test(textBefore) || punctuation.length > 1
   if (isEllipsisOrQuote) return !/\p{Ll}/u.test(nextCharacter)
-  if (language === 'de' && GERMAN_ORDINAL.test(before)) return false
-  if (SHORT_CAPITALIZED_WORD.test(before) && /\d/.test(nextCharacter))
+  if (language === 'de' && GERMAN_ORDINAL.test(textBefore)) return false
+  if (SHORT_CAPITALIZED_WORD.test(textBefore) && /\d/.test(nextCharacter))
     return false
-  return !endsWithAbbreviation(before) && !INITIAL.test(before)
+  return !endsWithAbbreviation(textBefore) && !INITIAL.test(textBefore)
 }
 
 /** Cuts `text` after the match of `boundary` that is nearest its middle. */

@@ -4,7 +4,7 @@ import { createFakeTranslator } from '../../../../test/translation/createFakeTra
 import { createLocalModel } from '../../../../test/translation/createLanguagePack'
 import { translateSegment } from './translateSegment'
 
-async function translateWith(
+async function translateText(
   segment: string,
   translateSentence?: (sentence: string) => string | null
 ) {
@@ -26,13 +26,13 @@ it.each([
   '👨‍👩‍👧‍👦',
   'привет мир',
 ])('copies %s unchanged', async (span) => {
-  expect(await translateWith(`see (${span}), then go.`)).toBe(
+  expect(await translateText(`see (${span}), then go.`)).toBe(
     `SEE (${span}), THEN GO.`
   )
 })
 
 it('keeps the indentation, list marker, emoji and line break around a sentence', async () => {
-  expect(await translateWith('  - thanks 🇫🇷\r\n', () => 'merci')).toBe(
+  expect(await translateText('  - thanks 🇫🇷\r\n', () => 'merci')).toBe(
     '  - merci 🇫🇷\r\n'
   )
 })
@@ -40,19 +40,19 @@ it('keeps the indentation, list marker, emoji and line break around a sentence',
 it('does not give the model a segment without words', async () => {
   const segment = '42 https://example.com'
 
-  expect(await translateWith(segment, () => 'invented')).toBe(segment)
+  expect(await translateText(segment, () => 'invented')).toBe(segment)
 })
 
 it('tells a typed X1 from a placeholder', async () => {
-  expect(await translateWith('ask @sam for the X1')).toBe('ASK @sam FOR THE X1')
+  expect(await translateText('ask @sam for the X1')).toBe('ASK @sam FOR THE X1')
 })
 
 it('translates a word with a combining accent', async () => {
-  expect(await translateWith('cafe\u0301')).toBe('CAFÉ')
+  expect(await translateText('cafe\u0301')).toBe('CAFÉ')
 })
 
 it('adds no period to a fragment', async () => {
-  expect(await translateWith('dear all,', () => 'Chers tous.')).toBe(
+  expect(await translateText('dear all,', () => 'Chers tous.')).toBe(
     'Chers tous,'
   )
 })
@@ -73,7 +73,7 @@ it('returns any text unchanged through a model that copies its input', async () 
 
   await fc.assert(
     fc.asyncProperty(fc.string({ unit }), async (text) => {
-      expect(await translateWith(text, (sentence) => sentence)).toBe(text)
+      expect(await translateText(text, (sentence) => sentence)).toBe(text)
     })
   )
 })
@@ -83,7 +83,7 @@ describe('recovers when the model', () => {
     const changeNumber = (sentence: string) =>
       sentence.toUpperCase().replace('4,817', '4,718')
 
-    expect(await translateWith('pay 4,817 now', changeNumber)).toBe(
+    expect(await translateText('pay 4,817 now', changeNumber)).toBe(
       'PAY 4,817 NOW'
     )
   })
@@ -92,7 +92,7 @@ describe('recovers when the model', () => {
     const dropPlaceholder = (sentence: string) =>
       sentence.toUpperCase().replace('X1', '')
 
-    expect(await translateWith('ask @sam today', dropPlaceholder)).toBe(
+    expect(await translateText('ask @sam today', dropPlaceholder)).toBe(
       'ASK @sam TODAY'
     )
   })
@@ -102,14 +102,14 @@ describe('recovers when the model', () => {
     const dropClause = (sentence: string) =>
       sentence.toUpperCase().split(',')[0]
 
-    expect(await translateWith(text, dropClause)).toBe(text.toUpperCase())
+    expect(await translateText(text, dropClause)).toBe(text.toUpperCase())
   })
 
   it('never finishes one word', async () => {
     const loopOnWord = (sentence: string) =>
       sentence.includes('zzz') ? null : sentence.toUpperCase()
 
-    expect(await translateWith('good night zzz', loopOnWord)).toBe(
+    expect(await translateText('good night zzz', loopOnWord)).toBe(
       'GOOD NIGHT zzz'
     )
   })

@@ -1,6 +1,6 @@
 import { endsWithAbbreviation } from '@orbquill/keyboard/insertion/cursorContext'
 import type { SentenceTranslator } from '@/services/Translator'
-import { keepsNumbers } from './keepsNumbers'
+import { hasSourceNumbers } from './hasSourceNumbers'
 import {
   createCharacterPatterns,
   hasWords,
@@ -20,11 +20,11 @@ import {
 
 /** A translation under half as long as a full sentence has lost a clause. */
 const MIN_LENGTH_RATIO = 0.5
-/** Shorter phrases can rightly shrink more: "Je vous remercie beaucoup" is "Thanks". */
+/** Shorter phrases can have a lower ratio: "Je vous remercie beaucoup" is "Thanks". */
 const FULL_SENTENCE_LENGTH = 50
 
 /** The models were trained on straight quotes. */
-function straightenQuotes(text: string): string {
+function normalizeQuotes(text: string): string {
   return text.replace(/[‘’]/g, "'").replace(/[“”„]/g, '"')
 }
 
@@ -44,7 +44,7 @@ async function attemptTranslation(
   parts: SentenceParts
 ): Promise<string | null> {
   if (!hasWords(parts)) return parts.join('')
-  const source = straightenQuotes(maskSpans(parts))
+  const source = normalizeQuotes(maskSpans(parts))
   const translation = await translator.translateSentence(source)
   if (!translation) return null
   const isTruncated =
@@ -55,32 +55,32 @@ async function attemptTranslation(
     : restoreSpans(matchEnding(source, translation), parts)
 }
 
-async function translateEach(
+async function translatePieces(
   translator: SentenceTranslator,
   pieces: string[],
-  isCopied: (index: number) => boolean = () => false
+  isProtected: (index: number) => boolean = () => false
 ): Promise<string> {
   let translation = ''
   for (const [index, piece] of pieces.entries()) {
-    translation += isCopied(index)
+    translation += isProtected(index)
       ? piece
       : await translateSegment(translator, piece)
   }
   return translation
 }
 
-/** Cuts where the grammar suffers least. A single word that the model fails on is kept. */
-async function translateInPieces(
+/** Splits at a clause, else at the protected spans, else between words. A single word is returned as is. */
+async function splitAndTranslate(
   translator: SentenceTranslator,
   parts: SentenceParts
 ): Promise<string> {
   const sentence = parts.join('')
   const clauses = splitBetweenClauses(sentence)
-  if (clauses) return translateEach(translator, clauses)
+  if (clauses) return translatePieces(translator, clauses)
   if (parts.length > 1)
-    return translateEach(translator, parts, isProtectedIndex)
+    return translatePieces(translator, parts, isProtectedIndex)
   const halves = splitBetweenWords(sentence)
-  return halves ? translateEach(translator, halves) : sentence
+  return halves ? translatePieces(translator, halves) : sentence
 }
 
 async function translateSentence(
@@ -88,13 +88,13 @@ async function translateSentence(
   sentence: string
 ): Promise<string> {
   const unknownCharacters = await translator.findUnknownCharacters(
-    straightenQuotes(sentence)
+    normalizeQuotes(sentence)
   )
   const patterns = createCharacterPatterns(unknownCharacters)
   // Numbers stay visible at first, because plurals and dates depend on them.
   const parts = splitProtectedSpans(sentence, patterns)
   const translation = await attemptTranslation(translator, parts)
-  if (translation && keepsNumbers(sentence, translation)) return translation
+  if (translation && hasSourceNumbers(sentence, translation)) return translation
 
   const strictParts = splitProtectedSpans(sentence, [
     ...patterns,
@@ -103,7 +103,7 @@ async function translateSentence(
   // Masking the numbers helps only when they were the sole fault.
   const strictTranslation =
     translation && (await attemptTranslation(translator, strictParts))
-  return strictTranslation ?? translateInPieces(translator, strictParts)
+  return strictTranslation ?? splitAndTranslate(translator, strictParts)
 }
 
 /** Translates one segment, keeping its spacing, emoji, links, numbers and unknown characters. */

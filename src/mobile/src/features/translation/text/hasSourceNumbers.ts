@@ -6,7 +6,7 @@ function listDigitRuns(text: string): string[] {
   return text.replace(THOUSANDS_SEPARATOR, '$1').match(/\d+/g) ?? []
 }
 
-/** "5 pm" rightly becomes "17 h". */
+/** "17 h" is a correct translation of "5 pm". */
 function isSameHour(left: string, right: string): boolean {
   const hours = [Number(left), Number(right)]
   return (
@@ -16,7 +16,7 @@ function isSameHour(left: string, right: string): boolean {
 }
 
 /** Whether every number of `source` is in `translation`, in either language's notation. */
-export function keepsNumbers(source: string, translation: string): boolean {
+export function hasSourceNumbers(source: string, translation: string): boolean {
   const hasTwelveHourTime = /\d\s?[ap]\.?m\b/i.test(`${source} ${translation}`)
   const translatedRuns = listDigitRuns(translation)
   return listDigitRuns(source.replace(ZERO_MINUTES, '')).every((sourceRun) =>

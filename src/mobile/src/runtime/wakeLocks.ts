@@ -28,7 +28,7 @@ export function createWakeLockFactory(keepAwake: KeepAwake): () => KeepAwake {
 }
 
 /** The automatic screen lock would hide a dictation's Stop button, and suspend a download. */
-export function keepAwakeDuringActivity(
+export function holdWakeLockDuringActivity(
   wakeLock: KeepAwake,
   { network, dictationStore, installStores }: ActivitySources
 ): void {

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla'
 import { INITIAL_PROGRESS } from '@/features/dictation/createDictationController'
 import type { InstallState } from '@/features/downloads/installState'
 import { createFakeNetwork } from '../../test/createFakeNetwork'
-import { createWakeLockFactory, keepAwakeDuringActivity } from './keepAwake'
+import { createWakeLockFactory, holdWakeLockDuringActivity } from './wakeLocks'
 
 function createFixture(downloads: InstallState<string>['downloads'] = []) {
   const setEnabled = vi.fn()
@@ -12,7 +12,7 @@ function createFixture(downloads: InstallState<string>['downloads'] = []) {
     dictationStore: createStore(() => ({ progressById: new Map() })),
     installStores: [createStore(() => ({ installedEntries: [], downloads }))],
   }
-  keepAwakeDuringActivity({ setEnabled }, sources)
+  holdWakeLockDuringActivity({ setEnabled }, sources)
   return { ...sources, setEnabled }
 }
 

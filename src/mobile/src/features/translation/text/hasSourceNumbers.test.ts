@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest'
-import { keepsNumbers } from './keepsNumbers'
+import { hasSourceNumbers } from './hasSourceNumbers'
 
 it.each([
   ['$1,234.56', '1 234,56 $'],
@@ -7,7 +7,7 @@ it.each([
   ['at 5:30 pm', 'à 17 h 30'],
   ['at 9:00', 'à 9 heures'],
 ])('accepts %j written as %j', (source, translation) => {
-  expect(keepsNumbers(source, translation)).toBe(true)
+  expect(hasSourceNumbers(source, translation)).toBe(true)
 })
 
 it.each([
@@ -16,5 +16,5 @@ it.each([
   ['code 0042', 'code 42'],
   ['room 12', 'la salle'],
 ])('refuses %j written as %j', (source, translation) => {
-  expect(keepsNumbers(source, translation)).toBe(false)
+  expect(hasSourceNumbers(source, translation)).toBe(false)
 })
