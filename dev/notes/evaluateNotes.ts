@@ -1,4 +1,5 @@
 import type { Notes } from '@/features/notes/types'
+import { roundValue } from '../benchmark/statistics'
 import { computeF1, computeMean, computeRouge, countOverlap } from './metrics'
 import {
   getAbstract,
@@ -15,7 +16,7 @@ export interface MeetingResult {
 const ROUGE_WORD_COUNT = 200
 
 function toPercent(share: number): number {
-  return Number((100 * share).toFixed(1))
+  return roundValue(100 * share, 1)
 }
 
 function computeMeanRouge(results: MeetingResult[], order: number): number {

@@ -1,4 +1,5 @@
 import type { Features, Weights } from '@/features/notes/sections/types'
+import { roundValue } from '../benchmark/statistics'
 import { computeMean } from './metrics'
 
 export interface Example {
@@ -49,7 +50,7 @@ export function fitLogisticRegression(examples: Example[]): Weights {
   return Object.fromEntries(
     [{ name: 'bias', weight: bias }, ...columns].map(({ name, weight }) => [
       name,
-      Number(weight.toFixed(2)),
+      roundValue(weight, 2),
     ])
   )
 }

@@ -9,6 +9,7 @@ import type {
 } from '@/features/notes/sections/types'
 import { analyzeTranscript } from '@/features/notes/transcript/analyzeTranscript'
 import type { Sentence } from '@/features/notes/transcript/types'
+import { exitWithUsage } from '../exitWithUsage'
 import { evaluateNotes, type MeetingResult } from './evaluateNotes'
 import { fitLogisticRegression, type Example } from './fitLogisticRegression'
 import { countOverlap, listNgrams } from './metrics'
@@ -140,10 +141,8 @@ async function crossValidateWeights(
 }
 
 const [trainDirectory] = process.argv.slice(2)
-if (trainDirectory === undefined) {
-  console.error('usage: npx tsx dev/notes/fitWeights.ts TRAIN_DIRECTORY')
-  process.exit(2)
-}
+if (trainDirectory === undefined)
+  exitWithUsage('npx tsx dev/notes/fitWeights.ts TRAIN_DIRECTORY')
 
 const meetings = readMeetings(trainDirectory)
 const examples = await Promise.all(meetings.map(collectExamples))

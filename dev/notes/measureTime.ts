@@ -2,6 +2,8 @@ import { monitorEventLoopDelay } from 'node:perf_hooks'
 import { setTimeout } from 'node:timers/promises'
 import { extractNotes } from '@/features/notes/extractNotes'
 import type { NotesInput, TimedText } from '@/features/notes/types'
+import { getCpuMs } from '../benchmark/cpuTime'
+import { computeMedian } from '../benchmark/statistics'
 import { readMeetings, type LabelledMeeting } from './readMeetings'
 
 const DURATIONS_MINUTES = [10, 60, 180]
@@ -38,21 +40,15 @@ async function measureRun(
   eventLoopDelay.enable()
   // The monitor records the time between two of its own timers.
   await setTimeout(MONITOR_MARGIN_MS)
-  const startUsage = process.cpuUsage()
+  const startMs = getCpuMs()
   await extractNotes(input)
-  const { user, system } = process.cpuUsage(startUsage)
+  const cpuMs = getCpuMs() - startMs
   await setTimeout(MONITOR_MARGIN_MS)
   eventLoopDelay.disable()
   return {
-    cpuMs: (user + system) / 1000,
+    cpuMs,
     longestBlockMs: eventLoopDelay.max / 1e6,
   }
-}
-
-function getMedian(values: number[]): number {
-  return Math.round(
-    values.sort((first, second) => first - second)[(values.length - 1) / 2]
-  )
 }
 
 const meetings = readMeetings(process.argv[2])
@@ -64,8 +60,10 @@ for (const durationMinutes of DURATIONS_MINUTES) {
   rows.push({
     durationMinutes,
     sentenceCount: input.sentences.length,
-    cpuMs: getMedian(runs.map(({ cpuMs }) => cpuMs)),
-    longestBlockMs: getMedian(runs.map(({ longestBlockMs }) => longestBlockMs)),
+    cpuMs: Math.round(computeMedian(runs.map(({ cpuMs }) => cpuMs))),
+    longestBlockMs: Math.round(
+      computeMedian(runs.map(({ longestBlockMs }) => longestBlockMs))
+    ),
   })
 }
 console.table(rows)

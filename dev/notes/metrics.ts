@@ -1,4 +1,5 @@
 import { stemmer } from 'stemmer'
+import { sumValues } from '../benchmark/statistics'
 
 export interface Overlap {
   matchCount: number
@@ -56,5 +57,5 @@ export function computeRouge(
 }
 
 export function computeMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length
+  return sumValues(values) / values.length
 }

@@ -21,7 +21,7 @@ import type { Transcript } from './transcript/types'
 import type { Notes, NotesInput } from './types'
 
 /** Chosen by cross-validation: lower scores lengthen the lists and add under one point of F1. */
-const MIN_ACTION_SCORE = 0.2
+const MIN_ACTION_SCORE = 0.15
 const MIN_DECISION_SCORE = 0.09
 
 async function scoreCandidates(

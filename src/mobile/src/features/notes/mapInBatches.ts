@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from '@/utils/timers'
+
 /** Analyzing this many sentences takes about one frame without a JIT. */
 const SENTENCE_BATCH_SIZE = 50
 
@@ -10,10 +12,7 @@ export async function mapInBatches<Item, Result>(
   const results: Result[] = []
   for (const item of items) {
     results.push(mapItem(item, results.length))
-    if (results.length % batchSize === 0) {
-      // React Native runs setImmediate as a microtask, which would not yield.
-      await new Promise<void>((resolve) => setTimeout(resolve, 0))
-    }
+    if (results.length % batchSize === 0) await yieldToEventLoop()
   }
   return results
 }

@@ -6,6 +6,7 @@ describe('decisions', () => {
     ['en', 'We agreed not to renew the add-on.'],
     ['en', "Let's go with the fifty-gallon heater."],
     ['en', "We're going to switch you to losartan."],
+    ['en', "For the kitchen we'll use oak."],
     ['fr', 'On a décidé de ne pas imprimer de catalogue.'],
     ['fr', 'On part sur soixante licences.'],
     ['de', 'Wir haben beschlossen, am 15. März umzuziehen.'],

@@ -1,33 +1,19 @@
-import type { CueMatch } from '../cueMatching'
-import type { Language } from '../languages/loadLanguage'
-import type { Cue } from '../languages/types'
 import {
   countTermsOutside,
   hasCue,
-  isInsideCue,
   isSameClause,
   listMatches,
   startsWithCue,
 } from '../transcript/sentenceQueries'
 import type { Sentence, Transcript } from '../transcript/types'
 import { getDecisionFeatures } from './decisionFeatures'
-import { getReaction, isNegated, type Reaction } from './dialogue'
-import { findGovernedVerb } from './findTask'
+import { getReaction, type Reaction } from './dialogue'
+import { findProposal, type Proposal } from './findProposal'
 import { isConcrete, isShortCall } from './scoring'
 import type { Candidate } from './types'
 
-/** Reaches the "not" of "we should really not". */
-const TRAILING_NEGATION_WORD_COUNT = 2
 /** A longer sentence argues for an option more often than it settles one. */
 const MAX_IMPLICIT_WORD_COUNT = 30
-const GROUP_CUES: Cue[] = ['choice', 'proposal', 'directive', 'plan']
-const IMPERSONAL_CUES: Cue[] = ['preference', 'requirement', 'specification']
-
-/** A course of action that a sentence puts forward. */
-interface Proposal {
-  cue: Cue
-  hasChoiceVerb: boolean
-}
 
 /** The number of words that say what a decision is about. */
 function countSubjectTerms(sentence: Sentence): number {
@@ -66,61 +52,6 @@ function statesDecision(sentence: Sentence): boolean {
           isSameClause(sentence, startIndex, match.startIndex)
       )
   )
-}
-
-/** "The parts we use" and "what should we choose" put nothing forward. */
-function isEmbedded(sentence: Sentence, { startIndex }: CueMatch): boolean {
-  const { words, bodyIndex } = sentence
-  if (words[startIndex].startsClause) return false
-  if (isInsideCue(sentence, startIndex - 1, 'questionWord')) return true
-  const nounIndex =
-    startIndex - (isInsideCue(sentence, startIndex - 1, 'anaphor') ? 2 : 1)
-  // A content word that opens the sentence is an adverb or a name: "Furthermore we".
-  return (
-    nounIndex > bodyIndex &&
-    words[nounIndex].term !== null &&
-    !isInsideCue(
-      sentence,
-      nounIndex,
-      'deadline',
-      'reversal',
-      'proposal',
-      'decision'
-    )
-  )
-}
-
-function listProposalMatches(sentence: Sentence): CueMatch[] {
-  const listMainMatches = (...cues: Cue[]): CueMatch[] =>
-    listMatches(sentence, ...cues).filter(
-      (match) => !isEmbedded(sentence, match)
-    )
-  return sentence.isQuestion
-    ? listMainMatches('proposal')
-    : [
-        ...listMainMatches(...GROUP_CUES),
-        ...listMatches(sentence, ...IMPERSONAL_CUES),
-      ]
-}
-
-function findProposal(sentence: Sentence, language: Language): Proposal | null {
-  if (hasCue(sentence, 'exclusion') && !sentence.isQuestion)
-    return { cue: 'exclusion', hasChoiceVerb: false }
-
-  const matches = listProposalMatches(sentence)
-  if (matches.length === 0) return null
-  const verb = findGovernedVerb(sentence, matches[0], 'choiceVerb', language)
-  const isNegative =
-    (verb && isNegated(sentence, verb)) ||
-    matches.some(({ startIndex, endIndex }) =>
-      isNegated(sentence, {
-        startIndex,
-        endIndex: endIndex + TRAILING_NEGATION_WORD_COUNT,
-      })
-    )
-  return isNegative
-    ? null
-    : { cue: matches[0].cue, hasChoiceVerb: verb !== undefined }
 }
 
 function isAside(sentence: Sentence): boolean {
@@ -213,6 +144,7 @@ export function findDecisionCandidate(
     if (!proposal || isAside(sentence)) return null
     const reaction = getReaction(transcript, index)
     if (!isAccepted(sentence, proposal, reaction)) return null
+    // A long meeting is full of asides such as "Let's do that quickly".
     isExplicit =
       isExplicitChoice(transcript, sentence, proposal, reaction) &&
       (isShortCall(transcript) ||

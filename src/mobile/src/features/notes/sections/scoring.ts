@@ -18,7 +18,7 @@ export function isNoun({ termUsage }: Transcript, { term }: Word): boolean {
   return term !== null && termUsage.get(term)?.nounCount !== 0
 }
 
-/** Whether `sentence` names a thing, a person or a date, unlike "Let's do that quickly". */
+/** Whether `sentence` names a thing, a person or a date. */
 export function isConcrete(
   transcript: Transcript,
   sentence: Sentence
