@@ -20,6 +20,7 @@ import {
   RESOURCE_DIRECTORY,
   searchAndroidFiles,
 } from './androidProject'
+import { listProtocolNames } from './listProtocolNames'
 
 function searchAppFile(path: string, pattern: RegExp) {
   return searchAndroidFiles([`${APP_SOURCE_DIRECTORY}/${path}`], pattern)
@@ -135,14 +136,7 @@ describe('the Kotlin/JVM build', () => {
   })
 
   it('names every field and string literal of the keyboard protocol', () => {
-    const protocolPaths = [
-      ...listAndroidPaths('../../keyboard/src/protocol', /\.ts$/),
-      '../../orb/src/shapes.ts',
-    ]
-    const expected = [
-      ...searchAndroidFiles(protocolPaths, /(?:^ +|[{;] )(\w+)\??: /gm),
-      ...searchAndroidFiles(protocolPaths, /'(?!ios')(\w+)'/g),
-    ]
+    const expected = listProtocolNames().filter((name) => name !== 'ios')
     const kotlinNames = searchAndroidFiles(
       listAndroidPaths(CORE_SOURCE_DIRECTORY, /\.kt$/),
       /(?:val |")(\w+)/g

@@ -18,6 +18,7 @@ import {
   readIosTargets,
   searchIosFiles,
 } from './iosProject'
+import { listProtocolNames } from './listProtocolNames'
 
 const DOCUMENTS_DIRECTORY = 'OrbquillKit/Sources/SharedDocuments'
 const MESSAGES_DIRECTORY = 'OrbquillKit/Sources/KeyboardHost/Messages'
@@ -129,14 +130,7 @@ describe('the Swift package', () => {
   })
 
   it('names every field and string literal of the keyboard protocol', () => {
-    const protocolPaths = [
-      ...listIosPaths('../../keyboard/src/protocol', /\.ts$/),
-      '../../orb/src/shapes.ts',
-    ]
-    const protocolNames = [
-      ...searchIosFiles(protocolPaths, /(?:^ +|[{;] )(\w+)\??: /gm),
-      ...searchIosFiles(protocolPaths, /'(\w+)'/g),
-    ]
+    const protocolNames = listProtocolNames()
     const swiftWords = searchIosFiles(
       listIosPaths(MESSAGES_DIRECTORY, /\.swift$/),
       /(\w+)/g

@@ -1,12 +1,7 @@
-import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
-import { fileURLToPath } from 'node:url'
 import { parse } from '@bacons/xcode/json'
 import plist from 'plist'
-
-const IOS_DIRECTORY = fileURLToPath(
-  new URL('../../src/mobile/ios', import.meta.url)
-)
+import { createSourceReader } from './createSourceReader'
 
 type BuildSettings = Record<string, string>
 
@@ -44,28 +39,14 @@ export interface IosTarget {
   configurations: BuildSettings[]
 }
 
-export function readIosFile(path: string): string {
-  return readFileSync(join(IOS_DIRECTORY, path), 'utf8')
-}
+export const {
+  readFile: readIosFile,
+  listPaths: listIosPaths,
+  searchFiles: searchIosFiles,
+} = createSourceReader('src/mobile/ios')
 
 export function readIosPlist(path: string): plist.PlistValue {
   return plist.parse(readIosFile(path))
-}
-
-export function listIosPaths(directory: string, pattern: RegExp): string[] {
-  return readdirSync(join(IOS_DIRECTORY, directory), {
-    encoding: 'utf8',
-    recursive: true,
-  })
-    .map((path) => join(directory, path))
-    .filter((path) => pattern.test(path))
-}
-
-/** The first capture group of each match of the global `pattern` in the files at `paths`. */
-export function searchIosFiles(paths: string[], pattern: RegExp): string[] {
-  return paths.flatMap((path) =>
-    Array.from(readIosFile(path).matchAll(pattern), (match) => match[1])
-  )
 }
 
 export function readIosTargets(): IosTarget[] {

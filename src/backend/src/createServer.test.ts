@@ -201,6 +201,7 @@ describe('the log', () => {
 
     await postReceipt(TOKEN)
 
+    expect(getLog()).toContain('"statusCode":400')
     expect(getLog()).not.toContain(TOKEN)
   })
 

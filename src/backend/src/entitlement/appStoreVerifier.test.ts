@@ -1,6 +1,7 @@
 import {
   AppStoreServerAPIClient,
   Status,
+  VerificationException,
 } from '@apple/app-store-server-library'
 import { PRODUCT_IDS } from '@orbquill/contracts/entitlement'
 import { expect, it } from 'vitest'
@@ -169,7 +170,7 @@ it('denies a receipt whose payload was replaced', async () => {
 it("gives no verdict when the store's response has an untrusted signature", async () => {
   const { verifyToken } = await startAppStore({ chain: untrustedChain })
 
-  await expect(verifyToken(validToken)).rejects.toThrow()
+  await expect(verifyToken(validToken)).rejects.toThrow(VerificationException)
 })
 
 it.each([401, 429, 500])('gives no verdict on HTTP %i', async (httpStatus) => {

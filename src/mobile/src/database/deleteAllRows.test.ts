@@ -1,19 +1,17 @@
-import { mkdtemp, readFile, rm } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
+import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
-import { expect, it, onTestFinished } from 'vitest'
+import { expect, it } from 'vitest'
 import { createInsertStatement } from '@/features/dictation/storage/dictationRows'
 import { createMeetingInsertStatement } from '@/features/meetings/storage/meetingRows'
 import { createSearchIndexer } from '@/features/search/createSearchIndexer'
+import { createTemporaryDirectory } from '../../test/createTemporaryDirectory'
 import { createTestDatabase } from '../../test/createTestDatabase'
 import { createDictation } from '../../test/dictation/createDictation'
 import { createMeeting } from '../../test/meetings/createMeeting'
 import { deleteAllRows } from './deleteAllRows'
 
 async function createFileDatabase() {
-  const directory = await mkdtemp(join(tmpdir(), 'orbquill-'))
-  onTestFinished(() => rm(directory, { recursive: true }))
-  const path = join(directory, 'records.db')
+  const path = join(createTemporaryDirectory(), 'records.db')
   const database = await createTestDatabase(path)
   return {
     database,
@@ -50,6 +48,7 @@ it('leaves no text in the database file, search index included', async () => {
     createMeetingInsertStatement(createMeeting({ title: 'about zebulon' })),
   ])
   await createSearchIndexer(database).updateIndex()
+  expect(await hasText('zebulon')).toBe(true)
 
   await deleteAllRows(database)
 

@@ -4,21 +4,15 @@ import { createDictationSettingsStore } from '@/features/dictation/dictationSett
 import type { DictationDependencies } from '@/features/dictation/session/types'
 import { createDictationRepository } from '@/features/dictation/storage/createDictationRepository'
 import type { DictationRequest } from '@/features/dictation/types'
-import type { ModelSelector, SelectedModel } from '@/features/models/types'
+import type { ModelSelector } from '@/features/models/types'
 import { createSpeechPipeline } from '@/features/speech/createSpeechPipeline'
-import { createI18n } from '@/i18n/createI18n'
 import type { Database } from '@/services/Database'
-import { createEmitter } from '@/utils/createEmitter'
-import { createTimedMicrophone } from '../audio/createTimedMicrophone'
+import { createRecordingServices } from '../audio/createRecordingServices'
 import type { MicrophoneSignal } from '../audio/createTimedMicrophone'
 import { createFakeAccessStore } from '../createFakeAccessStore'
-import { createFakeDevice } from '../createFakeDevice'
-import { createFakeFileStore } from '../createFakeFileStore'
 import { createFakeKeyValueStorage } from '../createFakeKeyValueStorage'
-import { createFakeLifecycle } from '../createFakeLifecycle'
-import { createFakeMicrophoneService } from '../createFakeMicrophoneService'
 import { createFakePermissions } from '../createFakePermissions'
-import { createTestDatabase } from '../createTestDatabase'
+import { createSelectedModel } from '../models/createSelectedModel'
 import { createFakeTranscriber } from '../speech/createFakeTranscriber'
 
 interface FixtureOptions extends Partial<DictationDependencies> {
@@ -31,17 +25,6 @@ export type DictationFixture = Awaited<
   ReturnType<typeof createDictationFixture>
 >
 
-export function createSelectedModel(modelId = 'micro'): SelectedModel {
-  return {
-    modelId,
-    name: modelId,
-    family: 'whisper',
-    languages: ['en', 'fr'],
-    modelPath: `models/${modelId}.bin`,
-    voiceDetectorPath: 'models/vad.bin',
-  }
-}
-
 /** The real capture, pipeline, formatter and SQLite, between a fake microphone and a fake engine. */
 export async function createDictationFixture({
   database,
@@ -49,35 +32,23 @@ export async function createDictationFixture({
   signal,
   ...overrides
 }: FixtureOptions = {}) {
-  const reportedErrors: unknown[] = []
   const modelSelector: ModelSelector = {
     getActiveModel: createSelectedModel,
     getKeyboardModel: createSelectedModel,
     removeIfCorrupt: async () => false,
   }
   const fakes = {
+    ...(await createRecordingServices(database, signal)),
     accessStore: createFakeAccessStore({ isEntitled }),
-    database: database ?? (await createTestDatabase()),
-    device: createFakeDevice(),
-    errorReporter: {
-      reportError: (error: unknown) => void reportedErrors.push(error),
-    },
-    fileStore: createFakeFileStore(),
-    lifecycle: createFakeLifecycle(),
-    microphone: createTimedMicrophone(signal),
-    microphoneService: createFakeMicrophoneService(),
     modelSelector,
     permissions: createFakePermissions(),
     transcriber: createFakeTranscriber(),
   }
   const services = { ...fakes, ...overrides }
   const dependencies: DictationDependencies = {
-    audioCapture: createAudioCapture({ ...services, i18n: createI18n(['en']) }),
+    audioCapture: createAudioCapture(services),
     speechPipeline: createSpeechPipeline(services),
-    repository: createDictationRepository({
-      ...services,
-      recordChanges: createEmitter(),
-    }),
+    repository: createDictationRepository(services),
     settingsStore: await createDictationSettingsStore(
       createFakeKeyValueStorage(),
       ['en-US']
@@ -92,12 +63,16 @@ export async function createDictationFixture({
     ...dependencies,
     ...fakes,
     controller,
-    reportedErrors,
     startDictation: (request: Partial<DictationRequest> = {}) =>
       controller.startDictation({
         origin: 'app',
         startedAtMs: Date.now(),
         ...request,
+      }),
+    continueDictation: (dictationId: string) =>
+      controller.continueDictation(dictationId, {
+        origin: 'app',
+        startedAtMs: Date.now(),
       }),
     startKeyboardMode: () =>
       dependencies.audioCapture.acquireLease({

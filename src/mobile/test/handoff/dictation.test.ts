@@ -55,17 +55,26 @@ describe('a keyboard dictation', () => {
     expect(fixture.keyboard.getText()).toBe('Values 2000.')
   })
 
-  it('publishes a level only while it records', async () => {
-    const fixture = await createHandoffFixture()
-    expect(fixture.container.history.level).toBeUndefined()
+  it('publishes no level before it records', async () => {
+    const { container } = await createHandoffFixture()
 
-    await fixture.recordSpeech()
-    expect(JSON.parse(fixture.container.documents.level).level).toBeGreaterThan(
-      0
-    )
+    expect(container.history.level).toBeUndefined()
+  })
 
-    await fixture.pressButton('voice-done')
-    expect(fixture.container.documents.level).toBeUndefined()
+  it('publishes a level while it records', async () => {
+    const { container, recordSpeech } = await createHandoffFixture()
+
+    await recordSpeech()
+
+    expect(JSON.parse(container.documents.level).level).toBeGreaterThan(0)
+  })
+
+  it('deletes the level when it stops', async () => {
+    const { container, completeDictation } = await createHandoffFixture()
+
+    await completeDictation()
+
+    expect(container.documents.level).toBeUndefined()
   })
 
   it('keeps nothing when it is canceled', async () => {

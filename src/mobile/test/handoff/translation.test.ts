@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, it, vi } from 'vitest'
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
 import { createHandoffFixture } from './createHandoffFixture'
 
 const SELECTION = { textBefore: 'Say ', selectedText: 'Hello', textAfter: '!' }
@@ -71,17 +71,29 @@ it('shows a message when the translator throws', async () => {
   )
 })
 
-it('opens an app that is not running, and offers Replace on return', async () => {
-  const fixture = await createHandoffFixture(SELECTION)
-  await fixture.app.kill()
-  await fixture.pressButton('voice-translate')
-  await fixture.advanceTime(1_500)
-  expect(fixture.keyboard.openedUrls).toEqual(['orbquill://translate'])
+describe('when the app is not running', () => {
+  async function translateWithoutApp() {
+    const fixture = await createHandoffFixture(SELECTION)
+    await fixture.app.kill()
+    await fixture.pressButton('voice-translate')
+    await fixture.advanceTime(1_500)
+    return fixture
+  }
 
-  fixture.keyboard.hideKeyboard()
-  await fixture.restartApp()
-  fixture.keyboard.showKeyboard()
-  await fixture.pressButton('voice-accept')
+  it('opens the app', async () => {
+    const { keyboard } = await translateWithoutApp()
 
-  expect(fixture.keyboard.getText()).toBe('Say Bonjour!')
+    expect(keyboard.openedUrls).toEqual(['orbquill://translate'])
+  })
+
+  it('offers Replace on return', async () => {
+    const fixture = await translateWithoutApp()
+
+    fixture.keyboard.hideKeyboard()
+    await fixture.restartApp()
+    fixture.keyboard.showKeyboard()
+    await fixture.pressButton('voice-accept')
+
+    expect(fixture.keyboard.getText()).toBe('Say Bonjour!')
+  })
 })

@@ -5,17 +5,10 @@ import type { Meeting } from '@/features/meetings/meetingSchema'
 import { getMeetingAudioPath } from '@/features/meetings/storage/meetingPaths'
 import type { MeetingDependencies } from '@/features/meetings/types'
 import { createSpeechPipeline } from '@/features/speech/createSpeechPipeline'
-import { createI18n } from '@/i18n/createI18n'
 import { SAMPLE_RATE } from '@/services/Microphone'
-import { createEmitter } from '@/utils/createEmitter'
-import { createTimedMicrophone } from '../audio/createTimedMicrophone'
+import { createRecordingServices } from '../audio/createRecordingServices'
 import type { MicrophoneSignal } from '../audio/createTimedMicrophone'
-import { createFakeDevice } from '../createFakeDevice'
-import { createFakeFileStore } from '../createFakeFileStore'
-import { createFakeLifecycle } from '../createFakeLifecycle'
-import { createFakeMicrophoneService } from '../createFakeMicrophoneService'
-import { createTestDatabase } from '../createTestDatabase'
-import { createSelectedModel } from '../dictation/createDictationFixture'
+import { createSelectedModel } from '../models/createSelectedModel'
 import { createFakeTranscriber } from '../speech/createFakeTranscriber'
 import { decodeSpeech } from '../speech/encodedSpeech'
 import { createMeeting } from './createMeeting'
@@ -27,30 +20,19 @@ export async function createMeetingsFixture({
   signal,
   ...overrides
 }: Partial<MeetingDependencies> & { signal?: MicrophoneSignal } = {}) {
-  const reportedErrors: unknown[] = []
   const keepAwake = {
     isEnabled: false,
     setEnabled: (isEnabled: boolean) => void (keepAwake.isEnabled = isEnabled),
   }
   const fakes = {
-    database: overrides.database ?? (await createTestDatabase()),
-    device: createFakeDevice(),
-    errorReporter: {
-      reportError: (error: unknown) => void reportedErrors.push(error),
-    },
-    fileStore: createFakeFileStore(),
-    i18n: createI18n(['en']),
+    ...(await createRecordingServices(overrides.database, signal)),
     keepAwake,
-    lifecycle: createFakeLifecycle(),
-    microphone: createTimedMicrophone(signal),
-    microphoneService: createFakeMicrophoneService(),
     transcriber: createFakeTranscriber({ transcript: decodeSpeech }),
   }
   const services = { ...fakes, ...overrides }
   const dependencies: MeetingDependencies = {
     audioCapture: createAudioCapture(services),
     speechPipeline: createSpeechPipeline(services),
-    recordChanges: createEmitter(),
     modelLibrary: {
       getActiveModel: createSelectedModel,
       listUsableModels: () => ['micro', 'mini'].map(createSelectedModel),
@@ -67,7 +49,6 @@ export async function createMeetingsFixture({
     ...dependencies,
     ...fakes,
     ...meetings,
-    reportedErrors,
     getProgress: (id: string) =>
       processor.store.getState().progressById.get(id),
     /** By default, a meeting that awaits processing. Resolves with its id. */

@@ -82,13 +82,21 @@ describe('leases', () => {
 })
 
 describe('notification', () => {
+  it('names a meeting ahead of Keyboard Mode', async () => {
+    const { acquireLease, microphoneService } = createCaptureFixture()
+    await acquireLease('keyboardMode')
+
+    await acquireLease('meeting')
+
+    expect(microphoneService.getNotification()?.title).toBe(
+      'Recording a meeting'
+    )
+  })
+
   it('returns to Keyboard Mode after a meeting', async () => {
     const { acquireLease, microphoneService } = createCaptureFixture()
     await acquireLease('keyboardMode')
     const meetingLease = await acquireLease('meeting')
-    expect(microphoneService.getNotification()?.title).toBe(
-      'Recording a meeting'
-    )
 
     await meetingLease.release()
 
@@ -118,7 +126,7 @@ describe('recovery', () => {
     expect(lease.onLost).not.toHaveBeenCalled()
   })
 
-  it('gives up when the one restart brings no samples', async () => {
+  it('loses the lease when the one restart delivers no samples', async () => {
     const { acquireLease, microphone } = createCaptureFixture()
     const lease = await acquireLease()
 
@@ -129,7 +137,7 @@ describe('recovery', () => {
     expect(microphone.isOpen()).toBe(false)
   })
 
-  it('gives up when a call keeps the microphone', async () => {
+  it('loses the lease when a call keeps the microphone', async () => {
     const { acquireLease, microphone } = createCaptureFixture()
     const lease = await acquireLease()
     microphone.isAvailable = false

@@ -2,14 +2,12 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
 import { waitForDelay } from '@/utils/timers'
 import { createFakePermissions } from '../../../test/createFakePermissions'
 import { createDictation } from '../../../test/dictation/createDictation'
-import {
-  createDictationFixture,
-  createSelectedModel,
-} from '../../../test/dictation/createDictationFixture'
+import { createDictationFixture } from '../../../test/dictation/createDictationFixture'
 import {
   completeDictation,
   recordTwoSeconds,
 } from '../../../test/dictation/dictationSteps'
+import { createSelectedModel } from '../../../test/models/createSelectedModel'
 import { dictationSchema } from './dictationSchema'
 import { MAX_DICTATION_SEC } from './dictationSettings'
 import { getAudioPath } from './storage/audioPaths'
@@ -65,12 +63,19 @@ describe('result', () => {
     })
   })
 
-  it('leaves no audio and no open microphone', async () => {
+  it('leaves no audio', async () => {
     const fixture = await createDictationFixture()
 
     await completeDictation(fixture)
 
     expect(fixture.fileStore.listPaths()).toEqual([])
+  })
+
+  it('leaves the microphone closed', async () => {
+    const fixture = await createDictationFixture()
+
+    await completeDictation(fixture)
+
     expect(fixture.microphone.isOpen()).toBe(false)
   })
 
@@ -99,8 +104,9 @@ describe('result', () => {
     })
   })
 
-  it('comes by itself at the maximum length', async () => {
-    const { controller, repository, fileStore } = await createDictationFixture()
+  it('is produced without a stop at the maximum duration', async () => {
+    const { continueDictation, repository, fileStore } =
+      await createDictationFixture()
     const dictation = createDictation({ status: 'unfinished' })
     await repository.storeDictation(dictation)
     await fileStore.appendBytes(
@@ -108,10 +114,7 @@ describe('result', () => {
       new Uint8Array((MAX_DICTATION_SEC - 1.25) * 32_000)
     )
 
-    controller.continueDictation(dictation.id, {
-      origin: 'app',
-      startedAtMs: Date.now(),
-    })
+    continueDictation(dictation.id)
     await vi.advanceTimersByTimeAsync(5_000)
 
     expect(await repository.getLatestResult()).toMatchObject({

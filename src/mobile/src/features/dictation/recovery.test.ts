@@ -39,7 +39,7 @@ describe('a call', () => {
     ])
   })
 
-  it('does not affect a keyboard dictation whose stop was on its way', async () => {
+  it('does not affect a keyboard dictation whose stop request was in flight', async () => {
     const fixture = await createDictationFixture()
     const handle = await recordTwoSeconds(fixture, { origin: 'keyboard' })
     const stoppedAtMs = Date.now() - 500
@@ -87,7 +87,7 @@ describe('a full disk', () => {
 })
 
 describe('Resume', () => {
-  it('finishes with what is there, without the microphone', async () => {
+  it('transcribes the stored audio without the microphone', async () => {
     const fixture = await createDictationFixture()
     const { dictationId } = await interruptDictation(fixture)
     fixture.microphone.isAvailable = false
@@ -106,10 +106,7 @@ describe('Resume', () => {
     const fixture = await createDictationFixture()
     const { dictationId } = await interruptDictation(fixture)
 
-    const handle = fixture.controller.continueDictation(dictationId, {
-      origin: 'app',
-      startedAtMs: Date.now(),
-    })
+    const handle = fixture.continueDictation(dictationId)
     await vi.advanceTimersByTimeAsync(3_000)
     await stopDictation(handle)
 
@@ -122,10 +119,7 @@ describe('Resume', () => {
   it('discards only the new audio when it is canceled', async () => {
     const fixture = await createDictationFixture()
     const { dictationId } = await interruptDictation(fixture)
-    const handle = fixture.controller.continueDictation(dictationId, {
-      origin: 'app',
-      startedAtMs: Date.now(),
-    })
+    const handle = fixture.continueDictation(dictationId)
     await vi.advanceTimersByTimeAsync(3_000)
 
     handle.cancel()
@@ -164,7 +158,7 @@ describe('Resume', () => {
 describe('an engine error', () => {
   const engineError = new Error('decoding failed')
 
-  it('leaves the dictation failed, and is reported', async () => {
+  it('leaves the dictation failed', async () => {
     const fixture = await createDictationFixture()
     fixture.transcriber.transcript = () => Promise.reject(engineError)
 
@@ -173,6 +167,14 @@ describe('an engine error', () => {
     expect(await fixture.repository.listIncompleteDictations()).toMatchObject([
       { status: 'failed' },
     ])
+  })
+
+  it('is reported', async () => {
+    const fixture = await createDictationFixture()
+    fixture.transcriber.transcript = () => Promise.reject(engineError)
+
+    await completeDictation(fixture)
+
     expect(fixture.reportedErrors).toEqual([engineError])
   })
 

@@ -27,13 +27,20 @@ function createFixture() {
   }
 }
 
-it('holds the microphone open until it is turned off', async () => {
+it('opens the microphone when it is turned on', async () => {
   const { keyboardMode, microphone } = createFixture()
 
   await keyboardMode.turnOn()
+
   expect(microphone.isOpen()).toBe(true)
+})
+
+it('closes the microphone when it is turned off', async () => {
+  const { keyboardMode, microphone } = createFixture()
+  await keyboardMode.turnOn()
 
   await keyboardMode.turnOff()
+
   expect(microphone.isOpen()).toBe(false)
 })
 

@@ -1,8 +1,8 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs'
-import { tmpdir } from 'node:os'
+import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { describe, expect, it, onTestFinished, vi } from 'vitest'
 import { BULK_DELETION_BYTES } from '@/database/migrations/005-search'
+import { createTemporaryDirectory } from '../../../test/createTemporaryDirectory'
 import { createDictation } from '../../../test/dictation/createDictation'
 import { createHistoryFixture } from '../../../test/history/createHistoryFixture'
 import { createMeeting } from '../../../test/meetings/createMeeting'
@@ -157,12 +157,9 @@ describe('bulk deletion', () => {
 
 describe('database files', () => {
   async function createFileFixture() {
-    const directory = mkdtempSync(join(tmpdir(), 'orbquill-search-'))
+    const directory = createTemporaryDirectory()
     const fixture = await createIndexedFixture(join(directory, 'test.sqlite'))
-    onTestFinished(() => {
-      fixture.database.close()
-      rmSync(directory, { recursive: true })
-    })
+    onTestFinished(() => fixture.database.close())
     return {
       ...fixture,
       /** Looks for word endings, because the index stores a shared prefix only once. */

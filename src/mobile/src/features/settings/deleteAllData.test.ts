@@ -72,8 +72,7 @@ it('deletes the audio that a meeting writes while it stops', async () => {
 })
 
 it('erases the text in the shared container', async () => {
-  const { sharedContainer, handoffServer, deleteData } =
-    await createDeletionFixture()
+  const { sharedContainer, deleteData } = await createDeletionFixture()
   sharedContainer.documents
     .set('request', 'selection')
     .set('shared-text', 'text')
@@ -81,6 +80,13 @@ it('erases the text in the shared container', async () => {
   await deleteData()
 
   expect(sharedContainer.documents.size).toBe(0)
+})
+
+it('erases the response to the keyboard', async () => {
+  const { handoffServer, deleteData } = await createDeletionFixture()
+
+  await deleteData()
+
   expect(handoffServer.eraseResponse).toHaveBeenCalled()
 })
 

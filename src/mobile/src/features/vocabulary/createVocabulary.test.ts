@@ -47,7 +47,7 @@ describe('getTerms', () => {
     vi.spyOn(database, 'execute').mockRejectedValueOnce(
       new Error('disk I/O error')
     )
-    await expect(getTerms()).rejects.toThrow()
+    await expect(getTerms()).rejects.toThrow('disk I/O error')
 
     expect(await getTerms()).toHaveLength(1)
   })

@@ -104,6 +104,7 @@ describe('processing', () => {
     await processSpeech(fixture, LONG_TEXT)
 
     const byteCounts = readBytes.mock.calls.map(([, , length]) => length)
+    expect(byteCounts).not.toEqual([])
     expect(Math.max(...byteCounts)).toBeLessThan(60 * SAMPLE_RATE * 2)
   })
 
