@@ -2,6 +2,7 @@ import {
   CLASS_COUNT,
   NO_CLASS,
 } from '@orbquill/keyboard/prediction/lexicon/wordClasses'
+import { sumValues } from '../benchmark/statistics'
 import type { TrigramModel } from './types'
 
 /** By then fewer than a tenth of the words still move. */
@@ -91,10 +92,6 @@ function getGain(count: number, added: number): number {
   )
 }
 
-function sumValues(values: Iterable<number>): number {
-  return [...values].reduce((sum, value) => sum + value, 0)
-}
-
 class ClassPairCounts {
   private readonly pairs = new Int32Array(CLASS_COUNT * CLASS_COUNT)
   private readonly firstTotals = new Int32Array(CLASS_COUNT)
@@ -119,8 +116,8 @@ class ClassPairCounts {
   }
 
   findBestClass(previous: Histogram, next: Histogram): number {
-    const previousTotal = sumValues(previous.values())
-    const nextTotal = sumValues(next.values())
+    const previousTotal = sumValues([...previous.values()])
+    const nextTotal = sumValues([...next.values()])
     const gains = Array.from(
       this.firstTotals,
       (total, index) =>
@@ -141,7 +138,7 @@ class ClassPairCounts {
 
   /** Observed over expected counts, with one added to each. */
   getRatios(): number[] {
-    const total = sumValues(this.firstTotals) || 1
+    const total = sumValues([...this.firstTotals]) || 1
     return Array.from(this.pairs, (count, index) => {
       const expectedCount =
         (this.firstTotals[Math.floor(index / CLASS_COUNT)] *

@@ -1,5 +1,6 @@
 import { writeFileSync } from 'node:fs'
 import { KEYBOARD_LANGUAGES } from '@orbquill/contracts/keyboardSettings'
+import { exitWithUsage } from '../exitWithUsage'
 import { collectContent } from './collectContent'
 import { encodeLexicon } from './encodeLexicon'
 
@@ -22,10 +23,7 @@ const languages = KEYBOARD_LANGUAGES.filter(
     requestedLanguages.length === 0 || requestedLanguages.includes(language)
 )
 if (languages.length < requestedLanguages.length) {
-  console.error(
-    `Usage: npm run build:lexicons -- [${KEYBOARD_LANGUAGES.join('] [')}]`
-  )
-  process.exit(2)
+  exitWithUsage(`npm run build:lexicons -- [${KEYBOARD_LANGUAGES.join('] [')}]`)
 }
 
 for (const language of languages) {

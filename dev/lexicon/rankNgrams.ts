@@ -1,9 +1,9 @@
 import type { Distribution, TrigramModel } from './types'
 
 export const SENTENCE_START_WORD = '<s>'
-export const SENTENCE_END_WORD = '</s>'
+const SENTENCE_END_WORD = '</s>'
 
-export function getBigramProbability(
+function getBigramProbability(
   model: TrigramModel,
   lastWord: number,
   word: number

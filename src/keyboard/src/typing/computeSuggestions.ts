@@ -1,6 +1,7 @@
 import type { EditorSnapshot } from '../editor/editorSnapshot'
 import { getLeadingWord, getTrailingWord } from '../editor/textBoundaries'
 import type { EngineContext } from '../engine/types'
+import { MAXIMUM_WORD_LENGTH } from '../prediction/lexicon/alphabet'
 import type { TypedCharacter } from '../prediction/types'
 import type { Shift } from './createShift'
 import { allowsSuggestions } from './fieldRules'
@@ -9,8 +10,6 @@ import type { CursorWord, Suggestion, Suggestions, TypingState } from './types'
 
 export const SUGGESTION_COUNT = 3
 
-/** Longer than any lexicon entry. It bounds the decoder's work per key. */
-export const MAX_WORD_LENGTH = 48
 const NO_SUGGESTIONS: Suggestions = {
   word: null,
   correction: null,
@@ -106,7 +105,10 @@ export function computeSuggestions(
   }
   if (!allowsSuggestions(context.state.field)) return NO_SUGGESTIONS
   const word = findCursorWord(snapshot)
-  if (word.text.length > MAX_WORD_LENGTH || isInsideAddress(word.textBefore)) {
+  if (
+    word.text.length > MAXIMUM_WORD_LENGTH ||
+    isInsideAddress(word.textBefore)
+  ) {
     return NO_SUGGESTIONS
   }
 

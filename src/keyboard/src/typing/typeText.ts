@@ -1,7 +1,7 @@
 import { isAlphanumeric, isWordCharacter } from '../editor/textBoundaries'
+import { MAXIMUM_WORD_LENGTH } from '../prediction/lexicon/alphabet'
 import type { TypedCharacter } from '../prediction/types'
 import { commitWord } from './commitWord'
-import { MAX_WORD_LENGTH } from './computeSuggestions'
 import { acceptsPeriod, attachesToWord, isSeparator } from './punctuation'
 import type { TypingSession } from './types'
 
@@ -69,7 +69,9 @@ function typeWordCharacter(
     typeSeparator(session, ' ')
   session.context.editor.insertText(typed.character)
   const earlierCharacters =
-    state.type === 'composing' ? state.characters.slice(-MAX_WORD_LENGTH) : []
+    state.type === 'composing'
+      ? state.characters.slice(-MAXIMUM_WORD_LENGTH)
+      : []
   session.setState({
     type: 'composing',
     characters: [...earlierCharacters, typed],

@@ -17,7 +17,7 @@ export const INNER_LETTER_AIM: AimModel = { weight: 3.1, scale: 0.53 }
 export const LAST_LETTER_AIM: AimModel = { weight: 4.8, scale: 0.7 }
 
 export const GLIDE_GEOMETRY = {
-  /** One row, in key widths. */
+  /** What one row counts as, in key widths. Paths are more precise vertically than keys are tall. */
   rowPitch: 1.8,
   /** The pad of a finger lies below its tip, in rows. */
   offsetY: 0.044,

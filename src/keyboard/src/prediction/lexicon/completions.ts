@@ -5,7 +5,7 @@ import { NO_WORD, type Trie } from './trie'
 const COMPLETION_COUNT = 5
 
 /** The `COMPLETION_COUNT` nodes of lowest cost among those added. */
-export class BestNodes {
+class BestNodes {
   readonly nodes: number[] = []
   private readonly costs: number[] = []
 
