@@ -94,8 +94,8 @@ export function listDataNotices(): Notice[] {
   return [
     ...modelNotices,
     {
-      name: 'Keyboard word lists and emoji',
-      summary: 'CMU Sphinx, SCOWL, wordfreq and others',
+      name: 'CMU Sphinx, SCOWL, wordfreq…',
+      summary: 'BSD · CC-BY-SA-4.0 · MIT · MPL…',
       text: readFileSync(keyboardUrl, 'utf8'),
     },
   ]

@@ -41,9 +41,12 @@ textarea,
   zoom: 2;
 }
 .large-text [role='heading'] {
+  zoom: min(2, 39px / 1em) !important;
+}
+.large-text [data-testid='stack-title'] {
   zoom: 1.3 !important;
 }
-.large-text a[role='tab'] [dir='auto'] {
+.large-text :is(a[role='tab'] [dir='auto'], [role='timer'][dir='auto']) {
   zoom: 1 !important;
 }
 div:has(> input[role='switch']) {

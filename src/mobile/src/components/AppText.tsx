@@ -5,8 +5,8 @@ import { useColors } from './colors'
 import type { ColorName } from './colors'
 import { MAX_TEXT_SCALE } from './metrics'
 
-// Headings start large, so they grow less than body text, as the systems' own do.
-const MAX_HEADING_SCALE = 1.3
+// Large variants grow less than body text, as the systems' own do, and stay larger than it.
+const MAX_FONT_SIZE = 39
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography
@@ -24,9 +24,10 @@ export function AppText({
   const colors = useColors()
   return (
     <Text
-      maxFontSizeMultiplier={
-        textProps.role === 'heading' ? MAX_HEADING_SCALE : MAX_TEXT_SCALE
-      }
+      maxFontSizeMultiplier={Math.min(
+        MAX_TEXT_SCALE,
+        MAX_FONT_SIZE / typography[variant].fontSize
+      )}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 import { AppText } from './AppText'
 import { Button } from './Button'
 import { useColors } from './colors'
@@ -22,10 +23,11 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const backgroundColor = useColors()[`${tone}Subtle`]
+  const isCompact = useIsCompactLayout()
   return (
     <View role="alert" style={[styles.banner, { backgroundColor }]}>
       <View style={styles.content}>
-        <Icon name={icon} color={tone} size={18} />
+        {!isCompact && <Icon name={icon} color={tone} size={18} />}
         <AppText variant="caption" color={tone} style={styles.message}>
           {message}
         </AppText>

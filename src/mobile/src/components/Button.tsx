@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import type { StyleProp, ViewStyle } from 'react-native'
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 import { AppPressable } from './AppPressable'
 import { AppText } from './AppText'
 import { useColors } from './colors'
@@ -42,6 +43,7 @@ export function Button({
   const colors = useColors()
   const { fill, content } = VARIANT_COLORS[variant]
   const isLarge = size === 'large'
+  const isCompact = useIsCompactLayout()
   return (
     <AppPressable
       aria-label={accessibilityLabel}
@@ -58,7 +60,7 @@ export function Button({
         ]}
       >
         {isLoading && <ActivityIndicator color={colors[content]} />}
-        {!isLoading && icon && (
+        {!isLoading && !isCompact && icon && (
           <Icon name={icon} color={content} size={isLarge ? 20 : 16} />
         )}
         <AppText

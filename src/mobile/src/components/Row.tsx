@@ -17,8 +17,12 @@ export interface RowProps {
   tone?: Tone
   /** Shown after the title, and wraps below it. */
   badge?: ReactNode
+  /** The current choice of the setting that the row opens. */
+  valueText?: string
   /** A switch or button with its own touch target. It replaces the chevron. */
   control?: ReactNode
+  /** False for a row that acts instead of opening something. */
+  hasChevron?: boolean
   onPress?(): void
 }
 
@@ -29,7 +33,9 @@ export function Row({
   icon,
   tone,
   badge,
+  valueText,
   control,
+  hasChevron = true,
   onPress,
 }: RowProps): ReactElement {
   const isCompact = useIsCompactLayout()
@@ -46,6 +52,11 @@ export function Row({
             {title}
           </AppText>
           {badge}
+          {valueText ? (
+            <AppText color="textSecondary" style={!isCompact && styles.value}>
+              {valueText}
+            </AppText>
+          ) : null}
         </View>
         {subtitle ? (
           <AppText variant="caption" color="textSecondary">
@@ -60,7 +71,7 @@ export function Row({
       {onPress ? (
         <AppPressable onPress={() => onPress()} style={styles.content}>
           {content}
-          {!control && (
+          {!control && hasChevron && (
             <Icon name="chevron-right" color="textSecondary" size={18} />
           )}
         </AppPressable>
@@ -95,4 +106,5 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   title: { flexShrink: 1, maxWidth: '100%' },
+  value: { marginLeft: 'auto' },
 })

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
 import { useIsFocused } from '@react-navigation/native'
-import { useContext } from 'react'
+import { useContext, useState } from 'react'
 import type { ReactElement, ReactNode } from 'react'
 import {
   KeyboardAvoidingView,
@@ -34,6 +34,10 @@ export function Screen({
   const isFocused = useIsFocused()
   const scrollProps = useFocusedInputScroll()
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined
+  const [visibleHeight, setVisibleHeight] = useState(Infinity)
+  const [contentHeight, setContentHeight] = useState(0)
+  const isOverflowing =
+    isScrollable && Math.round(contentHeight - visibleHeight) > 0
   const safeAreaStyle = {
     backgroundColor: colors.background,
     paddingTop: insets.top,
@@ -45,11 +49,17 @@ export function Screen({
     <View style={[styles.fill, safeAreaStyle]}>
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         {header}
-        <View style={styles.fill}>
+        <View
+          style={styles.fill}
+          onLayout={({ nativeEvent }) =>
+            setVisibleHeight(nativeEvent.layout.height)
+          }
+        >
           {isScrollable ? (
             <ScrollView
               {...scrollProps}
               keyboardShouldPersistTaps="handled"
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
               contentContainerStyle={styles.content}
             >
               {children}
@@ -59,7 +69,18 @@ export function Screen({
           )}
           {isFocused && <ToastHost />}
         </View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View
+            style={[
+              styles.footer,
+              {
+                borderColor: isOverflowing ? colors.border : colors.background,
+              },
+            ]}
+          >
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   )
@@ -74,5 +95,10 @@ const styles = StyleSheet.create({
     maxWidth: MAX_CONTENT_WIDTH,
   },
   content: { flexGrow: 1, gap: GAP, padding: SCREEN_PADDING, paddingTop: 4 },
-  footer: { gap: 8, paddingHorizontal: SCREEN_PADDING, paddingVertical: GAP },
+  footer: {
+    gap: 8,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingVertical: GAP,
+    borderTopWidth: 1,
+  },
 })

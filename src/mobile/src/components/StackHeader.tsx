@@ -6,6 +6,9 @@ import { AppText } from './AppText'
 import { IconButton } from './IconButton'
 import { MIN_TOUCH_SIZE } from './metrics'
 
+// The title has one line between the buttons.
+const MAX_TITLE_SCALE = 1.3
+
 interface StackHeaderProps {
   title?: string
   /** Replaces the back button. */
@@ -36,6 +39,8 @@ export function StackHeader({
           role="heading"
           variant="header"
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          testID="stack-title"
           style={styles.title}
         >
           {title}

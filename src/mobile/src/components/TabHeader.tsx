@@ -5,16 +5,23 @@ import { SCREEN_PADDING } from './metrics'
 
 interface TabHeaderProps {
   title: string
+  accessory?: ReactNode
+  /** `IconButton`s. */
   actions?: ReactNode
 }
 
-export function TabHeader({ title, actions }: TabHeaderProps): ReactElement {
+export function TabHeader({
+  title,
+  accessory,
+  actions,
+}: TabHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <AppText role="heading" variant="title" style={styles.title}>
         {title}
       </AppText>
-      {actions}
+      {accessory}
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
     </View>
   )
 }
@@ -28,4 +35,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   title: { flexGrow: 1, paddingVertical: 6 },
+  // Aligns the last icon, not its touch target, with the screen's padding.
+  actions: { flexDirection: 'row', marginRight: -10 },
 })

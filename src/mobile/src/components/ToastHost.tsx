@@ -8,7 +8,7 @@ import { Button } from './Button'
 import { ColorsContext, DARK_COLORS } from './colors'
 import { GAP, SCREEN_PADDING } from './metrics'
 
-/** Floats over the bottom of its parent. A toast is dark in both themes. */
+/** Floats over the bottom of its parent. A toast is dark in both themes, and a tap dismisses it. */
 export function ToastHost(): ReactElement | null {
   const { toasts } = useRuntime()
   const { toast } = useStore(toasts.store)
@@ -22,7 +22,13 @@ export function ToastHost(): ReactElement | null {
   return (
     <ColorsContext value={DARK_COLORS}>
       <View role="status" style={styles.toast}>
-        <AppText style={styles.message}>{message}</AppText>
+        <AppText
+          suppressHighlighting
+          onPress={toasts.dismissToast}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
         {action && (
           <Button
             variant="plain"

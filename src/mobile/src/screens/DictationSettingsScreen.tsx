@@ -2,7 +2,7 @@ import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
-import { AppText } from '@/components/AppText'
+import { Footnote } from '@/components/Footnote'
 import { Row } from '@/components/Row'
 import { RowGroup } from '@/components/RowGroup'
 import { Screen } from '@/components/Screen'
@@ -38,9 +38,9 @@ export function DictationSettingsScreen(): ReactElement {
           onPress={() => setIsSheetOpen(true)}
         />
       </RowGroup>
-      <AppText variant="caption" color="textSecondary">
+      <Footnote>
         {t('lengthLimit', { minutes: MAX_DICTATION_SEC / 60 })}
-      </AppText>
+      </Footnote>
       <SectionHeader title={t('settings.formatting')} />
       <RowGroup>
         {FORMATTING_SWITCHES.map(({ name, icon }) => (
@@ -56,9 +56,7 @@ export function DictationSettingsScreen(): ReactElement {
           />
         ))}
       </RowGroup>
-      <AppText variant="caption" color="textSecondary">
-        {t('settings.formattingLanguages')}
-      </AppText>
+      <Footnote>{t('settings.formattingLanguages')}</Footnote>
       <CommandExamples language={language.code} />
       {isSheetOpen && <LanguageSheet onClose={() => setIsSheetOpen(false)} />}
     </Screen>

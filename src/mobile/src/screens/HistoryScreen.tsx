@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 import { IconButton } from '@/components/IconButton'
 import { Screen } from '@/components/Screen'
 import { TabHeader } from '@/components/TabHeader'
@@ -29,7 +28,7 @@ export function HistoryScreen({
   }
 
   const actions = (
-    <View style={styles.actions}>
+    <>
       {!isEntitled && (
         <IconButton
           icon="search"
@@ -42,7 +41,7 @@ export function HistoryScreen({
         label={t('calendar:title')}
         onPress={openCalendar}
       />
-    </View>
+    </>
   )
 
   return (
@@ -63,8 +62,3 @@ export function HistoryScreen({
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  // Aligns the last icon, not its touch target, with the screen's padding.
-  actions: { flexDirection: 'row', marginRight: -10 },
-})

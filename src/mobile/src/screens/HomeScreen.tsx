@@ -18,6 +18,7 @@ import { useModelPreload } from '@/features/dictation/hooks/useModelPreload'
 import { RecentItems } from '@/features/history/components/RecentItems'
 import { KeyboardModeCard } from '@/features/keyboardMode/components/KeyboardModeCard'
 import { ActiveMeetingCard } from '@/features/meetings/components/ActiveMeetingCard'
+import { useOpenDictation } from '@/hooks/useOpenDictation'
 import type { TabScreenProps } from '@/navigation/types'
 import { useRuntime } from '@/runtime/RuntimeContext'
 
@@ -40,28 +41,25 @@ export function HomeScreen({
     useWindowDimensions().height * ORB_HEIGHT_FRACTION
   )
   const isFocused = useIsFocused()
+  const openDictation = useOpenDictation()
   useModelPreload(model?.id)
-
-  function openModels(): void {
-    navigation.navigate('Models')
-  }
-
-  function openDictation(): void {
-    if (model) navigation.navigate('Dictation')
-    else openModels()
-  }
 
   return (
     <Screen
       header={
         <TabHeader
           title="Orbquill"
-          actions={<ModelPill modelName={model?.name} onPress={openModels} />}
+          accessory={
+            <ModelPill
+              modelName={model?.name}
+              onPress={() => navigation.navigate('Models')}
+            />
+          }
         />
       }
     >
       <View style={styles.hero}>
-        <AppPressable aria-label={t('orb')} onPress={openDictation}>
+        <AppPressable aria-label={t('orb')} onPress={() => openDictation()}>
           <OrbView
             style={style}
             colorHex={colorHex}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
+import { Footnote } from '@/components/Footnote'
 import { RowGroup } from '@/components/RowGroup'
 import { Screen } from '@/components/Screen'
 import { SectionHeader } from '@/components/SectionHeader'
@@ -44,9 +44,7 @@ export function KeyboardSettingsScreen(): ReactElement {
   return (
     <Screen header={<StackHeader title={t('title')} />}>
       <SetupCard />
-      <AppText variant="caption" color="textSecondary">
-        {t(`setup.${platform}.privacy`)}
-      </AppText>
+      <Footnote>{t(`setup.${platform}.privacy`)}</Footnote>
       <SectionHeader title={t('languages.title')} />
       <LanguageChoices />
       <SectionHeader title={t('typing.title')} />
@@ -64,9 +62,7 @@ export function KeyboardSettingsScreen(): ReactElement {
           />
         ))}
       </RowGroup>
-      <AppText variant="caption" color="textSecondary">
-        {t(`typing.note.${platform}`)}
-      </AppText>
+      <Footnote>{t(`typing.note.${platform}`)}</Footnote>
       <Button
         variant="danger"
         icon="eraser"

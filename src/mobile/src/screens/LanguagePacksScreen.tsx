@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/AppText'
+import { Footnote } from '@/components/Footnote'
 import { Screen } from '@/components/Screen'
 import { StackHeader } from '@/components/StackHeader'
 import { PackGroup } from '@/features/translation/components/PackGroup'
@@ -21,9 +21,7 @@ export function LanguagePacksScreen(): ReactElement {
         title={t('packs.available')}
         items={list.items.filter(({ isInstalled }) => !isInstalled)}
       />
-      <AppText variant="caption" color="textSecondary" align="center">
-        {t('packs.footnote')}
-      </AppText>
+      <Footnote>{t('packs.footnote')}</Footnote>
     </Screen>
   )
 }

@@ -1,3 +1,4 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list'
 import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
@@ -6,7 +7,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { GAP, SCREEN_PADDING } from '@/components/metrics'
 import { Row } from '@/components/Row'
-import { RowGroup } from '@/components/RowGroup'
+import { RowSegment } from '@/components/RowSegment'
 import { Screen } from '@/components/Screen'
 import { SectionHeader } from '@/components/SectionHeader'
 import { Sheet } from '@/components/Sheet'
@@ -25,25 +26,33 @@ const LIST_ITEMS = LICENSE_GROUPS.flatMap<ListItem>((group) => [
   ...catalog.entriesByGroup[group],
 ])
 
+function hasEntryAt(index: number): boolean {
+  return typeof LIST_ITEMS[index] === 'object'
+}
+
 export function LicensesScreen(): ReactElement {
   const { t } = useTranslation('settings')
   const [openEntry, setOpenEntry] = useState<LicenseEntry | null>(null)
 
-  function renderItem({ item }: { item: ListItem }): ReactElement {
+  function renderItem({
+    item,
+    index,
+  }: ListRenderItemInfo<ListItem>): ReactElement {
     return typeof item === 'string' ? (
       <View style={styles.header}>
         <SectionHeader title={t(`licenses.${item}`)} />
       </View>
     ) : (
-      <View style={styles.entry}>
-        <RowGroup>
-          <Row
-            title={item.name}
-            subtitle={item.summary}
-            onPress={() => setOpenEntry(item)}
-          />
-        </RowGroup>
-      </View>
+      <RowSegment
+        isFirst={!hasEntryAt(index - 1)}
+        isLast={!hasEntryAt(index + 1)}
+      >
+        <Row
+          title={item.name}
+          subtitle={item.summary}
+          onPress={() => setOpenEntry(item)}
+        />
+      </RowSegment>
     )
   }
 
@@ -72,7 +81,6 @@ export function LicensesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { padding: SCREEN_PADDING, paddingTop: 4 },
-  header: { paddingBottom: GAP },
-  entry: { paddingBottom: 8 },
+  list: { padding: SCREEN_PADDING, paddingTop: 0 },
+  header: { paddingVertical: GAP },
 })

@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/EmptyState'
 import { ErrorState } from '@/components/ErrorState'
 import { LoadingState } from '@/components/LoadingState'
 import { GAP, SCREEN_PADDING } from '@/components/metrics'
-import { RowGroup } from '@/components/RowGroup'
+import { RowSegment } from '@/components/RowSegment'
 import { Screen } from '@/components/Screen'
 import { TabHeader } from '@/components/TabHeader'
 import { ActiveMeetingCard } from '@/features/meetings/components/ActiveMeetingCard'
@@ -50,23 +50,28 @@ export function MeetingsScreen(): ReactElement {
         />
       )
     }
+    const pastMeetings = overviews.filter(({ id }) => id !== activeId)
     return (
       <FlashList
-        data={overviews}
+        data={pastMeetings}
         keyExtractor={({ id }) => id}
         // Otherwise a new meeting is inserted out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
-        renderItem={({ item }) => (
-          <View style={styles.item}>
-            {item.id === activeId ? (
+        ListHeaderComponent={
+          activeId === null ? null : (
+            <View style={styles.activeMeeting}>
               <ActiveMeetingCard />
-            ) : (
-              <RowGroup>
-                <MeetingRow meeting={item} />
-              </RowGroup>
-            )}
-          </View>
+            </View>
+          )
+        }
+        renderItem={({ item, index }) => (
+          <RowSegment
+            isFirst={index === 0}
+            isLast={index === pastMeetings.length - 1}
+          >
+            <MeetingRow meeting={item} />
+          </RowSegment>
         )}
       />
     )
@@ -89,5 +94,5 @@ export function MeetingsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_PADDING, paddingTop: 4 },
-  item: { paddingBottom: GAP },
+  activeMeeting: { paddingBottom: GAP },
 })

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
+import { Footnote } from '@/components/Footnote'
 import { SCREEN_PADDING } from '@/components/metrics'
 import { Screen } from '@/components/Screen'
 import { StackHeader } from '@/components/StackHeader'
@@ -69,11 +69,7 @@ export function ModelsScreen({
             />
           </View>
         }
-        ListFooterComponent={
-          <AppText variant="caption" color="textSecondary" align="center">
-            {t('footnote')}
-          </AppText>
-        }
+        ListFooterComponent={<Footnote>{t('footnote')}</Footnote>}
       />
     </Screen>
   )

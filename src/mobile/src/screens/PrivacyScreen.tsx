@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
+import { Footnote } from '@/components/Footnote'
 import { IconTile } from '@/components/IconTile'
+import { Introduction } from '@/components/Introduction'
 import { Row } from '@/components/Row'
 import { RowGroup } from '@/components/RowGroup'
 import { Screen } from '@/components/Screen'
@@ -32,15 +32,11 @@ export function PrivacyScreen(): ReactElement {
   const store = t(`subscription:stores.${useServices().device.platform}`)
   return (
     <Screen header={<StackHeader title={t('links.Privacy')} />}>
-      <View style={styles.introduction}>
-        <IconTile icon="shield-check" tone="success" size={64} />
-        <AppText role="heading" variant="heading" align="center">
-          {t('privacy.headline')}
-        </AppText>
-        <AppText color="textSecondary" align="center">
-          {t('privacy.message')}
-        </AppText>
-      </View>
+      <Introduction
+        illustration={<IconTile icon="shield-check" tone="success" size={68} />}
+        title={t('privacy.headline')}
+        message={t('privacy.message')}
+      />
       <SectionHeader title={t('privacy.requestsTitle')} />
       <RowGroup>
         {NETWORK_REQUESTS.map(({ name, icon }) => (
@@ -52,9 +48,7 @@ export function PrivacyScreen(): ReactElement {
           />
         ))}
       </RowGroup>
-      <AppText variant="caption" color="textSecondary">
-        {t('privacy.addressNote')}
-      </AppText>
+      <Footnote>{t('privacy.addressNote')}</Footnote>
       <SectionHeader title={t('privacy.deviceTitle')} />
       <RowGroup>
         {DEVICE_TOPICS.map(({ name, icon }) => (
@@ -70,7 +64,3 @@ export function PrivacyScreen(): ReactElement {
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  introduction: { alignItems: 'center', gap: 8, paddingVertical: 8 },
-})

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/IconButton'
 import { TabHeader } from '@/components/TabHeader'
 import { TranslationView } from '@/features/translation/components/TranslationView'
 import { useTranslationForm } from '@/features/translation/hooks/useTranslationForm'
+import { useOpenDictation } from '@/hooks/useOpenDictation'
 import type { TabScreenProps } from '@/navigation/types'
 
 export function TranslateScreen({
@@ -13,6 +14,7 @@ export function TranslateScreen({
 }: TabScreenProps<'Translate'>): ReactElement {
   const { t } = useTranslation('translation')
   const form = useTranslationForm()
+  const openDictation = useOpenDictation()
   const incomingText = route.params?.text
 
   // Clearing the parameter lets the same text arrive a second time.
@@ -35,9 +37,7 @@ export function TranslateScreen({
     <TranslationView
       form={form}
       header={<TabHeader title={t('title')} actions={packsButton} />}
-      onDictate={() =>
-        navigation.navigate('Dictation', { destination: 'Translate' })
-      }
+      onDictate={() => openDictation({ destination: 'Translate' })}
     />
   )
 }

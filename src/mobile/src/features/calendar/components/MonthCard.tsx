@@ -5,16 +5,21 @@ import { startOfMonth } from 'date-fns/startOfMonth'
 import { useMemo } from 'react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { RECORDS_QUERY_KEY } from '@/api/createQueryClient'
 import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { ErrorState } from '@/components/ErrorState'
+import { MIN_TOUCH_SIZE, SCREEN_PADDING } from '@/components/metrics'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { getFirstWeekday } from '../getFirstWeekday'
 import { listWeeks } from '../monthGrid'
 import { DayCell } from './DayCell'
 import { MonthHeader } from './MonthHeader'
+
+const CARD_PADDING = 4
+/** On a narrower screen, the card needs the screen's padding for seven touch targets. */
+const MIN_INSET_WIDTH = 7 * MIN_TOUCH_SIZE + 2 * (CARD_PADDING + SCREEN_PADDING)
 
 interface MonthCardProps {
   selectedDate: Date
@@ -28,6 +33,7 @@ export function MonthCard({
 }: MonthCardProps): ReactElement {
   const { t, i18n } = useTranslation('calendar')
   const { historyRepository, services } = useRuntime()
+  const isFullWidth = useWindowDimensions().width < MIN_INSET_WIDTH
   const month = startOfMonth(selectedDate)
   const weeks = listWeeks(
     month,
@@ -69,7 +75,7 @@ export function MonthCard({
 
   if (isError) return <ErrorState onRetry={refetch} />
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isFullWidth && styles.fullWidthCard]}>
       <MonthHeader selectedDate={selectedDate} onSelect={onSelect} />
       <View aria-hidden style={styles.week}>
         {weeks[0].map((date) => (
@@ -104,8 +110,14 @@ const styles = StyleSheet.create({
     marginTop: 4,
     paddingTop: 6,
     paddingBottom: 10,
-    paddingHorizontal: 10,
+    paddingHorizontal: CARD_PADDING,
+  },
+  fullWidthCard: {
+    marginHorizontal: -SCREEN_PADDING,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+    borderRadius: 0,
   },
   week: { flexDirection: 'row' },
-  column: { flex: 1, paddingHorizontal: 1 },
+  column: { flex: 1 },
 })

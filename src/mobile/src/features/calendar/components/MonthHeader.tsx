@@ -47,11 +47,6 @@ export function MonthHeader({
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginLeft: 6,
-    marginRight: -6,
-  },
+  header: { flexDirection: 'row', alignItems: 'center', marginLeft: 14 },
   title: { flex: 1, textTransform: 'capitalize' },
 })

@@ -24,7 +24,9 @@ export function CommandExamples({
       <RowGroup>
         {examples.map(({ phrase, symbol }) => (
           <View key={symbol} style={styles.row}>
-            <AppText style={styles.phrase}>{phrase}</AppText>
+            <AppText style={styles.phrase}>
+              {phrase.replaceAll("'", '’')}
+            </AppText>
             <AppText aria-hidden variant="header" color="primary">
               {symbol}
             </AppText>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Button } from '@/components/Button'
-import { GAP, SCREEN_PADDING } from '@/components/metrics'
+import { GAP, MAX_TEXT_SCALE, SCREEN_PADDING } from '@/components/metrics'
 import { Screen } from '@/components/Screen'
 import type { Action } from '@/components/types'
 import { EdgeGlow } from '@/features/appearance/components/EdgeGlow'
@@ -30,9 +30,14 @@ export function DictationLayout({
   children,
 }: DictationLayoutProps): ReactElement {
   const { style, colorHex, edgeGlow } = useOrbAppearance()
-  const { width, height } = useWindowDimensions()
+  const { width, height, fontScale } = useWindowDimensions()
   const isRunning = getLevel !== undefined
-  const orbSize = Math.min(MAX_ORB_SIZE, width, height * ORB_HEIGHT_FRACTION)
+  // Large text takes its height from the orb.
+  const orbSize = Math.min(
+    MAX_ORB_SIZE,
+    width,
+    (height * ORB_HEIGHT_FRACTION) / Math.min(fontScale, MAX_TEXT_SCALE)
+  )
   const header = (
     <View style={styles.header}>
       <Button variant="plain" size="small" {...closeAction} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { OptionSheet } from '@/components/OptionSheet'
 import { useLanguageNames } from '@/i18n/useLanguageNames'
 import { useServices } from '@/runtime/RuntimeContext'
+import { getLanguageCode } from '@/utils/getLanguageCode'
 import { AUTO_LANGUAGE } from '../dictationSettings'
 
 interface LanguagePickerProps {
@@ -23,7 +24,7 @@ export function LanguagePicker({
   const { device } = useServices()
   const getLanguageName = useLanguageNames()
 
-  const phoneCodes = device.languageTags.map((tag) => tag.split('-')[0])
+  const phoneCodes = device.languageTags.map(getLanguageCode)
   const preferredCodes = [sheetProps.value, ...phoneCodes]
   const collator = new Intl.Collator(i18n.language)
   const options = [...new Set(languages ?? preferredCodes)]

@@ -2,15 +2,16 @@ import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, TextInput, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { RECORDS_QUERY_KEY } from '@/api/createQueryClient'
 import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
+import { ButtonRow } from '@/components/ButtonRow'
 import { Card } from '@/components/Card'
-import { useColors } from '@/components/colors'
+import { CheckLabel } from '@/components/CheckLabel'
 import { ErrorState } from '@/components/ErrorState'
 import { IconButton } from '@/components/IconButton'
-import { MAX_TEXT_SCALE } from '@/components/metrics'
+import { TextEditor } from '@/components/TextEditor'
 import { useCopyText } from '@/hooks/useCopyText'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useRequireEntitlement } from '@/features/subscription/hooks/useRequireEntitlement'
@@ -37,7 +38,6 @@ export function LatestResult(): ReactElement | null {
 
 function ResultCard({ dictation }: { dictation: Dictation }): ReactElement {
   const { t } = useTranslation(['home', 'common'])
-  const colors = useColors()
   const navigation = useAppNavigation()
   const requireEntitlement = useRequireEntitlement()
   const copyText = useCopyText()
@@ -84,15 +84,13 @@ function ResultCard({ dictation }: { dictation: Dictation }): ReactElement {
             onPress={deleteResult}
           />
         </View>
-        <TextInput
-          multiline
-          aria-label={t('result.title')}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        <TextEditor
+          label={t('result.title')}
           value={text}
           onChangeText={setText}
-          style={[styles.input, { color: colors.textPrimary }]}
+          style={styles.input}
         />
-        <View style={styles.actions}>
+        <ButtonRow>
           <Button
             variant="secondary"
             size="small"
@@ -100,18 +98,20 @@ function ResultCard({ dictation }: { dictation: Dictation }): ReactElement {
             label={t('common:copy')}
             isDisabled={isBlank}
             onPress={() => copyText(text)}
-            style={styles.action}
           />
-          <Button
-            variant="secondary"
-            size="small"
-            icon={isSaved ? 'check' : 'bookmark'}
-            label={isSaved ? t('result.saved') : t('common:save')}
-            isDisabled={isSaved || isBlank}
-            onPress={submitResult}
-            style={styles.action}
-          />
-        </View>
+          {isSaved ? (
+            <CheckLabel label={t('result.saved')} tone="success" />
+          ) : (
+            <Button
+              variant="secondary"
+              size="small"
+              icon="bookmark"
+              label={t('result.save')}
+              isDisabled={isBlank}
+              onPress={submitResult}
+            />
+          )}
+        </ButtonRow>
       </Card>
       {isSaved && submittedEdit?.editedText === text && (
         <CorrectionOffer
@@ -128,19 +128,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
   title: { flex: 1 },
   // A long result scrolls inside the field, so that Copy stays within reach.
-  input: {
-    minHeight: 76,
-    maxHeight: 250,
-    padding: 0,
-    fontSize: 17,
-    lineHeight: 25,
-    textAlignVertical: 'top',
-  },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: 8,
-    marginTop: 6,
-  },
-  action: { flexGrow: 1 },
+  input: { minHeight: 76, maxHeight: 250, marginBottom: 6, padding: 0 },
 })

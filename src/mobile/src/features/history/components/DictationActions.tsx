@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/IconButton'
+import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useRuntime } from '@/runtime/RuntimeContext'
 
@@ -17,6 +18,7 @@ export function DictationActions({
   const { t } = useTranslation(['history', 'common'])
   const { dictationRepository, services, toasts } = useRuntime()
   const navigation = useAppNavigation()
+  const confirmDeletion = useDeleteConfirmation()
   const isBlank = text.trim() === ''
   const sharing = useMutation({
     mutationFn: () => services.shareSheet.shareText(text),
@@ -26,12 +28,10 @@ export function DictationActions({
     onSuccess: () => toasts.showToast({ message: t('deleted.dictation') }),
   })
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await services.dialogs.requestConfirmation({
+  async function requestDeletion(): Promise<void> {
+    const isConfirmed = await confirmDeletion({
       title: t('detail.deleteTitle'),
       message: t('detail.deleteMessage'),
-      confirmLabel: t('common:delete'),
-      cancelLabel: t('common:cancel'),
     })
     if (isConfirmed) deletion.mutate()
   }
@@ -55,8 +55,8 @@ export function DictationActions({
       <IconButton
         icon="trash-2"
         label={t('common:delete')}
-        color="danger"
-        onPress={confirmDeletion}
+        color="textSecondary"
+        onPress={requestDeletion}
       />
     </>
   )

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, TextInput, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
-import { useColors } from '@/components/colors'
-import { MAX_TEXT_SCALE } from '@/components/metrics'
 import { Screen } from '@/components/Screen'
 import { StackHeader } from '@/components/StackHeader'
+import { TextEditor } from '@/components/TextEditor'
 import type { Dictation } from '@/features/dictation/dictationSchema'
 import { useDurationFormatter } from '@/features/meetings/hooks/useDurationFormatter'
 import { usePlaceName } from '@/features/places/hooks/usePlaceName'
 import { CorrectionOffer } from '@/features/vocabulary/components/CorrectionOffer'
 import { useCopyText } from '@/hooks/useCopyText'
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard'
+import { joinDetails } from '@/i18n/joinDetails'
 import { useDateFormatter } from '@/i18n/useDateFormatter'
 import { useDictationEditor } from '../hooks/useDictationEditor'
 import { DictationActions } from './DictationActions'
@@ -24,7 +24,6 @@ export function DictationDetail({
   dictation: Dictation
 }): ReactElement {
   const { t } = useTranslation(['history', 'common'])
-  const colors = useColors()
   const copyText = useCopyText()
   const {
     text,
@@ -69,13 +68,11 @@ export function DictationDetail({
         <CorrectionOffer {...savedEdit} onClose={dismissSavedEdit} />
       )}
       <Card isSelected={isEdited} style={styles.card}>
-        <TextInput
-          multiline
-          aria-label={t('detail.text')}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        <TextEditor
+          label={t('detail.text')}
           value={text}
           onChangeText={setText}
-          style={[styles.input, { color: colors.textPrimary }]}
+          style={styles.input}
         />
       </Card>
       <AppText
@@ -112,7 +109,7 @@ function DictationHeading({
         {formatDay(date)}
       </AppText>
       <AppText variant="caption" color="textSecondary">
-        {details.filter(Boolean).join(' · ')}
+        {joinDetails(details)}
       </AppText>
     </View>
   )
@@ -122,12 +119,5 @@ const styles = StyleSheet.create({
   heading: { gap: 4 },
   card: { flex: 1, minHeight: 140, padding: 0, overflow: 'hidden' },
   // The field takes the room above the keyboard and scrolls itself, which keeps the cursor in view.
-  input: {
-    position: 'absolute',
-    inset: 0,
-    padding: 16,
-    fontSize: 17,
-    lineHeight: 25,
-    textAlignVertical: 'top',
-  },
+  input: { position: 'absolute', inset: 0, padding: 16 },
 })

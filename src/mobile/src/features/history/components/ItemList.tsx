@@ -2,9 +2,9 @@ import { FlashList } from '@shopify/flash-list'
 import type { FlashListRef } from '@shopify/flash-list'
 import { memo, useMemo } from 'react'
 import type { ReactElement, Ref } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { useColors } from '@/components/colors'
-import { RADIUS, SCREEN_PADDING } from '@/components/metrics'
+import { StyleSheet } from 'react-native'
+import { SCREEN_PADDING } from '@/components/metrics'
+import { RowSegment } from '@/components/RowSegment'
 import { groupByDay } from '../groupByDay'
 import type { ItemEntry, ListEntry } from '../groupByDay'
 import { useUndoableDeletion } from '../hooks/useUndoableDeletion'
@@ -44,7 +44,7 @@ export function ItemList({
         entry.type === 'day' ? (
           <DayHeading date={entry.date} />
         ) : (
-          <CardSegment
+          <ItemSegment
             item={entry.item}
             isFirstOfDay={entry.isFirstOfDay}
             isLastOfDay={entry.isLastOfDay}
@@ -65,41 +65,23 @@ export function ItemList({
   )
 }
 
-interface CardSegmentProps extends Omit<ItemEntry, 'type' | 'key'> {
+interface ItemSegmentProps extends Omit<ItemEntry, 'type' | 'key'> {
   onDelete(item: HistoryItem): void
 }
 
-/** The list recycles single rows, so each draws its own part of its day's card. */
-const CardSegment = memo(function CardSegment({
+const ItemSegment = memo(function ItemSegment({
   item,
   isFirstOfDay,
   isLastOfDay,
   onDelete,
-}: CardSegmentProps): ReactElement {
+}: ItemSegmentProps): ReactElement {
   return (
-    <View
-      style={[
-        styles.segment,
-        isFirstOfDay && styles.firstSegment,
-        isLastOfDay && styles.lastSegment,
-        { borderColor: useColors().border },
-      ]}
-    >
+    <RowSegment isFirst={isFirstOfDay} isLast={isLastOfDay}>
       <SwipeableRow item={item} onDelete={onDelete} />
-    </View>
+    </RowSegment>
   )
 })
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SCREEN_PADDING },
-  segment: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
-  firstSegment: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS,
-    borderTopRightRadius: RADIUS,
-  },
-  lastSegment: {
-    borderBottomLeftRadius: RADIUS,
-    borderBottomRightRadius: RADIUS,
-  },
 })

@@ -6,7 +6,7 @@ import type { TextInput } from 'react-native'
 import { EmptyState } from '@/components/EmptyState'
 import { SCREEN_PADDING } from '@/components/metrics'
 import { SearchField } from '@/features/search/components/SearchField'
-import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useOpenDictation } from '@/hooks/useOpenDictation'
 import { NO_FILTERS } from '../types'
 import { FilterBar } from './FilterBar'
 import { PagedItemList } from './PagedItemList'
@@ -21,7 +21,7 @@ export function SearchableHistory({
   onSearchFocused,
 }: SearchableHistoryProps): ReactElement {
   const { t } = useTranslation('history')
-  const navigation = useAppNavigation()
+  const openDictation = useOpenDictation()
   const searchFieldRef = useRef<TextInput>(null)
   const [query, setQuery] = useState('')
   const [filters, setFilters] = useState(NO_FILTERS)
@@ -54,10 +54,7 @@ export function SearchableHistory({
       icon="history"
       title={t('empty.title')}
       message={t('empty.message')}
-      action={{
-        label: t('empty.action'),
-        onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
-      }}
+      action={{ label: t('empty.action'), onPress: openDictation }}
     />
   )
 

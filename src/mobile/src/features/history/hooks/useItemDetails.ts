@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useDurationFormatter } from '@/features/meetings/hooks/useDurationFormatter'
 import { useJobProgress } from '@/features/meetings/hooks/useJobProgress'
 import { usePlaceName } from '@/features/places/hooks/usePlaceName'
+import { joinDetails } from '@/i18n/joinDetails'
 import { useDateFormatter } from '@/i18n/useDateFormatter'
 import type { HistoryItem } from '../types'
 
@@ -18,7 +19,7 @@ export function useItemDetails(
   const phase = useJobProgress(item.id)?.phase
   const date = new Date(item.createdAt)
   const hasWordCount = item.kind === 'dictation' && item.status === 'done'
-  return [
+  return joinDetails([
     shouldShowDay && !isToday(date) ? formatShortDay(date) : formatTime(date),
     hasWordCount
       ? t('home:words', { count: item.wordCount })
@@ -31,7 +32,5 @@ export function useItemDetails(
       t('meetings:list.actionCount', { count: item.actionItemCount }),
     item.sourceApp,
     placeName,
-  ]
-    .filter(Boolean)
-    .join(' · ')
+  ])
 }

@@ -2,9 +2,7 @@ import type { TFunction } from 'i18next'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
-import { useColors } from '@/components/colors'
-import { GAP } from '@/components/metrics'
+import { NumberedStep } from '@/components/NumberedStep'
 import { useServices } from '@/runtime/RuntimeContext'
 import { SettingsIllustration } from './SettingsIllustration'
 import type { IllustratedRow } from './SettingsIllustration'
@@ -66,23 +64,18 @@ function listAndroidSteps(t: TFunction<'keyboardSettings'>): SetupStep[] {
 /** How to enable the keyboard on this platform. */
 export function SetupSteps(): ReactElement {
   const { t } = useTranslation('keyboardSettings')
-  const colors = useColors()
   const isIos = useServices().device.platform === 'ios'
   const steps = isIos ? listIosSteps(t) : listAndroidSteps(t)
   return (
     <View style={styles.steps}>
       {steps.map(({ instruction, rows }, index) => (
-        <View key={instruction} style={styles.step}>
-          <View style={[styles.number, { backgroundColor: colors.primary }]}>
-            <AppText variant="captionStrong" color="onPrimary">
-              {index + 1}
-            </AppText>
-          </View>
-          <View style={styles.content}>
-            <AppText variant="bodyStrong">{instruction}</AppText>
-            <SettingsIllustration rows={rows} />
-          </View>
-        </View>
+        <NumberedStep
+          key={instruction}
+          stepNumber={index + 1}
+          instruction={instruction}
+        >
+          <SettingsIllustration rows={rows} />
+        </NumberedStep>
       ))}
     </View>
   )
@@ -90,14 +83,4 @@ export function SetupSteps(): ReactElement {
 
 const styles = StyleSheet.create({
   steps: { gap: 16 },
-  step: { flexDirection: 'row', alignItems: 'flex-start', gap: GAP },
-  number: {
-    minWidth: 24,
-    minHeight: 24,
-    paddingHorizontal: 7,
-    borderRadius: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  content: { flex: 1, gap: 8, paddingTop: 1 },
 })

@@ -6,13 +6,14 @@ import { useStore } from 'zustand'
 import { AppText } from '@/components/AppText'
 import { Badge } from '@/components/Badge'
 import { Button } from '@/components/Button'
+import { ButtonRow } from '@/components/ButtonRow'
+import { IconButton } from '@/components/IconButton'
 import { GAP, SCREEN_PADDING } from '@/components/metrics'
 import { DictationLayout } from '@/features/dictation/components/DictationLayout'
+import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { formatElapsedTime } from '@/utils/formatElapsedTime'
-import { useDeleteConfirmation } from '../hooks/useDeleteConfirmation'
-import { ButtonRow } from './ButtonRow'
 
 export function ActiveRecording(): ReactElement {
   const { t } = useTranslation(['meetings', 'dictation', 'common'])
@@ -25,7 +26,11 @@ export function ActiveRecording(): ReactElement {
   })
 
   async function discardMeeting(): Promise<void> {
-    if (!(await confirmDeletion('deleteMeeting'))) return
+    const isConfirmed = await confirmDeletion({
+      title: t('deleteMeeting.title'),
+      message: t('deleteMeeting.message'),
+    })
+    if (!isConfirmed) return
     navigation.goBack()
     await recorder.discard()
   }
@@ -52,9 +57,9 @@ export function ActiveRecording(): ReactElement {
     <DictationLayout
       closeAction={{ label: t('common:back'), onPress: navigation.goBack }}
       headerAccessory={
-        <Button
-          variant="plain"
-          size="small"
+        <IconButton
+          icon="trash-2"
+          color="textSecondary"
           label={t('recorder.discard')}
           onPress={() => runAction(discardMeeting)}
         />

@@ -7,10 +7,10 @@ import { Row } from '@/components/Row'
 import { RowGroup } from '@/components/RowGroup'
 import { Sheet } from '@/components/Sheet'
 import { useByteFormatter } from '@/features/downloads/hooks/useByteFormatter'
+import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { SAMPLE_RATE } from '@/services/Microphone'
-import { useDeleteConfirmation } from '../hooks/useDeleteConfirmation'
 import type { Meeting } from '../meetingSchema'
 import { TranscribeAgainForm } from './TranscribeAgainForm'
 
@@ -29,7 +29,11 @@ export function MeetingMenu({ meeting }: { meeting: Meeting }): ReactElement {
 
   const { mutate: runDeletion } = useMutation({
     async mutationFn(action: 'deleteAudio' | 'deleteMeeting') {
-      if (!(await confirmDeletion(action))) return
+      const isConfirmed = await confirmDeletion({
+        title: t(`${action}.title`),
+        message: t(`${action}.message`),
+      })
+      if (!isConfirmed) return
       setPage(null)
       if (action === 'deleteAudio') return meetings.deleteAudio(meeting.id)
       navigation.goBack()
@@ -56,6 +60,8 @@ export function MeetingMenu({ meeting }: { meeting: Meeting }): ReactElement {
       {hasAudio && meeting.status === 'ready' && (
         <Row
           icon="mic-off"
+          tone="danger"
+          hasChevron={false}
           title={t('deleteAudio.action')}
           subtitle={t('deleteAudio.hint', {
             size: formatBytes(meeting.durationSec * AUDIO_BYTES_PER_SEC),
@@ -66,6 +72,7 @@ export function MeetingMenu({ meeting }: { meeting: Meeting }): ReactElement {
       <Row
         icon="trash-2"
         tone="danger"
+        hasChevron={false}
         title={t('deleteMeeting.action')}
         onPress={() => runDeletion('deleteMeeting')}
       />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Badge } from '@/components/Badge'
 import { Row } from '@/components/Row'
 import { usePlaceName } from '@/features/places/hooks/usePlaceName'
+import { joinDetails } from '@/i18n/joinDetails'
 import { useDateFormatter } from '@/i18n/useDateFormatter'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useDurationFormatter } from '../hooks/useDurationFormatter'
@@ -23,18 +24,17 @@ export function MeetingRow({
   const placeName = usePlaceName(meeting.placeId)
   const date = new Date(meeting.startedAt)
   const count = meeting.actionItemCount
-  const details = [
-    `${formatShortDay(date)}, ${formatTime(date)}`,
+  const details = joinDetails([
     formatDuration(meeting.durationSec),
     count > 0 && t('list.actionCount', { count }),
     placeName,
-  ]
+  ])
   return (
     <Row
       icon="users"
       title={meeting.title}
       titleLineCount={2}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={`${formatShortDay(date)}, ${formatTime(date)}\n${details}`}
       badge={
         phase && (
           <Badge

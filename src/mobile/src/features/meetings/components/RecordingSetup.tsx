@@ -3,11 +3,11 @@ import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
-import { AppText } from '@/components/AppText'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { ChoiceRow } from '@/components/ChoiceRow'
 import { EmptyState } from '@/components/EmptyState'
+import { Footnote } from '@/components/Footnote'
 import { RowGroup } from '@/components/RowGroup'
 import { Screen } from '@/components/Screen'
 import { StackHeader } from '@/components/StackHeader'
@@ -71,9 +71,7 @@ export function RecordingSetup(): ReactElement {
           onPress={() => setConsentConfirmed(!consentConfirmed)}
         />
       </RowGroup>
-      <AppText variant="caption" color="textSecondary" align="center">
-        {t('setup.limit', { hours: MAX_MEETING_HOURS })}
-      </AppText>
+      <Footnote>{t('setup.limit', { hours: MAX_MEETING_HOURS })}</Footnote>
     </Screen>
   )
 }

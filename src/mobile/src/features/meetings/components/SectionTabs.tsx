@@ -1,15 +1,12 @@
-import { useEffect, useRef } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import type { ScrollView } from 'react-native'
 import { Chip } from '@/components/Chip'
 import { ChipBar } from '@/components/ChipBar'
 import { SECTIONS } from '../sections'
 import type { Section } from '../sections'
-
-/** Leaves part of the previous tab in view, as a sign that the bar scrolls. */
-const SELECTED_TAB_OFFSET = 100
 
 interface SectionTabsProps {
   selectedSection: Section
@@ -22,20 +19,25 @@ export function SectionTabs({
 }: SectionTabsProps): ReactElement {
   const { t } = useTranslation('meetings')
   const barRef = useRef<ScrollView>(null)
-  const offsetsRef = useRef(new Map<Section, number>())
+  const [centers, setCenters] = useState<Partial<Record<Section, number>>>({})
+  const selectedCenter = centers[selectedSection] ?? 0
+  const { width } = useWindowDimensions()
 
+  // Centering leaves the neighbors in view, as a sign that the bar scrolls.
   useEffect(() => {
-    const offset = offsetsRef.current.get(selectedSection) ?? 0
-    barRef.current?.scrollTo({ x: Math.max(0, offset - SELECTED_TAB_OFFSET) })
-  }, [selectedSection])
+    barRef.current?.scrollTo({ x: Math.max(0, selectedCenter - width / 2) })
+  }, [selectedCenter, width])
 
   return (
     <ChipBar ref={barRef}>
       {SECTIONS.map((section) => (
         <View
           key={section}
-          onLayout={({ nativeEvent }) =>
-            offsetsRef.current.set(section, nativeEvent.layout.x)
+          onLayout={({ nativeEvent: { layout } }) =>
+            setCenters((previous) => ({
+              ...previous,
+              [section]: layout.x + layout.width / 2,
+            }))
           }
         >
           <Chip

@@ -5,12 +5,12 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import * as z from 'zod/mini'
-import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
+import { ButtonRow } from '@/components/ButtonRow'
 import { FormTextField } from '@/components/FormTextField'
+import { SaveErrorBanner } from '@/components/SaveErrorBanner'
 import { Sheet } from '@/components/Sheet'
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation'
-import { ButtonRow } from './ButtonRow'
 
 const MAX_SINGLE_LINE_LENGTH = 120
 
@@ -65,13 +65,7 @@ export function TextEditorSheet({
             }
           : { multiline: true, numberOfLines: 7 })}
       />
-      {isError && (
-        <Banner
-          icon="triangle-alert"
-          tone="danger"
-          message={t('common:errors.action')}
-        />
-      )}
+      {isError && <SaveErrorBanner />}
       <ButtonRow>
         {onDelete && (
           <Button

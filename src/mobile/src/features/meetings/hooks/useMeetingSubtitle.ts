@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { usePlaceName } from '@/features/places/hooks/usePlaceName'
+import { joinDetails } from '@/i18n/joinDetails'
 import { useDateFormatter } from '@/i18n/useDateFormatter'
 import type { Meeting } from '../meetingSchema'
 import { useDurationFormatter } from './useDurationFormatter'
@@ -16,11 +17,9 @@ export function useMeetingSubtitle(meeting: Meeting): string {
     month: 'short',
     year: 'numeric',
   })
-  return [
+  return joinDetails([
     `${day}, ${formatTime(date)}`,
     formatDuration(meeting.durationSec),
     placeName,
-  ]
-    .filter(Boolean)
-    .join(' · ')
+  ])
 }

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { Badge } from '@/components/Badge'
-import { Banner } from '@/components/Banner'
 import { Card } from '@/components/Card'
 import { GAP, MIN_TOUCH_SIZE } from '@/components/metrics'
 import { DownloadStatus } from '@/features/downloads/components/DownloadStatus'
+import { UpdateBanner } from '@/features/downloads/components/UpdateBanner'
 import { useByteFormatter } from '@/features/downloads/hooks/useByteFormatter'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { useModelActions } from '../hooks/useModelActions'
@@ -19,7 +19,7 @@ import { ModelNote } from './ModelNote'
 import { RatingMeter } from './RatingMeter'
 
 export function ModelCard({ item }: { item: ModelItem }): ReactElement {
-  const { t } = useTranslation(['models', 'downloads'])
+  const { t } = useTranslation('models')
   const { modelLibrary } = useRuntime()
   const formatBytes = useByteFormatter()
   const { model, download } = item
@@ -67,15 +67,7 @@ export function ModelCard({ item }: { item: ModelItem }): ReactElement {
         />
       )}
       {item.hasUpdate && !download && (
-        <Banner
-          icon="refresh-cw"
-          tone="primary"
-          message={t('updateAvailable')}
-          action={{
-            label: t('downloads:update'),
-            onPress: actions.downloadModel,
-          }}
-        />
+        <UpdateBanner onUpdate={actions.downloadModel} />
       )}
       {item.isInstalled && (
         <InstalledModelRow

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
-import { Icon } from '@/components/Icon'
+import { CheckLabel } from '@/components/CheckLabel'
+import { CancelDownloadButton } from '@/features/downloads/components/CancelDownloadButton'
+import { DownloadButton } from '@/features/downloads/components/DownloadButton'
 import type { ModelActions } from '../hooks/useModelActions'
 import type { ModelItem } from '../listModelItems'
 
@@ -16,30 +16,13 @@ export function ModelMainAction({
   item,
   actions,
 }: ModelMainActionProps): ReactElement | null {
-  const { t } = useTranslation(['models', 'downloads', 'common'])
+  const { t } = useTranslation('models')
   const { name } = item.model
 
   if (item.download) {
-    return (
-      <Button
-        size="small"
-        variant="plain"
-        label={t('common:cancel')}
-        accessibilityLabel={t('downloads:labels.cancel', { name })}
-        onPress={actions.cancelDownload}
-      />
-    )
+    return <CancelDownloadButton name={name} onPress={actions.cancelDownload} />
   }
-  if (item.isActive) {
-    return (
-      <View style={styles.activeLabel}>
-        <Icon name="circle-check" size={18} />
-        <AppText variant="bodyStrong" color="primary">
-          {t('active')}
-        </AppText>
-      </View>
-    )
-  }
+  if (item.isActive) return <CheckLabel label={t('active')} />
   // Before the lock, so that nobody subscribes for a model that their phone cannot run.
   if (item.exceedsMemory) return null
   if (item.isLocked) {
@@ -68,16 +51,10 @@ export function ModelMainAction({
     )
   }
   return (
-    <Button
-      size="small"
-      variant={item.isRecommended ? 'primary' : 'secondary'}
-      label={t('downloads:download')}
-      accessibilityLabel={t('downloads:labels.download', { name })}
+    <DownloadButton
+      name={name}
+      isRecommended={item.isRecommended}
       onPress={actions.downloadModel}
     />
   )
 }
-
-const styles = StyleSheet.create({
-  activeLabel: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-})

@@ -2,6 +2,7 @@ import type { SpeechModel } from '@orbquill/contracts/catalog'
 import { useTranslation } from 'react-i18next'
 import { useByteFormatter } from '@/features/downloads/hooks/useByteFormatter'
 import { useRequireEntitlement } from '@/features/subscription/hooks/useRequireEntitlement'
+import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { getDownloadBytes } from '../modelRules'
 
@@ -17,8 +18,9 @@ export function useModelActions(
   model: SpeechModel,
   isLocked: boolean
 ): ModelActions {
-  const { t } = useTranslation(['models', 'common'])
-  const { modelLibrary, services } = useRuntime()
+  const { t } = useTranslation('models')
+  const { modelLibrary } = useRuntime()
+  const confirmDeletion = useDeleteConfirmation()
   const formatBytes = useByteFormatter()
   const requireEntitlement = useRequireEntitlement()
 
@@ -36,15 +38,13 @@ export function useModelActions(
     async requestDeletion() {
       const isLastModel =
         modelLibrary.store.getState().installedEntries.length === 1
-      const isConfirmed = await services.dialogs.requestConfirmation({
+      const isConfirmed = await confirmDeletion({
         title: t('deleteConfirmation.title', { name: model.name }),
         message: isLastModel
           ? t('deleteConfirmation.lastModelMessage')
           : t('deleteConfirmation.message', {
               size: formatBytes(getDownloadBytes(model)),
             }),
-        confirmLabel: t('common:delete'),
-        cancelLabel: t('common:cancel'),
       })
       if (isConfirmed) await modelLibrary.deleteModel(model.id)
     },

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/Card'
+import { Introduction } from '@/components/Introduction'
 import { Screen } from '@/components/Screen'
 import { SetupSteps } from '@/features/keyboardSettings/components/SetupSteps'
 import { useKeyboardSetupAction } from '@/features/keyboardSettings/hooks/useKeyboardSetupAction'
 import { useServices } from '@/runtime/RuntimeContext'
 import type { StepProps } from '../types'
-import { Introduction } from './Introduction'
 import { StepFooter } from './StepFooter'
 
 export function KeyboardStep({ header, onContinue }: StepProps): ReactElement {

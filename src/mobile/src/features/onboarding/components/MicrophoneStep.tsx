@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/Button'
+import { Introduction } from '@/components/Introduction'
 import { Screen } from '@/components/Screen'
 import { useServices } from '@/runtime/RuntimeContext'
 import type { StepProps } from '../types'
-import { Introduction } from './Introduction'
 import { WaveformIllustration } from './WaveformIllustration'
 
 export function MicrophoneStep({

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
+import { Introduction } from '@/components/Introduction'
 import { Screen } from '@/components/Screen'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import type { StepProps } from '../types'
-import { Introduction } from './Introduction'
 import { OfflineIllustration } from './OfflineIllustration'
 import { StepFooter } from './StepFooter'
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/Button'
+import { Introduction } from '@/components/Introduction'
 import { Screen } from '@/components/Screen'
 import { TextField } from '@/components/TextField'
 import { KeyboardModeCard } from '@/features/keyboardMode/components/KeyboardModeCard'
 import { useServices } from '@/runtime/RuntimeContext'
 import type { StepProps } from '../types'
-import { Introduction } from './Introduction'
 
 export function PracticeStep({ header, onContinue }: StepProps): ReactElement {
   const { t } = useTranslation('onboarding', { keyPrefix: 'practice' })

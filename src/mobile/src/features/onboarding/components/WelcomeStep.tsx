@@ -2,12 +2,12 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 import { Button } from '@/components/Button'
+import { Introduction } from '@/components/Introduction'
 import { Row } from '@/components/Row'
 import { RowGroup } from '@/components/RowGroup'
 import { Screen } from '@/components/Screen'
 import type { StepProps } from '../types'
 import { IdleOrb } from './IdleOrb'
-import { Introduction } from './Introduction'
 
 const PRIVACY_PROMISES = [
   { name: 'onDevice', icon: 'shield-check' },

@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/AppText'
+import { Footnote } from '@/components/Footnote'
 import { IconButton } from '@/components/IconButton'
 import { Row } from '@/components/Row'
 import { RowGroup } from '@/components/RowGroup'
+import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { formatCoordinates } from '../formatCoordinates'
 import type { Place } from '../placeSchema'
@@ -15,17 +16,16 @@ interface PlaceListProps {
 }
 
 export function PlaceList({ places, onEdit }: PlaceListProps): ReactElement {
-  const { t } = useTranslation(['places', 'common'])
-  const runtime = useRuntime()
-  const { mutate: confirmDeletion } = useMutation({
+  const { t } = useTranslation('places')
+  const { repository } = useRuntime().places
+  const confirmDeletion = useDeleteConfirmation()
+  const { mutate: requestDeletion } = useMutation({
     async mutationFn({ id, name }: Place) {
-      const isConfirmed = await runtime.services.dialogs.requestConfirmation({
+      const isConfirmed = await confirmDeletion({
         title: t('deletion.title', { name }),
         message: t('deletion.message'),
-        confirmLabel: t('common:delete'),
-        cancelLabel: t('common:cancel'),
       })
-      if (isConfirmed) await runtime.places.repository.deletePlace(id)
+      if (isConfirmed) await repository.deletePlace(id)
     },
   })
 
@@ -44,15 +44,13 @@ export function PlaceList({ places, onEdit }: PlaceListProps): ReactElement {
                 icon="trash-2"
                 color="textSecondary"
                 label={t('deletePlace', { name: place.name })}
-                onPress={() => confirmDeletion(place)}
+                onPress={() => requestDeletion(place)}
               />
             }
           />
         ))}
       </RowGroup>
-      <AppText variant="caption" color="textSecondary">
-        {t('privacy')}
-      </AppText>
+      <Footnote>{t('privacy')}</Footnote>
     </>
   )
 }

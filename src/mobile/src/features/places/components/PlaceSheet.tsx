@@ -4,10 +4,10 @@ import type { ReactElement } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { Chip } from '@/components/Chip'
 import { FormTextField } from '@/components/FormTextField'
+import { SaveErrorBanner } from '@/components/SaveErrorBanner'
 import { Sheet } from '@/components/Sheet'
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation'
 import type { Coordinates } from '@/services/Geolocation'
@@ -94,13 +94,7 @@ export function PlaceSheet({
           />
         ))}
       </View>
-      {isError && (
-        <Banner
-          icon="triangle-alert"
-          tone="danger"
-          message={t('common:errors.action')}
-        />
-      )}
+      {isError && <SaveErrorBanner />}
       <Button
         label={t('common:save')}
         isDisabled={isPending}

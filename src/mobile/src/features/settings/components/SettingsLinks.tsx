@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
 import { Badge } from '@/components/Badge'
 import { Row } from '@/components/Row'
 import { RowGroup } from '@/components/RowGroup'
 import { SectionHeader } from '@/components/SectionHeader'
+import { useDictationLanguage } from '@/features/dictation/hooks/useDictationLanguage'
 import { useIsEntitled } from '@/features/subscription/hooks/useIsEntitled'
+import type { RootStackParamList } from '@/navigation/types'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useRuntime } from '@/runtime/RuntimeContext'
 
 const LINKS_BY_SECTION = {
   voice: [
@@ -34,6 +38,14 @@ export function SettingsLinks({
   const { t } = useTranslation(['settings', 'subscription'])
   const navigation = useAppNavigation()
   const isEntitled = useIsEntitled()
+  const model = useStore(
+    useRuntime().modelLibrary.store,
+    (state) => state.activeModel
+  )
+  const valuesByRoute: Partial<Record<keyof RootStackParamList, string>> = {
+    Models: model?.name,
+    DictationSettings: useDictationLanguage().name,
+  }
   const lockBadge = <Badge label={t('subscription:name')} tone="premium" />
   return (
     <>
@@ -44,6 +56,7 @@ export function SettingsLinks({
             key={route}
             icon={icon}
             title={t(`links.${route}`)}
+            valueText={valuesByRoute[route]}
             badge={isPaid && !isEntitled && lockBadge}
             onPress={() => navigation.navigate(route)}
           />

@@ -38,7 +38,7 @@ export function DownloadPrompt({
         </AppText>
         <AppText
           aria-live="polite"
-          color={form.isSubmitted ? 'primary' : 'textSecondary'}
+          color={form.isSubmitted ? 'textPrimary' : 'textSecondary'}
         >
           {t(form.isSubmitted ? 'prompt.waiting' : 'prompt.message')}
         </AppText>

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button } from '@/components/Button'
 import { IconButton } from '@/components/IconButton'
+import { CancelDownloadButton } from '@/features/downloads/components/CancelDownloadButton'
+import { DownloadButton } from '@/features/downloads/components/DownloadButton'
+import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import type { PackItem } from '../listPackItems'
 
@@ -18,27 +20,22 @@ export function PackAction({
   size,
   onDownload,
 }: PackActionProps): ReactElement {
-  const { t } = useTranslation(['translation', 'downloads', 'common'])
-  const { translation, services } = useRuntime()
-  const { packLibrary } = translation
+  const { t } = useTranslation(['translation', 'downloads'])
+  const { packLibrary } = useRuntime().translation
+  const confirmDeletion = useDeleteConfirmation()
 
   async function requestDeletion(): Promise<void> {
-    const isConfirmed = await services.dialogs.requestConfirmation({
+    const isConfirmed = await confirmDeletion({
       title: t('packs.deleteTitle', { name }),
       message: t('packs.deleteMessage', { size }),
-      confirmLabel: t('common:delete'),
-      cancelLabel: t('common:cancel'),
     })
     if (isConfirmed) await packLibrary.uninstallEntry(item.pack.id)
   }
 
   if (item.download) {
     return (
-      <Button
-        size="small"
-        variant="plain"
-        label={t('common:cancel')}
-        accessibilityLabel={t('downloads:labels.cancel', { name })}
+      <CancelDownloadButton
+        name={name}
         onPress={() => void packLibrary.cancelDownload(item.pack.id)}
       />
     )
@@ -53,13 +50,5 @@ export function PackAction({
       />
     )
   }
-  return (
-    <Button
-      size="small"
-      variant="secondary"
-      label={t('downloads:download')}
-      accessibilityLabel={t('downloads:labels.download', { name })}
-      onPress={onDownload}
-    />
-  )
+  return <DownloadButton name={name} onPress={onDownload} />
 }

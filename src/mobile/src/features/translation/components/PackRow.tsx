@@ -3,10 +3,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
-import { Banner } from '@/components/Banner'
 import { IconTile } from '@/components/IconTile'
 import { GAP } from '@/components/metrics'
 import { DownloadStatus } from '@/features/downloads/components/DownloadStatus'
+import { UpdateBanner } from '@/features/downloads/components/UpdateBanner'
 import { getTotalBytes } from '@/features/downloads/createDownloader'
 import { useByteFormatter } from '@/features/downloads/hooks/useByteFormatter'
 import { useRequireEntitlement } from '@/features/subscription/hooks/useRequireEntitlement'
@@ -16,7 +16,7 @@ import type { PackItem } from '../listPackItems'
 import { PackAction } from './PackAction'
 
 export function PackRow({ item }: { item: PackItem }): ReactElement {
-  const { t } = useTranslation(['translation', 'downloads'])
+  const { t } = useTranslation('translation')
   const { packLibrary } = useRuntime().translation
   const { pack, download, isInstalled } = item
   const name = useLanguageNames()(pack.code)
@@ -55,14 +55,7 @@ export function PackRow({ item }: { item: PackItem }): ReactElement {
           onRetry={downloadPack}
         />
       )}
-      {item.hasUpdate && !download && (
-        <Banner
-          icon="refresh-cw"
-          tone="primary"
-          message={t('packs.updateAvailable')}
-          action={{ label: t('downloads:update'), onPress: downloadPack }}
-        />
-      )}
+      {item.hasUpdate && !download && <UpdateBanner onUpdate={downloadPack} />}
     </View>
   )
 }

@@ -27,6 +27,7 @@ export function TranslationView({
 }: TranslationViewProps): ReactElement {
   const { t } = useTranslation(['translation', 'common'])
   const { run } = form
+  const isWaitingForPack = form.isSubmitted && !form.hasPacks
 
   function renderMainAction(): ReactNode {
     if (run.status === 'running') {
@@ -53,7 +54,7 @@ export function TranslationView({
       <Button
         icon="languages"
         label={t('translate')}
-        isDisabled={!form.canSubmit}
+        isDisabled={!form.canSubmit || isWaitingForPack}
         onPress={form.submitText}
       />
     )

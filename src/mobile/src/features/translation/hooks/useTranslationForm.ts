@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 import { useStore } from 'zustand'
+import type { Toast } from '@/components/createToasts'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { createId } from '@/utils/createId'
 import { chooseDirection } from '../chooseDirection'
@@ -41,12 +42,15 @@ export function useTranslationForm(): TranslationForm {
   const { installedEntries } = useStore(translation.packLibrary.store)
   const [text, setText] = useState('')
   const [request, setRequest] = useState<TranslationRequest | null>(null)
+  const [undoToast, setUndoToast] = useState<Toast>()
   const hasPacks = findRoute(installedEntries, pair) !== null
   // Another screen can change the pair, which makes the request obsolete.
   const isSubmitted = request !== null && isSamePair(request.pair, pair)
   const run = useTranslationRun(isSubmitted && hasPacks ? request : null)
 
   function fillForm(newText: string, newPair: LanguagePair): void {
+    // The Undo of an earlier change would overwrite `newText`.
+    if (toasts.store.getState().toast === undoToast) toasts.dismissToast()
     setText(newText)
     setRequest(null)
     translation.pairStore.setState(newPair)
@@ -62,7 +66,9 @@ export function useTranslationForm(): TranslationForm {
   function offerUndo(message: string): void {
     if (text.trim() === '') return
     const onPress = (): void => fillForm(text, pair)
-    toasts.showToast({ message, action: { label: t('common:undo'), onPress } })
+    const toast = { message, action: { label: t('common:undo'), onPress } }
+    setUndoToast(toast)
+    toasts.showToast(toast)
   }
 
   function changePair(newPair: LanguagePair): void {

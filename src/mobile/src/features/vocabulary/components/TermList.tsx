@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import type { FlashListRef } from '@shopify/flash-list'
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list'
 import { useDeferredValue, useMemo } from 'react'
 import type { ReactElement, Ref } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -8,7 +8,7 @@ import { AppText } from '@/components/AppText'
 import { EmptyState } from '@/components/EmptyState'
 import { IconButton } from '@/components/IconButton'
 import { SCREEN_PADDING } from '@/components/metrics'
-import { RowGroup } from '@/components/RowGroup'
+import { RowSegment } from '@/components/RowSegment'
 import { SearchField } from '@/features/search/components/SearchField'
 import { filterTerms } from '../filterTerms'
 import { useTermDeletion } from '../hooks/useTermDeletion'
@@ -38,26 +38,27 @@ export function TermList({
     [terms, deferredQuery]
   )
 
-  function renderTerm({ item: term }: { item: Term }): ReactElement {
+  function renderTerm({
+    item: term,
+    index,
+  }: ListRenderItemInfo<Term>): ReactElement {
     return (
-      <View style={styles.item}>
-        <RowGroup>
-          <TermRow
-            term={term}
-            onPress={() => onEdit(term)}
-            control={
-              <IconButton
-                icon="trash-2"
-                color="textSecondary"
-                label={t('deleteTerm', {
-                  term: term.replacement ?? term.phrase,
-                })}
-                onPress={() => deleteTerm(term)}
-              />
-            }
-          />
-        </RowGroup>
-      </View>
+      <RowSegment isFirst={index === 0} isLast={index === matches.length - 1}>
+        <TermRow
+          term={term}
+          onPress={() => onEdit(term)}
+          control={
+            <IconButton
+              icon="trash-2"
+              color="textSecondary"
+              label={t('deleteTerm', {
+                term: term.replacement ?? term.phrase,
+              })}
+              onPress={() => deleteTerm(term)}
+            />
+          }
+        />
+      </RowSegment>
     )
   }
 
@@ -80,7 +81,7 @@ export function TermList({
             <AppText
               variant="captionStrong"
               color="textSecondary"
-              style={styles.item}
+              style={styles.count}
             >
               {t('count', { count: matches.length })}
             </AppText>
@@ -109,6 +110,6 @@ const styles = StyleSheet.create({
     paddingTop: 4,
     paddingBottom: 12,
   },
-  content: { paddingHorizontal: SCREEN_PADDING },
-  item: { paddingBottom: 8 },
+  content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
+  count: { paddingBottom: 8 },
 })

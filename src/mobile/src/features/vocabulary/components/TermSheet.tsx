@@ -7,6 +7,7 @@ import { RECORDS_QUERY_KEY } from '@/api/createQueryClient'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { FormTextField } from '@/components/FormTextField'
+import { SaveErrorBanner } from '@/components/SaveErrorBanner'
 import { Sheet } from '@/components/Sheet'
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation'
 import { useRuntime } from '@/runtime/RuntimeContext'
@@ -80,13 +81,7 @@ export function TermSheet({
         onSubmitEditing={() => submitTerm()}
       />
       <DuplicateNotice phrase={phrase.trim()} editedId={term?.id} />
-      {isError && (
-        <Banner
-          icon="triangle-alert"
-          tone="danger"
-          message={t('common:errors.action')}
-        />
-      )}
+      {isError && <SaveErrorBanner />}
       <Button
         label={t('common:save')}
         isDisabled={isPending}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
-import { GAP } from '@/components/metrics'
+import { AppText } from './AppText'
+import { GAP } from './metrics'
 
 interface IntroductionProps {
   illustration?: ReactNode
