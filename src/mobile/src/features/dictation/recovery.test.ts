@@ -102,6 +102,19 @@ describe('Resume', () => {
     })
   })
 
+  it('hides the dictation from History while it is transcribed', async () => {
+    const fixture = await createDictationFixture()
+    const { dictationId } = await interruptDictation(fixture)
+    fixture.transcriber.transcript = () => new Promise(() => {})
+
+    fixture.controller.finishDictation(dictationId)
+    await vi.advanceTimersByTimeAsync(0)
+
+    expect(
+      await fixture.database.execute('SELECT sort_key FROM history_items')
+    ).toEqual([])
+  })
+
   it('continues the same recording', async () => {
     const fixture = await createDictationFixture()
     const { dictationId } = await interruptDictation(fixture)

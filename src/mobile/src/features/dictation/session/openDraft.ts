@@ -13,7 +13,10 @@ import type { DictationDependencies, Session } from './types'
 export interface Draft {
   file: RecordingFile
   language: string
-  /** Stores the row that lets the next launch recover the audio. */
+  /**
+   * Stores the status `recording`. The next launch recovers such a row, and History hides
+   * it, so that it cannot be deleted while a session will write it again.
+   */
   markRecording(): Promise<void>
   /** Stores the text, then deletes the audio. */
   complete(result: Pick<Dictation, 'text' | 'language'>): Promise<void>

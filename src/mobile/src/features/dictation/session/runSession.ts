@@ -94,17 +94,22 @@ async function processDraft(
   )
   transcription.advance(draft.file.getSampleCount())
 
+  async function collectAudio(): Promise<number> {
+    if (session.mode === 'finish') {
+      await draft.markRecording()
+      return draft.file.getSampleCount()
+    }
+    return enqueueRecording(() =>
+      recordAudio(dependencies, {
+        session,
+        draft,
+        onWritten: transcription.advance,
+      })
+    )
+  }
+
   try {
-    const sampleCount =
-      session.mode === 'finish'
-        ? draft.file.getSampleCount()
-        : await enqueueRecording(() =>
-            recordAudio(dependencies, {
-              session,
-              draft,
-              onWritten: transcription.advance,
-            })
-          )
+    const sampleCount = await collectAudio()
     return await lifecycle.runBackgroundTask(() =>
       completeDraft(session, draft, transcription, sampleCount)
     )
