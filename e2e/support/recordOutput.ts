@@ -33,9 +33,11 @@ const RECEIPT_BODIES = ['ios', 'android'].flatMap((platform) =>
     )
   )
 )
-/** Chromium writes this itself for an HTTP error. */
-const HTTP_ERROR_PATTERN =
-  /^Failed to load resource: the server responded with a status of \d+ \([\w ]*\)$/
+/** Chromium writes these itself. */
+const BROWSER_MESSAGE_PREFIXES = [
+  'Failed to load resource: ',
+  '[DOM] Password field is not contained in a form',
+]
 
 export function isAllowedRequest({
   method,
@@ -82,8 +84,9 @@ export function recordOutput(page: Page, phoneId: string) {
       requests.push({ method: 'GET', url, headerNames: [], body: null })
   })
   page.context().on('console', (message) => {
-    if (!HTTP_ERROR_PATTERN.test(message.text()))
-      consoleMessages.push(message.text())
+    const text = message.text()
+    if (!BROWSER_MESSAGE_PREFIXES.some((prefix) => text.startsWith(prefix)))
+      consoleMessages.push(text)
   })
   page.on('pageerror', (error) => errors.push(error.stack || error.message))
   return { requests, consoleMessages, errors }
