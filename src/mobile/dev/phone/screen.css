@@ -40,13 +40,16 @@ textarea,
 .large-text #root :is([dir='auto']:not([style*='Lucide']), input, textarea) {
   zoom: 2;
 }
-.large-text [role='heading'] {
-  zoom: min(2, 39px / 1em) !important;
+/* The limits that the app sets with maxFontSizeMultiplier and allowFontScaling. */
+.large-text [role='heading'][style*='font-size: 25px'] {
+  zoom: 1.56 !important;
 }
+.large-text [role='heading'][style*='font-size: 30px'],
 .large-text [data-testid='stack-title'] {
   zoom: 1.3 !important;
 }
-.large-text :is(a[role='tab'] [dir='auto'], [role='timer'][dir='auto']) {
+.large-text :is(a[role='tab'], [data-testid='keyboard']) [dir='auto'],
+.large-text [role='timer'][dir='auto'] {
   zoom: 1 !important;
 }
 div:has(> input[role='switch']) {

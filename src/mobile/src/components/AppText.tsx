@@ -1,44 +1,11 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, Text } from 'react-native'
+import { Text } from 'react-native'
 import type { TextProps, TextStyle } from 'react-native'
 import { useColors } from './colors'
 import type { ColorName } from './colors'
 import { MAX_TEXT_SCALE } from './metrics'
 
-// Large variants grow less than body text, as the systems' own do, and stay larger than it.
-const MAX_FONT_SIZE = 39
-
-interface AppTextProps extends TextProps {
-  variant?: keyof typeof typography
-  color?: ColorName
-  align?: TextStyle['textAlign']
-}
-
-export function AppText({
-  variant = 'body',
-  color = 'textPrimary',
-  align,
-  style,
-  ...textProps
-}: AppTextProps): ReactElement {
-  const colors = useColors()
-  return (
-    <Text
-      maxFontSizeMultiplier={Math.min(
-        MAX_TEXT_SCALE,
-        MAX_FONT_SIZE / typography[variant].fontSize
-      )}
-      style={[
-        typography[variant],
-        { color: colors[color], textAlign: align },
-        style,
-      ]}
-      {...textProps}
-    />
-  )
-}
-
-const typography = StyleSheet.create({
+const TYPOGRAPHY = {
   title: {
     fontSize: 30,
     lineHeight: 36,
@@ -57,4 +24,37 @@ const typography = StyleSheet.create({
   bodyStrong: { fontSize: 15, lineHeight: 21, fontWeight: '600' },
   caption: { fontSize: 13, lineHeight: 18 },
   captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
-})
+} satisfies Record<string, TextStyle>
+
+// Large variants grow less than body text, as the systems' own do, and stay larger than it.
+const MAX_FONT_SIZE = 39
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof TYPOGRAPHY
+  color?: ColorName
+  align?: TextStyle['textAlign']
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'textPrimary',
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const colors = useColors()
+  return (
+    <Text
+      maxFontSizeMultiplier={Math.min(
+        MAX_TEXT_SCALE,
+        MAX_FONT_SIZE / TYPOGRAPHY[variant].fontSize
+      )}
+      style={[
+        TYPOGRAPHY[variant],
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
+      {...textProps}
+    />
+  )
+}

@@ -19,8 +19,10 @@ export interface RowProps {
   badge?: ReactNode
   /** The current choice of the setting that the row opens. */
   valueText?: string
-  /** A switch or button with its own touch target. It replaces the chevron. */
+  /** A switch or icon button with its own touch target. It replaces the chevron. */
   control?: ReactNode
+  /** A labeled button. With large text it moves below the texts. */
+  button?: ReactNode
   /** False for a row that acts instead of opening something. */
   hasChevron?: boolean
   onPress?(): void
@@ -35,6 +37,7 @@ export function Row({
   badge,
   valueText,
   control,
+  button,
   hasChevron = true,
   onPress,
 }: RowProps): ReactElement {
@@ -67,7 +70,7 @@ export function Row({
     </>
   )
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isCompact && styles.compactRow]}>
       {onPress ? (
         <AppPressable onPress={() => onPress()} style={styles.content}>
           {content}
@@ -79,6 +82,9 @@ export function Row({
         <View style={styles.content}>{content}</View>
       )}
       {control}
+      {button ? (
+        <View style={isCompact && styles.buttonBelow}>{button}</View>
+      ) : null}
     </View>
   )
 }
@@ -90,6 +96,8 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingHorizontal: 14,
   },
+  compactRow: { flexWrap: 'wrap', rowGap: 0 },
+  buttonBelow: { width: '100%', paddingBottom: 12 },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -34,5 +34,5 @@ const styles = StyleSheet.create({
     marginTop: -4,
     marginBottom: -12,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 8 },
 })

@@ -52,7 +52,7 @@ function IncompleteRow({ dictation }: { dictation: Dictation }): ReactElement {
       tone={hasFailed ? 'danger' : 'warning'}
       title={t(hasFailed ? 'recovery.failed' : 'recovery.unfinished')}
       subtitle={`${formatShortDay(new Date(dictation.createdAt))} · ${formatElapsedTime(dictation.durationSec)}`}
-      control={
+      button={
         <Button
           variant="secondary"
           size="small"

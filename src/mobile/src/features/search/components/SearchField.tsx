@@ -24,7 +24,7 @@ export function SearchField({
       ref={ref}
       isLabelHidden
       label={label}
-      placeholder={label}
+      placeholder={t('search.label')}
       role="searchbox"
       icon="search"
       autoCapitalize="none"
