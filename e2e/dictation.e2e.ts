@@ -1,13 +1,8 @@
 import { readdir } from 'node:fs/promises'
 import { join } from 'node:path'
 import { it } from 'vitest'
-import { DICTATION_AUDIO_DIRECTORY } from '@/features/dictation/storage/audioPaths'
-import {
-  dictateClip,
-  getLatestResult,
-  recordClip,
-  startRecording,
-} from './support/dictateClip'
+import { DICTATION_AUDIO_DIRECTORY } from '@/features/dictation/storage/dictationPaths'
+import { dictateClip, getLatestResult, recordClip } from './support/dictateClip'
 import { expect, openPhone } from './support/openPhone'
 
 const MESSAGE_PATTERN =
@@ -32,17 +27,15 @@ it('First model download', async () => {
 
 it('continues a dictation after a call', async () => {
   const phone = await openPhone({ installed: ['Micro'] })
-  await startRecording(phone)
-  await phone.playClip('call-kwan.wav')
+  await recordClip(phone, 'call-kwan.wav')
   await phone.page.getByLabel('Incoming call').check()
   await expect(phone.getText('The microphone was interrupted')).toBeVisible()
   await phone.page.getByLabel('Incoming call').uncheck()
 
-  await startRecording(phone, 'Continue recording')
-  await phone.playClip('message.wav')
+  await recordClip(phone, 'message.wav', 'Continue recording')
   await phone.pressButton('Stop')
 
-  await expect(getLatestResult(phone)).toHaveValue(/^Call .*save me a seat/)
+  await expect(getLatestResult(phone)).toHaveValue(/^Call\b.*save me a seat/)
 })
 
 it('lets a free user finish a dictation after a force quit', async () => {
@@ -88,7 +81,7 @@ it('explains a denied microphone, and records once it is allowed', async () => {
 
   await phone.pressButton('Open Settings')
   await phone.answerDialog('Allow')
-  await startRecording(phone)
+  await phone.pressButton('Dictate')
 
   await expect(phone.getText('Listening…')).toBeVisible()
 })

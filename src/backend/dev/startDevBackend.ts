@@ -1,6 +1,6 @@
 import cors from '@fastify/cors'
 import type { SpeechModel } from '@orbquill/contracts/catalog'
-import { mapFiles } from '@orbquill/contracts/languagePacks'
+import { mapPackFiles } from '@orbquill/contracts/languagePacks'
 import type { LanguagePack } from '@orbquill/contracts/languagePacks'
 import { prepareSpeechModel } from '../../../dev/speech/prepareSpeechModel'
 import {
@@ -68,14 +68,10 @@ function publishPack(
   pack: LanguagePack,
   { publishOnDemand }: FilePublisher
 ): LanguagePack {
-  const models = pack.models.map((model) => ({
-    ...model,
-    files: mapFiles(model, (file) =>
-      publishOnDemand(file, async () => {
-        await prepareModel(model)
-        return getCachePath(file)
-      })
-    ),
-  }))
-  return { ...pack, models }
+  return mapPackFiles(pack, (file, model) =>
+    publishOnDemand(file, async () => {
+      await prepareModel(model)
+      return getCachePath(file)
+    })
+  )
 }

@@ -66,6 +66,17 @@ export function mapFiles<Result>(
   }
 }
 
+export function mapPackFiles(
+  pack: LanguagePack,
+  mapFile: (file: RemoteFile, model: TranslationModel) => RemoteFile
+): LanguagePack {
+  const models = pack.models.map((model) => ({
+    ...model,
+    files: mapFiles(model, (file) => mapFile(file, model)),
+  }))
+  return { ...pack, models }
+}
+
 /** A file that two models share is listed once. */
 export function listPackFiles({
   models,

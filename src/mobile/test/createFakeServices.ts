@@ -1,6 +1,4 @@
-import type { AxiosInstance } from 'axios'
 import { vi } from 'vitest'
-import { createHttpClient } from '@/api/createHttpClient'
 import type { AppServices } from '@/services/AppServices'
 import { createEmitter } from '@/utils/createEmitter'
 import { verifyCannedToken } from '../../backend/dev/verifyCannedToken'
@@ -10,6 +8,7 @@ import { createFakeDocumentPicker } from './backup/createFakeDocumentPicker'
 import { createFakeShareSheet } from './backup/createFakeShareSheet'
 import { createFakeDevice } from './createFakeDevice'
 import { createFakeFileStore } from './createFakeFileStore'
+import { createFakeHttpClient } from './createFakeHttpClient'
 import { createFakeKeyValueStorage } from './createFakeKeyValueStorage'
 import { createFakeLifecycle } from './createFakeLifecycle'
 import { createFakeMicrophone } from './createFakeMicrophone'
@@ -36,15 +35,6 @@ const BACKEND_ROUTES: Record<string, (requestBody: string) => unknown> = {
     verifyCannedToken(JSON.parse(requestBody).token),
 }
 
-function createFakeHttpClient(): AxiosInstance {
-  const httpClient = createHttpClient('https://backend.test')
-  httpClient.defaults.adapter = async (config) => {
-    const data = await BACKEND_ROUTES[config.url!](config.data)
-    return { data, status: 200, statusText: 'OK', headers: {}, config }
-  }
-  return httpClient
-}
-
 /** A new installation on an online phone, with every permission granted and no purchase. */
 export function createFakeServices() {
   const fileStore = createFakeFileStore()
@@ -69,7 +59,9 @@ export function createFakeServices() {
     fileStore,
     geolocation: { requestFix: async () => null },
     haptics: { play() {} },
-    httpClient: createFakeHttpClient(),
+    httpClient: createFakeHttpClient(({ url, data }) =>
+      BACKEND_ROUTES[url!](data)
+    ),
     keepAwake: { setEnabled() {} },
     keyValueStorage: createFakeKeyValueStorage(),
     lifecycle: createFakeLifecycle(),

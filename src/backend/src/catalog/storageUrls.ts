@@ -1,5 +1,5 @@
 import type { RemoteFile, SpeechModel } from '@orbquill/contracts/catalog'
-import { mapFiles } from '@orbquill/contracts/languagePacks'
+import { mapPackFiles } from '@orbquill/contracts/languagePacks'
 import type { LanguagePack } from '@orbquill/contracts/languagePacks'
 
 /**
@@ -27,9 +27,5 @@ export function relocatePack(
   pack: LanguagePack,
   storageUrl: string | undefined
 ): LanguagePack {
-  const models = pack.models.map((model) => ({
-    ...model,
-    files: mapFiles(model, (file) => relocateFile(file, storageUrl)),
-  }))
-  return { ...pack, models }
+  return mapPackFiles(pack, (file) => relocateFile(file, storageUrl))
 }

@@ -1,5 +1,5 @@
 import type { Dictation } from '@/features/dictation/dictationSchema'
-import { createInsertStatement } from '@/features/dictation/storage/dictationRows'
+import { createDictationInsertStatement } from '@/features/dictation/storage/dictationRows'
 import type { Meeting } from '@/features/meetings/meetingSchema'
 import { createMeetingInsertStatement } from '@/features/meetings/storage/meetingRows'
 import type { Place } from '@/features/places/placeSchema'
@@ -18,7 +18,7 @@ export function insertRecords(
 ): Promise<void> {
   return database.executeTransaction([
     ...places.map(createPlaceInsertStatement),
-    ...dictations.map(createInsertStatement),
+    ...dictations.map(createDictationInsertStatement),
     ...meetings.map(createMeetingInsertStatement),
   ])
 }

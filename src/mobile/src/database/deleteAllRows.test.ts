@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { expect, it } from 'vitest'
-import { createInsertStatement } from '@/features/dictation/storage/dictationRows'
+import { createDictationInsertStatement } from '@/features/dictation/storage/dictationRows'
 import { createMeetingInsertStatement } from '@/features/meetings/storage/meetingRows'
 import { createSearchIndexer } from '@/features/search/createSearchIndexer'
 import { createTemporaryDirectory } from '../../test/createTemporaryDirectory'
@@ -44,7 +44,7 @@ it('keeps the counter that detects a later bulk deletion', async () => {
 it('leaves no text in the database file, search index included', async () => {
   const { database, hasText } = await createFileDatabase()
   await database.executeTransaction([
-    createInsertStatement(createDictation({ text: 'call zebulon' })),
+    createDictationInsertStatement(createDictation({ text: 'call zebulon' })),
     createMeetingInsertStatement(createMeeting({ title: 'about zebulon' })),
   ])
   await createSearchIndexer(database).updateIndex()
@@ -75,7 +75,7 @@ it('empties tables that it has never seen, whatever their foreign keys', async (
 it('deletes nothing when one table cannot be emptied', async () => {
   const database = await createTestDatabase()
   await database.executeTransaction([
-    createInsertStatement(createDictation()),
+    createDictationInsertStatement(createDictation()),
     createMeetingInsertStatement(createMeeting()),
     {
       sql: `CREATE TRIGGER fail BEFORE DELETE ON dictations BEGIN SELECT RAISE(ABORT, 'I/O error'); END`,

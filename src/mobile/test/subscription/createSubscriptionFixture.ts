@@ -1,11 +1,11 @@
 import type { Receipt } from '@orbquill/contracts/entitlement'
 import { AxiosError } from 'axios'
 import { onTestFinished, vi } from 'vitest'
-import { createHttpClient } from '@/api/createHttpClient'
 import { createSubscription } from '@/features/subscription/createSubscription'
 import { getSubscriptionStatus } from '@/features/subscription/getSubscriptionStatus'
 import { waitForDelay } from '@/utils/timers'
 import { verifyCannedToken } from '../../../backend/dev/verifyCannedToken'
+import { createFakeHttpClient } from '../createFakeHttpClient'
 import { createFakeKeyValueStorage } from '../createFakeKeyValueStorage'
 import { createFakeLifecycle } from '../createFakeLifecycle'
 import { createFakeNetwork } from '../createFakeNetwork'
@@ -13,7 +13,6 @@ import { createFakeBilling } from './createFakeBilling'
 
 function createFakeBackend() {
   const backend = {
-    httpClient: createHttpClient('https://backend.test'),
     receivedReceipts: [] as Receipt[],
     delayMs: 0,
     isReachable: true,
@@ -21,24 +20,23 @@ function createFakeBackend() {
       token: string
     ) => Promise<unknown>,
   }
-  backend.httpClient.defaults.adapter = async (config) => {
+  const httpClient = createFakeHttpClient(async (config) => {
     const { delayMs, isReachable } = backend
     const timeoutMs = config.timeout || Infinity
     const receipt: Receipt = JSON.parse(config.data)
     backend.receivedReceipts.push(receipt)
     if (delayMs > 0) await waitForDelay(Math.min(delayMs, timeoutMs))
     if (!isReachable || delayMs > timeoutMs) throw new AxiosError('no response')
-    const data = await backend.createResponseBody(receipt.token)
-    return { data, status: 200, statusText: 'OK', headers: {}, config }
-  }
-  return backend
+    return backend.createResponseBody(receipt.token)
+  })
+  return { backend, httpClient }
 }
 
 /** Launches the subscription on fake timers, and waits for its first check. */
 export async function createSubscriptionFixture(receipts: Receipt[] = []) {
   vi.useFakeTimers()
   onTestFinished(() => void vi.useRealTimers())
-  const backend = createFakeBackend()
+  const { backend, httpClient } = createFakeBackend()
   const keyValueStorage = createFakeKeyValueStorage()
 
   async function launchApp() {
@@ -52,7 +50,7 @@ export async function createSubscriptionFixture(receipts: Receipt[] = []) {
     }
     const subscription = await createSubscription({
       ...services,
-      httpClient: backend.httpClient,
+      httpClient,
       keyValueStorage,
     })
     await vi.advanceTimersByTimeAsync(0)

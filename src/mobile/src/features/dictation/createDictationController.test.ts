@@ -10,7 +10,7 @@ import {
 import { createSelectedModel } from '../../../test/models/createSelectedModel'
 import { dictationSchema } from './dictationSchema'
 import { MAX_DICTATION_SEC } from './dictationSettings'
-import { getAudioPath } from './storage/audioPaths'
+import { getDictationAudioPath } from './storage/dictationPaths'
 
 beforeEach(() => vi.useFakeTimers())
 afterEach(() => vi.useRealTimers())
@@ -110,7 +110,7 @@ describe('result', () => {
     const dictation = createDictation({ status: 'unfinished' })
     await repository.storeDictation(dictation)
     await fileStore.appendBytes(
-      getAudioPath(dictation.id),
+      getDictationAudioPath(dictation.id),
       new Uint8Array((MAX_DICTATION_SEC - 1.25) * 32_000)
     )
 

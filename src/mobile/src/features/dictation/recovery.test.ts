@@ -6,7 +6,7 @@ import {
   recordTwoSeconds,
   stopDictation,
 } from '../../../test/dictation/dictationSteps'
-import { getAudioPath } from './storage/audioPaths'
+import { getDictationAudioPath } from './storage/dictationPaths'
 
 const BYTES_PER_SECOND = 32_000
 
@@ -18,9 +18,9 @@ it('writes audio to disk as it is spoken', async () => {
 
   const { dictationId } = await recordTwoSeconds(fixture)
 
-  expect(await fixture.fileStore.getFileSize(getAudioPath(dictationId))).toBe(
-    2 * BYTES_PER_SECOND
-  )
+  expect(
+    await fixture.fileStore.getFileSize(getDictationAudioPath(dictationId))
+  ).toBe(2 * BYTES_PER_SECOND)
 })
 
 describe('a call', () => {
@@ -141,9 +141,9 @@ describe('Resume', () => {
     expect(await fixture.repository.getDictation(dictationId)).toMatchObject({
       status: 'unfinished',
     })
-    expect(await fixture.fileStore.getFileSize(getAudioPath(dictationId))).toBe(
-      2 * BYTES_PER_SECOND
-    )
+    expect(
+      await fixture.fileStore.getFileSize(getDictationAudioPath(dictationId))
+    ).toBe(2 * BYTES_PER_SECOND)
   })
 
   it('leaves a dictation that is already done as it is', async () => {

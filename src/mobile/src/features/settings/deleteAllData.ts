@@ -1,6 +1,6 @@
 import { deleteAllRows } from '@/database/deleteAllRows'
 import type { DictationController } from '@/features/dictation/createDictationController'
-import { DICTATION_AUDIO_DIRECTORY } from '@/features/dictation/storage/audioPaths'
+import { DICTATION_AUDIO_DIRECTORY } from '@/features/dictation/storage/dictationPaths'
 import type { HandoffServer } from '@/features/handoff/startHandoffServer'
 import type { KeyboardMode } from '@/features/keyboardMode/createKeyboardMode'
 import type { KeyboardSettings } from '@/features/keyboardSettings/createKeyboardSettings'

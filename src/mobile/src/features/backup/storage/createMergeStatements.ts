@@ -1,4 +1,4 @@
-import { createInsertStatement } from '@/features/dictation/storage/dictationRows'
+import { createDictationInsertStatement } from '@/features/dictation/storage/dictationRows'
 import { createMeetingInsertStatement } from '@/features/meetings/storage/meetingRows'
 import { createPlaceInsertStatement } from '@/features/places/storage/placeRows'
 import { createTermMergeStatement } from '@/features/vocabulary/storage/termRows'
@@ -98,7 +98,7 @@ export async function createMergeStatements(
   // Places precede the recordings, because a trigger clears a reference to an absent place.
   await addUpserts('places', createPlaceInsertStatement)
   await addUpserts('dictations', (dictation) =>
-    createInsertStatement({
+    createDictationInsertStatement({
       ...dictation,
       status: 'done',
       audioPath: null,

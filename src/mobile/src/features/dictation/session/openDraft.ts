@@ -5,7 +5,7 @@ import type { SelectedModel } from '@/features/models/types'
 import { SAMPLE_RATE } from '@/services/Microphone'
 import type { Dictation } from '../dictationSchema'
 import { resolveLanguage } from '../dictationSettings'
-import { getAudioPath } from '../storage/audioPaths'
+import { getDictationAudioPath } from '../storage/dictationPaths'
 import { CancellationError } from './createSessionControls'
 import type { DictationDependencies, Session } from './types'
 
@@ -62,7 +62,7 @@ function createStoredDraft(
       text,
       wordCount: countWords(text),
       durationSec: file.getSampleCount() / SAMPLE_RATE,
-      audioPath: status === 'done' ? null : getAudioPath(dictation.id),
+      audioPath: status === 'done' ? null : getDictationAudioPath(dictation.id),
       updatedAt: new Date().toISOString(),
     }
   }
@@ -156,7 +156,10 @@ export async function openDraft(
     throw new CancellationError()
 
   const language = resolveLanguage(dictation.language, model)
-  const file = await openRecordingFile(fileStore, getAudioPath(dictation.id))
+  const file = await openRecordingFile(
+    fileStore,
+    getDictationAudioPath(dictation.id)
+  )
   return session.request.isPrivate
     ? createPrivateDraft(file, language)
     : createStoredDraft(dependencies, { ...dictation, modelId, language }, file)

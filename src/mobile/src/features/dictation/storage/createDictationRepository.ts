@@ -9,10 +9,10 @@ import { countWords } from '@/features/formatting/countWords'
 import type { AppServices } from '@/services/AppServices'
 import type { SqlValue } from '@/services/Database'
 import type { Dictation, DictationPlace } from '../dictationSchema'
-import { getAudioPath } from './audioPaths'
+import { getDictationAudioPath } from './dictationPaths'
 import { createAddWordsStatement, readWordCount } from './dailyWordCounts'
 import {
-  createInsertStatement,
+  createDictationInsertStatement,
   createDictationUpsertStatement,
   DICTATION_COLUMNS,
   parseDictationRow,
@@ -89,7 +89,7 @@ export function createDictationRepository(
       ]),
     restoreResult: (dictation) =>
       commitStatements([
-        createInsertStatement(dictation),
+        createDictationInsertStatement(dictation),
         {
           sql: 'INSERT OR IGNORE INTO latest_result VALUES (1, ?)',
           parameters: [dictation.id],
@@ -102,7 +102,7 @@ export function createDictationRepository(
       updateDictation(id, { place_id: placeId, lat, lon }),
     async deleteDictation(id) {
       // The audio goes first: on a full disk, that frees the space that the commit needs.
-      await fileStore.deleteFile(getAudioPath(id))
+      await fileStore.deleteFile(getDictationAudioPath(id))
       await commitStatements([createDeleteStatement('dictations', id)])
     },
   }

@@ -13,7 +13,9 @@ export function parseDictationRow(row: DictationRow): Dictation {
   return { ...row, isSaved: row.isSaved === 1 }
 }
 
-export function createInsertStatement(dictation: Dictation): SqlStatement {
+export function createDictationInsertStatement(
+  dictation: Dictation
+): SqlStatement {
   return {
     sql: `INSERT INTO dictations (id, text, created_at, updated_at, duration_sec, model_id,
         language, source_app, status, audio_path, place_id, lat, lon, word_count, is_saved)
@@ -42,7 +44,7 @@ export function createInsertStatement(dictation: Dictation): SqlStatement {
 export function createDictationUpsertStatement(
   dictation: Dictation
 ): SqlStatement {
-  const { sql, parameters } = createInsertStatement(dictation)
+  const { sql, parameters } = createDictationInsertStatement(dictation)
   return {
     sql: `${sql} ON CONFLICT (id) DO UPDATE SET text = excluded.text,
       updated_at = excluded.updated_at, duration_sec = excluded.duration_sec,

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest'
 import { createDictation } from '../../../../test/dictation/createDictation'
 import { createDictationFixture } from '../../../../test/dictation/createDictationFixture'
 import type { Dictation } from '../dictationSchema'
-import { getAudioPath } from './audioPaths'
+import { getDictationAudioPath } from './dictationPaths'
 import { recoverDictations } from './recoverDictations'
 
 async function recoverDictation(status: Dictation['status'], audioSec: number) {
@@ -10,7 +10,7 @@ async function recoverDictation(status: Dictation['status'], audioSec: number) {
   const dictation = createDictation({ status, durationSec: 0 })
   await repository.storeDictation(dictation)
   await fileStore.appendBytes(
-    getAudioPath(dictation.id),
+    getDictationAudioPath(dictation.id),
     new Uint8Array(audioSec * 32_000)
   )
 

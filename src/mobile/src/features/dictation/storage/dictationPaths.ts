@@ -1,5 +1,5 @@
 export const DICTATION_AUDIO_DIRECTORY = 'dictations'
 
-export function getAudioPath(dictationId: string): string {
+export function getDictationAudioPath(dictationId: string): string {
   return `${DICTATION_AUDIO_DIRECTORY}/${dictationId}.pcm`
 }
