@@ -92,9 +92,9 @@ it('saves no dictation from a private field', async () => {
   const keyboard = await openKeyboard(phone, 'Private')
 
   await keyboard.startDictation()
-  await phone.playClip('call-kwan.wav')
+  await phone.playClip('message.wav')
   await keyboard.getElement('voice-done').click()
-  await expect(keyboard.field).toHaveValue(/^Call/i)
+  await expect(keyboard.field).toHaveValue(/running a little late/)
 
   await phone.openTab('History')
   await expect(phone.getText('Nothing here yet')).toBeVisible()

@@ -46,8 +46,7 @@ it('Meeting consent and sections', async () => {
   const phone = await openRecorder()
   await expect(phone.getButton('Start')).toBeDisabled()
 
-  await startMeeting(phone)
-  await phone.playClip('stand-up.wav')
+  await phone.playClip('stand-up.wav', () => startMeeting(phone))
   await expect(phone.app.getByRole('timer')).toHaveText(/0:[3-5]\d|[1-9]:\d\d/)
   await phone.pressButton('Stop')
 

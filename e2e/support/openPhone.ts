@@ -54,10 +54,18 @@ function createControls(page: Page) {
       await openTab('Settings')
       await getButton(name).click()
     },
-    /** Resolves when the microphone has delivered the clip's last sample. */
-    async playClip(fileName: string) {
+    /**
+     * Resolves when the microphone has delivered the clip's last sample. With `openMicrophone`,
+     * the clip starts at the recording's first sample, so the engine hears the same on every run.
+     */
+    async playClip(fileName: string, openMicrophone?: () => Promise<void>) {
+      const status = page.getByRole('status')
       await pressPanelButton(`Play ${fileName}`)
-      await expect(page.getByRole('status')).toHaveText('The clip has ended.')
+      if (openMicrophone) {
+        await expect(status).toHaveText('It plays when a dictation starts.')
+        await openMicrophone()
+      }
+      await expect(status).toHaveText('The clip has ended.')
     },
     async restartApp() {
       await pressPanelButton('Force quit')

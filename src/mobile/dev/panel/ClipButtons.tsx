@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react'
 import type { ReactElement } from 'react'
 import { useStore } from 'zustand'
-import { clipChannel, clipEndChannel } from '../phone/phoneEvents'
-import type { ClipEnd } from '../phone/phoneEvents'
+import { clipChannel, clipStatusChannel } from '../phone/phoneEvents'
+import type { ClipStatus } from '../phone/phoneEvents'
 import { phoneStore } from '../phone/phoneStore'
 
 const CLIP_URLS = import.meta.glob<string>('./*.wav', {
@@ -14,23 +14,25 @@ const CLIP_URLS = import.meta.glob<string>('./*.wav', {
 
 const STATUS_TEXTS = {
   idle: 'Start a dictation, then play a clip.',
+  loading: 'Loading the clip…',
+  queued: 'It plays when a dictation starts.',
   playing: 'Playing into the microphone…',
   finished: 'The clip has ended.',
-  microphoneClosed: 'The microphone is closed.',
+  stopped: 'The clip was cut short.',
 }
 
 export function ClipButtons(): ReactElement {
   const [status, setStatus] = useState<keyof typeof STATUS_TEXTS>('idle')
   const isAppRunning = useStore(phoneStore, (phone) => phone.isAppRunning)
-  if (status === 'playing' && !isAppRunning) setStatus('microphoneClosed')
+  if (status !== 'idle' && !isAppRunning) setStatus('idle')
 
   useEffect(() => {
-    clipEndChannel.onmessage = ({ data }: MessageEvent<ClipEnd>) =>
+    clipStatusChannel.onmessage = ({ data }: MessageEvent<ClipStatus>) =>
       setStatus(data)
   }, [])
 
   function playClip(url: string): void {
-    setStatus('playing')
+    setStatus('loading')
     clipChannel.postMessage(url)
   }
 

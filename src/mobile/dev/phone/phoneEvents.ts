@@ -4,9 +4,9 @@ import { phoneStore } from './phoneStore'
 export const linkChannel = new BroadcastChannel('link')
 export const clipChannel = new BroadcastChannel('clip')
 
-export type ClipEnd = 'finished' | 'microphoneClosed'
-/** Carries a `ClipEnd` back to the panel. */
-export const clipEndChannel = new BroadcastChannel('clipEnd')
+export type ClipStatus = 'queued' | 'playing' | 'finished' | 'stopped'
+/** Carries a `ClipStatus` back to the panel. */
+export const clipStatusChannel = new BroadcastChannel('clipStatus')
 
 export function openAppLink(url: string): void {
   if (phoneStore.getState().isAppRunning) {

@@ -1,8 +1,8 @@
 import type { Microphone, MicrophoneListener } from '@/services/Microphone'
 import { SAMPLE_RATE } from '@/services/Microphone'
 import { convertToPcm16 } from '@/utils/convertToPcm16'
-import { clipChannel, clipEndChannel } from '../phone/phoneEvents'
-import type { ClipEnd } from '../phone/phoneEvents'
+import { clipChannel, clipStatusChannel } from '../phone/phoneEvents'
+import type { ClipStatus } from '../phone/phoneEvents'
 import { phoneStore, subscribeToPhoneValue } from '../phone/phoneStore'
 
 const BUFFER_DURATION_MS = 100
@@ -48,15 +48,19 @@ async function loadClip(url: string): Promise<Float32Array> {
   ).getChannelData(0)
 }
 
+function publishClipStatus(status: ClipStatus): void {
+  clipStatusChannel.postMessage(status)
+}
+
 /** Delivers silence or the computer's microphone, replaced by a clip while the panel plays one. */
 export function createPreviewMicrophone(): Microphone {
   let capture: { listener: MicrophoneListener; stopSource: StopSource } | null =
     null
   let remainingClip: Float32Array | null = null
 
-  function endClip(reason: ClipEnd): void {
+  function endClip(status: ClipStatus): void {
     remainingClip = null
-    clipEndChannel.postMessage(reason)
+    publishClipStatus(status)
   }
 
   function deliverSamples(samples: Float32Array): void {
@@ -71,7 +75,7 @@ export function createPreviewMicrophone(): Microphone {
 
   clipChannel.onmessage = async ({ data: url }) => {
     remainingClip = await loadClip(url)
-    if (!capture) endClip('microphoneClosed')
+    publishClipStatus(capture ? 'playing' : 'queued')
   }
   subscribeToPhoneValue(
     (phone) => phone.isCallActive,
@@ -86,11 +90,12 @@ export function createPreviewMicrophone(): Microphone {
         ? startComputerSource
         : startSilentSource
       capture = { listener, stopSource: await startSource(deliverSamples) }
+      if (remainingClip) publishClipStatus('playing')
     },
     async stop() {
       capture?.stopSource()
       capture = null
-      if (remainingClip) endClip('microphoneClosed')
+      if (remainingClip) endClip('stopped')
     },
   }
 }
