@@ -2,6 +2,7 @@ import { concatenateSamples } from '@/features/speech/concatenateSamples'
 import { SAMPLE_RATE } from '@/services/Microphone'
 import { loadWhisperContext } from '@/services/whisper/loadWhisperRecognizer'
 import { copyToPcmBuffer } from '@/services/whisper/WhisperBinding'
+import { getCpuMs } from '../benchmark/cpuTime'
 import { THREAD_COUNT } from './createNodeTranscriber'
 import { loadNodeBinding } from './loadNodeBinding'
 import { paceBuffers } from './paceBuffers'
@@ -20,16 +21,11 @@ export interface Recording {
 interface BatchResult {
   batchText: string
   batchMs: number
-  batchCpuSec: number
+  batchCpuMs: number
 }
 
 export interface Comparison extends PlayedDictation, BatchResult {
-  cpuSec: number
-}
-
-function getCpuSeconds(): number {
-  const { user, system } = process.cpuUsage()
-  return (user + system) / 1e6
+  cpuMs: number
 }
 
 /**
@@ -44,7 +40,7 @@ async function decodeBatch(
   const context = await loadWhisperContext(await loadNodeBinding(), modelPath)
   try {
     const startedAtMs = performance.now()
-    const startCpuSec = getCpuSeconds()
+    const startCpuMs = getCpuMs()
     const { result } = await context.transcribeData(copyToPcmBuffer(samples), {
       language,
       maxThreads: THREAD_COUNT,
@@ -52,7 +48,7 @@ async function decodeBatch(
     return {
       batchText: result.trim(),
       batchMs: performance.now() - startedAtMs,
-      batchCpuSec: getCpuSeconds() - startCpuSec,
+      batchCpuMs: getCpuMs() - startCpuMs,
     }
   } finally {
     await context.release()
@@ -71,11 +67,11 @@ export async function compareWithBatch(
   ])
   const batch = await decodeBatch(modelId, { samples, language })
 
-  const startCpuSec = getCpuSeconds()
+  const startCpuMs = getCpuMs()
   const dictation = await playDictation({
     modelId,
     language,
     buffers: paceBuffers([samples]),
   })
-  return { ...dictation, ...batch, cpuSec: getCpuSeconds() - startCpuSec }
+  return { ...dictation, ...batch, cpuMs: getCpuMs() - startCpuMs }
 }

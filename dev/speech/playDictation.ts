@@ -1,6 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
-import { join } from 'node:path'
 import { openRecordingFile } from '@/features/audio/openRecordingFile'
 import type { RecordingFile } from '@/features/audio/openRecordingFile'
 import {
@@ -12,6 +9,7 @@ import type { SpeechPipeline, Transcript } from '@/features/speech/types'
 import { createNodeFileStore } from '../../src/mobile/dev/node/createNodeFileStore'
 import { createFakeDevice } from '../../src/mobile/test/createFakeDevice'
 import { createFakeLifecycle } from '../../src/mobile/test/createFakeLifecycle'
+import { runInTemporaryDirectory } from '../benchmark/runInTemporaryDirectory'
 import { createNodeTranscriber } from './createNodeTranscriber'
 import { prepareSpeechModel } from './prepareSpeechModel'
 
@@ -70,16 +68,14 @@ export async function playDictation(
     device: createFakeDevice(),
     lifecycle,
   })
-  const directory = await mkdtemp(join(tmpdir(), 'orbquill-speech-'))
   try {
-    const file = await openRecordingFile(
-      createNodeFileStore(directory),
-      'dictation.pcm'
-    )
-    return await recordAndTranscribe(pipeline, file, options)
+    return await runInTemporaryDirectory(async (directory) => {
+      const fileStore = createNodeFileStore(directory)
+      const file = await openRecordingFile(fileStore, 'dictation.pcm')
+      return recordAndTranscribe(pipeline, file, options)
+    })
   } finally {
     // Releases the model, whose idle timer would keep the process alive.
     lifecycle.emitMemoryWarning()
-    await rm(directory, { recursive: true })
   }
 }

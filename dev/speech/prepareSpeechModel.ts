@@ -55,8 +55,7 @@ async function prepareFile(source: ModelSource): Promise<string> {
   return path
 }
 
-/** Caches Silero VAD on first use and returns its absolute path. */
-export function prepareVoiceDetector(): Promise<string> {
+function prepareVoiceDetector(): Promise<string> {
   return prepareFile({
     repository: 'ggml-org/whisper-vad',
     fileName: 'ggml-silero-v6.2.0.bin',

@@ -24,10 +24,6 @@ export function createModelFiles(modelId = 'micro'): ModelFiles {
   }
 }
 
-export function waitMs(durationMs: number) {
-  return new Promise<void>((resolve) => setTimeout(resolve, durationMs))
-}
-
 /** Distinct sentences of five words, or 2 s, each. */
 export function createSentences(count: number) {
   return Array.from(

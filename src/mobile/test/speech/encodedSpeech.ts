@@ -1,7 +1,7 @@
 import { concatenateSamples } from '@/features/speech/concatenateSamples'
 import { SAMPLE_RATE } from '@/services/Microphone'
 
-export const WORD_DURATION_SEC = 0.4
+const WORD_DURATION_SEC = 0.4
 
 /** A quiet but non-zero stretch before each word, as between the words of a phrase. */
 const WORD_GAP_LENGTH = 0.12 * SAMPLE_RATE

@@ -1,9 +1,9 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest'
 import { SAMPLE_RATE } from '@/services/Microphone'
+import { waitForDelay } from '@/utils/timers'
 import {
   createSentences,
   createSpeechFixture,
-  waitMs,
 } from '../../../test/speech/createSpeechFixture'
 import { decodeSpeech, encodeSpeech } from '../../../test/speech/encodedSpeech'
 import { ModelLoadError, TranscriptionCanceledError } from './types'
@@ -151,7 +151,7 @@ it('drops decoded speech that follows a late stop', async () => {
 
 it('holds the audio while the model takes 10 s to load', async () => {
   const { transcriber, dictateSamples } = createSpeechFixture()
-  transcriber.onLoad = () => waitMs(10_000)
+  transcriber.onLoad = () => waitForDelay(10_000)
 
   const { text } = await dictateSamples(
     encodeSpeech('Right away.', 0.5, 'And more.')
@@ -163,7 +163,7 @@ it('holds the audio while the model takes 10 s to load', async () => {
 it('loses no word on a phone that needs 9 s for each decode', async () => {
   const { transcriber, dictateSamples } = createSpeechFixture()
   transcriber.transcript = (samples) =>
-    waitMs(9_000).then(() => decodeSpeech(samples))
+    waitForDelay(9_000).then(() => decodeSpeech(samples))
   const sentences = createSentences(24)
 
   const { text } = await dictateSamples(
@@ -216,7 +216,7 @@ it('rejects a pending finish after a cancel', async () => {
 
 it('reports no text from a decode that ends after a cancel', async () => {
   const { transcriber, startRecording } = createSpeechFixture()
-  transcriber.transcript = () => waitMs(5_000).then(() => 'Hello.')
+  transcriber.transcript = () => waitForDelay(5_000).then(() => 'Hello.')
   const recording = startRecording(encodeSpeech('Hello.', 1))
   await recording.playAudio()
 

@@ -1,9 +1,9 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest'
 import type { Device } from '@/services/Device'
+import { waitForDelay } from '@/utils/timers'
 import {
   createSentences,
   createSpeechFixture,
-  waitMs,
 } from '../../../../test/speech/createSpeechFixture'
 import {
   decodeSpeech,
@@ -27,7 +27,7 @@ async function dictateOnSlowPhone(
   })
   lifecycle.setForeground(state === 'foreground')
   transcriber.transcript = async (samples) => {
-    await waitMs(1_500)
+    await waitForDelay(1_500)
     decodeTimesMs.push(Date.now())
     return decodeSpeech(samples)
   }
