@@ -1,6 +1,5 @@
 import { listPackFiles } from '@orbquill/contracts/languagePacks'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { IconTile } from '@/components/IconTile'
@@ -16,7 +15,6 @@ import type { PackItem } from '../listPackItems'
 import { PackAction } from './PackAction'
 
 export function PackRow({ item }: { item: PackItem }): ReactElement {
-  const { t } = useTranslation('translation')
   const { packLibrary } = useRuntime().translation
   const { pack, download, isInstalled } = item
   const name = useLanguageNames()(pack.code)
