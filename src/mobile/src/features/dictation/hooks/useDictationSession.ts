@@ -33,10 +33,17 @@ export interface DictationSession {
   cancel(): void
 }
 
-/** Drives the Dictation screen. A new dictation records at once, and a failed one is retried. */
-export function useDictationSession(
+interface DictationSessionOptions {
   resumedDictationId?: string
-): DictationSession {
+  /** Default: the dictation language setting. */
+  language?: string
+}
+
+/** Drives the Dictation screen. A new dictation records at once, and a failed one is retried. */
+export function useDictationSession({
+  resumedDictationId,
+  language,
+}: DictationSessionOptions): DictationSession {
   const { dictationController, dictationRepository, modelLibrary, services } =
     useRuntime()
   const navigation = useAppNavigation()
@@ -75,6 +82,7 @@ export function useDictationSession(
   async function recordDictation(dictation: Dictation | null): Promise<void> {
     const request: DictationRequest = {
       origin: 'app',
+      language,
       startedAtMs: Date.now(),
       onLevel: (level) => (levelRef.current = level),
     }
