@@ -1,5 +1,6 @@
 // Runs inside QuickJS; benchmark.ts bundles and starts it.
-import { drawOrb, ORB_COLORS, ORB_STYLES } from '@orbquill/orb'
+import { ORB_STYLES } from '@orbquill/contracts/appearance'
+import { drawOrb, ORB_COLORS } from '@orbquill/orb'
 import type { OrbStyle } from '@orbquill/orb'
 import { computePercentile, roundValue } from '../benchmark/statistics'
 

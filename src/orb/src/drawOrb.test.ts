@@ -1,6 +1,7 @@
+import { ORB_STYLES } from '@orbquill/contracts/appearance'
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
-import { drawOrb, ORB_STYLES } from './drawOrb'
+import { drawOrb } from './drawOrb'
 import type { OrbOptions } from './drawOrb'
 import type { Drawing, Shape } from './shapes'
 

@@ -1,3 +1,4 @@
+import type { Appearance } from '@orbquill/contracts/appearance'
 import { VIEW_BOX_SIZE } from './geometry'
 import { clampLevel } from './level'
 import { createPalette } from './palette'
@@ -8,9 +9,7 @@ import type { Frame } from './styles/frame'
 import { drawSphere } from './styles/sphere'
 import { drawVenom } from './styles/venom'
 
-export const ORB_STYLES = ['orbs', 'bloom', 'venom', 'bars'] as const
-
-export type OrbStyle = (typeof ORB_STYLES)[number]
+export type OrbStyle = Appearance['style']
 
 export interface OrbOptions {
   style: OrbStyle

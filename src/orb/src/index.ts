@@ -1,5 +1,5 @@
 export { addAlpha, splitAlpha } from './color'
-export { drawOrb, ORB_STYLES } from './drawOrb'
+export { drawOrb } from './drawOrb'
 export type { OrbStyle } from './drawOrb'
 export { smoothLevel } from './level'
 export { createPalette, ORB_COLORS } from './palette'
