@@ -3,6 +3,7 @@ import { drawOrb } from '@orbquill/orb'
 import type { Component, EngineContext, VoiceController } from '../engine/types'
 import type { Frame, ViewElement, ViewLayer } from '../protocol'
 import type { TypingController } from '../typing/createTypingController'
+import { isSecretField } from '../typing/fieldRules'
 import type { Suggestions } from '../typing/types'
 import { insetFrame, splitColumns } from '../utils/geometry'
 import { memoizeLast } from '../utils/memoizeLast'
@@ -108,7 +109,7 @@ export function createBar(
             context.getTheme(),
             pendingRemoval
           )
-      if (state.field.type === 'password') return [contentLayer]
+      if (isSecretField(state.field)) return [contentLayer]
       return [
         contentLayer,
         renderOrbLayer(orbFrame, preferences.get().appearance),

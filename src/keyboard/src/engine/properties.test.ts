@@ -38,7 +38,16 @@ const touchArbitrary = fc.record({
 const showArbitrary = fc.record({
   type: fc.constant('show'),
   field: fc
-    .constantFrom('text', 'text', 'email', 'url', 'number', 'phone', 'password')
+    .constantFrom(
+      'text',
+      'text',
+      'email',
+      'url',
+      'number',
+      'phone',
+      'password',
+      'pin'
+    )
     .map((type) => createField({ type })),
   editor: editorArbitrary,
   environment: environmentArbitrary,

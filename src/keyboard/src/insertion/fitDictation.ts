@@ -44,6 +44,7 @@ export function fitDictation({
         formatPhoneNumber(text, context.language) ?? fitQuery(text, context)
       )
     case 'password':
+    case 'pin':
       return ''
   }
 }

@@ -1,6 +1,6 @@
 import type { EngineContext } from '../engine/types'
 import { LANGUAGE_NAMES } from '../i18n/languages'
-import { isKeypadField } from '../layout/defineRows'
+import { isKeypadField } from '../layout/defineKeypadRows'
 import type { Key, Page, TextAction } from '../layout/types'
 import type {
   ElementAccessibility,

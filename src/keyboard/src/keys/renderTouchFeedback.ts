@@ -3,6 +3,7 @@ import type { EngineContext, TouchPoint } from '../engine/types'
 import type { TextKey } from '../layout/hitTesting'
 import type { Key } from '../layout/types'
 import type { ViewElement } from '../protocol'
+import { isSecretField } from '../typing/fieldRules'
 import { clamp } from '../utils/geometry'
 import { renderPopupSurface, renderPressedOverlay } from '../view/elements'
 import type { KeysSession } from './types'
@@ -38,7 +39,7 @@ export function renderKeyPreview(
 ): ViewElement[] {
   const isWide =
     key.frame.width > MAX_PREVIEWED_KEY_WIDTH || key.action.text.length > 1
-  if (isWide || context.state.field.type === 'password') {
+  if (isWide || isSecretField(context.state.field)) {
     return renderPressedKey(context, key)
   }
   const theme = context.getTheme()

@@ -1,8 +1,10 @@
 import type { Frame } from '../protocol'
 import { insetFrame, splitColumns, splitRows } from '../utils/geometry'
 import type { Metrics } from './computeMetrics'
-import { defineRows, isKeypadField, ROW_WIDTH } from './defineRows'
+import { isKeypadField } from './defineKeypadRows'
+import { defineRows } from './defineRows'
 import { isLetterKey } from './hitTesting'
+import { ROW_WIDTH } from './keyDefinitions'
 import type { KeyAction, Layout, LayoutOptions, Page } from './types'
 
 /** The extra gap between the letters and shift or backspace, in tenths of a row's width. */

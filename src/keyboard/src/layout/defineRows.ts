@@ -1,15 +1,18 @@
 import type { KeyboardLanguage } from '@orbquill/contracts/keyboardSettings'
-import type { FieldType } from '../protocol'
-import type { Extent } from '../utils/geometry'
 import { getAlternatives } from './alternatives'
+import { defineKeypadRows, isKeypadField } from './defineKeypadRows'
+import {
+  defineFunctionKey,
+  definePageKey,
+  defineTextKey,
+  ROW_WIDTH,
+} from './keyDefinitions'
 import type {
   FunctionKeyType,
   KeyDefinition,
   LayoutOptions,
   Page,
 } from './types'
-
-export const ROW_WIDTH = 10
 
 const LETTER_ROWS: Record<KeyboardLanguage, string[]> = {
   en: ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'],
@@ -23,30 +26,6 @@ const COUNTRY_DOMAINS: Record<KeyboardLanguage, string> = {
   fr: '.fr',
   de: '.de',
   es: '.es',
-}
-
-function defineTextKey(
-  text: string,
-  width: Extent,
-  alternatives: string[] = [],
-  isLetter = false
-): KeyDefinition {
-  return {
-    id: `key-${text}`,
-    action: { type: 'text', text, alternatives, isLetter },
-    width,
-  }
-}
-
-function defineFunctionKey(
-  type: FunctionKeyType,
-  width: Extent
-): KeyDefinition {
-  return { id: `key-${type}`, action: { type }, width }
-}
-
-function definePageKey(page: Page, width: Extent): KeyDefinition {
-  return { id: `key-${page}`, action: { type: 'page', page }, width }
 }
 
 function defineSymbolKeys(
@@ -143,32 +122,6 @@ function defineSymbolRows(
       defineFunctionKey('backspace', 1.5),
     ],
   ]
-}
-
-function defineKeypadRows({
-  fieldType,
-  hasGlobeKey,
-}: LayoutOptions): KeyDefinition[][] {
-  const isPhone = fieldType === 'phone'
-  const sideKeyWidth = 1.9
-  const sideKeys = [
-    isPhone
-      ? defineTextKey('+', sideKeyWidth, [...'-().,;'])
-      : defineTextKey('-', sideKeyWidth, [...'+:/%']),
-    defineFunctionKey(hasGlobeKey ? 'globe' : 'space', sideKeyWidth),
-    defineFunctionKey('backspace', sideKeyWidth),
-    defineFunctionKey('return', sideKeyWidth),
-  ]
-  return ['123', '456', '789', isPhone ? '*0#' : ',0.'].map(
-    (characters, rowIndex) => [
-      ...[...characters].map((character) => defineTextKey(character, 'fill')),
-      sideKeys[rowIndex],
-    ]
-  )
-}
-
-export function isKeypadField(fieldType: FieldType): boolean {
-  return fieldType === 'number' || fieldType === 'phone'
 }
 
 export function defineRows(

@@ -1,5 +1,6 @@
+/** `pin` is a password that has only digits. */
 export type FieldType =
-  'text' | 'email' | 'url' | 'search' | 'number' | 'phone' | 'password'
+  'text' | 'email' | 'url' | 'search' | 'number' | 'phone' | 'password' | 'pin'
 
 export type ReturnAction =
   'newline' | 'go' | 'search' | 'send' | 'next' | 'done'

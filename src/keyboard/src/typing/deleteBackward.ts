@@ -1,4 +1,5 @@
 import { getTrailingToken } from '../editor/textBoundaries'
+import { isSecretField } from './fieldRules'
 import { recordRevertedCorrection } from './learnedWords'
 import type { TypingSession } from './types'
 
@@ -21,7 +22,7 @@ export function deleteBackward(
     isKnown &&
     textBefore !== '' &&
     selectedText === '' &&
-    context.state.field.type !== 'password'
+    !isSecretField(context.state.field)
 
   if (!canVerifyText) {
     editor.deleteBackward()

@@ -5,6 +5,10 @@ export function isProseField({ type }: Field): boolean {
   return type === 'text' || type === 'search'
 }
 
+export function isSecretField({ type }: Field): boolean {
+  return type === 'password' || type === 'pin'
+}
+
 export function allowsSuggestions(field: Field): boolean {
   return isProseField(field) && field.allowsCorrection
 }

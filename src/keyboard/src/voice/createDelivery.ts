@@ -5,6 +5,7 @@ import type {
 } from '@orbquill/contracts/handoff'
 import type { EngineContext } from '../engine/types'
 import type { Field, KeyboardEvent } from '../protocol'
+import { isSecretField } from '../typing/fieldRules'
 import type { Inserter } from './createInserter'
 import type { Notices } from './createNotices'
 import { getVoiceLabels } from './labels/getVoiceLabels'
@@ -25,7 +26,7 @@ export interface Delivery {
 /** Text from a private field is shown only in a private field, and nothing beside a password. */
 export function canShowInField(response: FinalResponse, field: Field): boolean {
   const isPrivate = response.status === 'transcribed' && response.isPrivate
-  return field.type !== 'password' && (field.isPrivate || !isPrivate)
+  return !isSecretField(field) && (field.isPrivate || !isPrivate)
 }
 
 export function createDelivery(

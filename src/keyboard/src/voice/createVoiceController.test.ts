@@ -146,14 +146,24 @@ describe('the bar', () => {
     expect(keyboard.findElement('voice-accept')).toBeUndefined()
   })
 
-  it('holds an offer back until the keyboard leaves a password field', () => {
+  it.each(['password', 'pin'] as const)(
+    'shows no offer in a %s field',
+    (type) => {
+      const keyboard = createKeyboardWithOffer()
+
+      keyboard.showKeyboard({ type })
+
+      expect(keyboard.getElementText('voice-message')).toBeUndefined()
+    }
+  )
+
+  it('shows an offer after the keyboard leaves a password field', () => {
     const keyboard = createKeyboardWithOffer()
-
     keyboard.showKeyboard({ type: 'password' })
-    expect(keyboard.getElementText('voice-message')).toBeUndefined()
-
     keyboard.hideKeyboard()
+
     keyboard.showKeyboard()
+
     expect(keyboard.getElementText('voice-message')).toBe('Hello.')
   })
 

@@ -1,4 +1,5 @@
 import type { EngineContext } from '../../engine/types'
+import { isSecretField } from '../../typing/fieldRules'
 import type { Delivery } from '../createDelivery'
 import type { HandoffClient } from '../createHandoffClient'
 import type { Inserter } from '../createInserter'
@@ -22,7 +23,7 @@ export function selectBarContent(
   context: EngineContext,
   { client, delivery, inserter, notices }: BarSources
 ): BarContent | null {
-  if (context.state.field.type === 'password') return null
+  if (isSecretField(context.state.field)) return null
   const labels = getVoiceLabels(context)
 
   const isTranslating = client.getAttachedRequest()?.type === 'translation'
