@@ -62,3 +62,7 @@ it('does not match its own output', () => {
 it('prefers a replacement to a spelling of the same phrase', () => {
   expect(applyTerms('kwan', { kwan: 'Quan', Kwan: null })).toBe('Quan')
 })
+
+it('keeps a modifier letter apostrophe outside a match', () => {
+  expect(applyTerms('мʼясо kwan', { kwan: 'Quan' })).toBe('мʼясо Quan')
+})

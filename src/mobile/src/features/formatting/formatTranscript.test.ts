@@ -145,6 +145,43 @@ describe('a command word that can be a noun', () => {
   })
 })
 
+describe('a vocabulary phrase', () => {
+  function formatWithPhrase(transcript: string, phrase: string) {
+    return formatText(transcript, { terms: [{ phrase, replacement: null }] })
+  }
+
+  it.each([
+    ['Period Tracker', 'Open period Tracker', 'Open Period Tracker'],
+    ['Comma Coffee', 'Meet at comma coffee period', 'Meet at Comma Coffee.'],
+    ['Blue Comma', 'We hired blue comma', 'We hired Blue Comma'],
+    ['New Line Films', 'Call new line films', 'Call New Line Films'],
+  ])('keeps the command words of %s', (phrase, transcript, expected) => {
+    expect(formatWithPhrase(transcript, phrase)).toBe(expected)
+  })
+
+  it('keeps a word that is also a filler', () => {
+    expect(formatWithPhrase('Um, play um kulthum', 'Um Kulthum')).toBe(
+      'Play Um Kulthum'
+    )
+  })
+
+  it('is replaced although it has a command word', () => {
+    const terms = [{ phrase: 'sign comma off', replacement: 'Best, Sam' }]
+    expect(formatText('Sign comma off', { terms })).toBe('Best, Sam')
+  })
+
+  it.each([
+    ['equals', 'Colon', 'Note colon buy milk', 'Note: buy milk'],
+    ['is part of', 'Mark', 'Ready question mark', 'Ready?'],
+    ['overlaps', 'Mark Lee', 'Ready question mark Lee is', 'Ready? Lee is'],
+  ])(
+    'does not disable a command that it %s',
+    (_relation, phrase, transcript, expected) => {
+      expect(formatWithPhrase(transcript, phrase)).toBe(expected)
+    }
+  )
+})
+
 describe('a query', () => {
   it.each(['Late period', 'New line in Excel', 'Question mark butterfly'])(
     'keeps the search terms of %s',

@@ -6,6 +6,7 @@ import { getLanguageRules } from './languages/getLanguageRules'
 import type { Command } from './languages/types'
 import { removeFillers } from './removeFillers'
 import { joinTokens, tokenizeCompoundWords } from './tokens'
+import { markTermWords } from './vocabulary/markTermWords'
 
 export interface FormattingSettings {
   spokenPunctuation: boolean
@@ -43,6 +44,7 @@ function applyLanguageRules(text: string, options: FormattingOptions): string {
   if (!rules) return text
 
   const spokenTokens = tokenizeCompoundWords(text)
+  markTermWords(spokenTokens, options.terms)
   const tokens = options.fillerRemoval
     ? removeFillers(spokenTokens, rules)
     : spokenTokens

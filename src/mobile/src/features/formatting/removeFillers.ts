@@ -4,6 +4,7 @@ import { startsPhrase } from './phraseMatching'
 import { splitSeparator } from './separators'
 import {
   isAdjacentWord,
+  isInsideTerm,
   isQuotedRange,
   isSentenceStart,
   type Token,
@@ -36,6 +37,7 @@ function isFiller(
     !isName &&
     !isExpression &&
     !isUnit &&
+    !isInsideTerm(tokens, index, index + 1) &&
     !isQuotedRange(tokens, index, index + 1)
   )
 }

@@ -5,6 +5,8 @@ export interface Token {
   text: string
   /** `text` as `foldText` returns it. */
   key: string
+  /** Whether this word and the previous one belong to one vocabulary phrase. */
+  continuesTerm?: boolean
 }
 
 /** Keeps "don't", "rond-point", "example.com" and "p.m." whole. */
@@ -55,6 +57,17 @@ export function joinTokens(tokens: Token[]): string {
   return tokens.map((token) => token.separator + token.text).join('')
 }
 
+/** The offset of each token's `text` in the text that `joinTokens` returns. */
+export function listWordOffsets(tokens: Token[]): number[] {
+  const offsets: number[] = []
+  let offset = 0
+  for (const { separator, text } of tokens) {
+    offsets.push(offset + separator.length)
+    offset += separator.length + text.length
+  }
+  return offsets
+}
+
 /** Whether the word at `index` follows another word with only a space between them. */
 export function isAdjacentWord(tokens: Token[], index: number): boolean {
   return (
@@ -71,6 +84,23 @@ export function isQuotedRange(
   return (
     /(["'“„‘]|« ?)$/.test(tokens[startIndex].separator) &&
     /^[.,]?(["'”“’]| ?»)/.test(tokens[endIndex].separator)
+  )
+}
+
+/** Whether a longer vocabulary phrase contains the words from `startIndex` up to `endIndex`. */
+export function isInsideTerm(
+  tokens: Token[],
+  startIndex: number,
+  endIndex: number
+): boolean {
+  const extendsBeyondRange = Boolean(
+    tokens[startIndex].continuesTerm || tokens[endIndex].continuesTerm
+  )
+  return (
+    extendsBeyondRange &&
+    tokens
+      .slice(startIndex + 1, endIndex)
+      .every(({ continuesTerm }) => continuesTerm)
   )
 }
 

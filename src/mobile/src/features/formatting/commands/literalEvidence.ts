@@ -1,7 +1,12 @@
 import type { LanguageRules } from '../languages/types'
 import { isTitleCase } from '../letterCase'
 import { followsPhrase, getPhraseLength } from '../phraseMatching'
-import { isAdjacentWord, isQuotedRange, type Token } from '../tokens'
+import {
+  isAdjacentWord,
+  isInsideTerm,
+  isQuotedRange,
+  type Token,
+} from '../tokens'
 import { getNounPhraseEvidence } from './nounPhrases'
 import type { CommandContext, CommandMatch, LiteralEvidence } from './types'
 
@@ -150,6 +155,7 @@ export function getLiteralEvidence(context: CommandContext): LiteralEvidence {
   const evidence = getNounPhraseEvidence(context)
   if (
     evidence === 'certain' ||
+    isInsideTerm(tokens, startIndex, endIndex) ||
     isQuotedRange(tokens, startIndex, endIndex) ||
     followsPhrase(tokens, startIndex, command.literalPrefixes) ||
     hasLiteralSuffix(context) ||
