@@ -4,6 +4,7 @@ import type { Component, EngineContext, VoiceController } from '../engine/types'
 import type { Frame, ViewElement, ViewLayer } from '../protocol'
 import type { TypingController } from '../typing/createTypingController'
 import { isSecretField } from '../typing/fieldRules'
+import { removeLearnedWord } from '../typing/learnedWords'
 import type { Suggestions } from '../typing/types'
 import { insetFrame, splitColumns } from '../utils/geometry'
 import { memoizeLast } from '../utils/memoizeLast'
@@ -93,7 +94,7 @@ export function createBar(
 
   function answerRemoval(isConfirmed: boolean): void {
     if (isConfirmed && pendingRemoval)
-      typing.removeLearnedWord(pendingRemoval.word)
+      removeLearnedWord(context, pendingRemoval.word)
     pendingRemoval = null
   }
 

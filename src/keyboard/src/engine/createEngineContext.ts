@@ -21,6 +21,8 @@ const INITIAL_STATE: EngineState = {
   timeMs: 0,
   isVisible: false,
   mode: 'keys',
+  vocabularyPhrases: [],
+  learnedWordsRevision: 0,
   field: {
     id: null,
     type: 'text',

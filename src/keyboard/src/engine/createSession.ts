@@ -4,10 +4,16 @@ import {
   SETTINGS_DOCUMENT_NAME,
 } from '../options/applySettingsDocument'
 import type { ResourceReader } from '../prediction/types'
-import type { Edit, Effect, KeyboardEvent, ViewUpdate } from '../protocol'
+import type {
+  Edit,
+  Effect,
+  Environment,
+  KeyboardEvent,
+  ViewUpdate,
+} from '../protocol'
 import { createTouchRouter } from '../touch/createTouchRouter'
 import { createTypingController } from '../typing/createTypingController'
-import { allowsLearning } from '../typing/fieldRules'
+import { allowsLearning, isSameField } from '../typing/fieldRules'
 import { persistLearnedWords } from '../typing/learnedWords'
 import { createViewDiffer } from '../view/createViewDiffer'
 import { createVoiceController } from '../voice/createVoiceController'
@@ -15,7 +21,7 @@ import { createComponentTree } from './createComponentTree'
 import { createDocumentObserver } from './createDocumentObserver'
 import { createEngineContext } from './createEngineContext'
 import type { KeyboardEngine } from './createKeyboardEngine'
-import type { StartEvent } from './types'
+import type { ShowEvent, StartEvent } from './types'
 
 /** Routes the events that follow `startEvent`, and collects the output of each. */
 export function createSession(
@@ -36,21 +42,28 @@ export function createSession(
   const documentObserver = createDocumentObserver(context)
   const viewDiffer = createViewDiffer()
 
-  function showField(event: Extract<KeyboardEvent, { type: 'show' }>): void {
-    const { field } = event
-    const isSameField =
-      field.id !== null &&
-      field.id === state.field.id &&
-      allowsLearning(field) === allowsLearning(state.field)
-    if (!isSameField) {
+  function setEnvironment(environment: Environment): void {
+    // The keys move when the width changes.
+    if (environment.width !== state.environment.width)
+      touchRouter.cancelGestures()
+    state.environment = environment
+  }
+
+  function showField({ field, editor: report, environment }: ShowEvent): void {
+    const isNewField = !isSameField(field, state.field)
+    if (isNewField)
       predictor.startField({ allowsLearning: allowsLearning(field) })
+    // Android also sends `show` when an app reformats its text, which can follow every key.
+    const isReformatted =
+      state.isVisible && !isNewField && report.textBefore !== ''
+    if (!isReformatted) {
+      touchRouter.cancelGestures()
+      tree.reset()
     }
-    touchRouter.cancelGestures()
     state.isVisible = true
     state.field = field
-    state.environment = event.environment
-    editor.reset(event.editor)
-    tree.reset()
+    setEnvironment(environment)
+    editor.reset(report)
     // iOS creates a new view at every appearance.
     viewDiffer.reset()
   }
@@ -69,11 +82,7 @@ export function createSession(
       case 'hide':
         return hideKeyboard()
       case 'environment':
-        if (event.environment.width !== state.environment.width) {
-          touchRouter.cancelGestures()
-        }
-        state.environment = event.environment
-        return
+        return setEnvironment(event.environment)
       case 'editor':
         return editor.applyReport(event.editor)
       case 'touch':

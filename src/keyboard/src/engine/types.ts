@@ -18,6 +18,7 @@ import type { Theme } from '../view/themes'
 import type { Timers } from './createTimers'
 
 export type StartEvent = Extract<KeyboardEvent, { type: 'start' }>
+export type ShowEvent = Extract<KeyboardEvent, { type: 'show' }>
 export type HapticKind = Extract<Effect, { type: 'haptic' }>['kind']
 export type SoundKind = Extract<Effect, { type: 'sound' }>['kind']
 
@@ -30,6 +31,10 @@ export interface EngineState {
   field: Field
   environment: Environment
   mode: Mode
+  /** From the last valid `settings` document. */
+  vocabularyPhrases: string[]
+  /** Changes when learned words are removed, which invalidates the cached suggestions. */
+  learnedWordsRevision: number
 }
 
 /** What every part of the engine shares. It lives from one `start` event to the next. */

@@ -60,6 +60,7 @@ export function applySettingsDocument(
     appOptionsUpdatedAt: settings.typingOptionsUpdatedAt,
   })
 
+  context.state.vocabularyPhrases = settings.vocabularyPhrases
   predictor.setVocabulary(settings.vocabularyPhrases)
   const requestedResetAt = settings.learnedWordsResetAt
   if (requestedResetAt !== null && requestedResetAt !== learnedWordsResetAt) {

@@ -131,19 +131,33 @@ describe('settings document', () => {
 
     keyboard.writeDocument(
       'settings',
-      createSettingsContent({ ...settings, vocabularyPhrases: ['Orbquill'] })
+      createSettingsContent({ ...settings, vocabularyPhrases: ['Zorblax'] })
     )
 
     expect(keyboard.findElement('key-1')).toBeDefined()
   })
 
   it('suggests vocabulary phrases', () => {
-    const settings = createSettingsContent({ vocabularyPhrases: ['Orbquill'] })
+    const settings = createSettingsContent({ vocabularyPhrases: ['Zorblax'] })
     const keyboard = createTestKeyboard({ documents: { settings } })
 
-    keyboard.typeText('orbq')
+    keyboard.typeText('zorbl')
 
-    expect(keyboard.getSuggestions()).toContain('Orbquill')
+    expect(keyboard.getSuggestions()).toContain('Zorblax')
+  })
+
+  it('suggests a phrase that arrives after the word was typed', () => {
+    const keyboard = createTestKeyboard({
+      documents: { settings: createSettingsContent() },
+    })
+    keyboard.typeText('zorbl')
+
+    keyboard.writeDocument(
+      'settings',
+      createSettingsContent({ vocabularyPhrases: ['Zorblax'] })
+    )
+
+    expect(keyboard.getSuggestions()).toContain('Zorblax')
   })
 
   it('never touches the container without full access', () => {

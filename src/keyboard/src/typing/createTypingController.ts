@@ -6,7 +6,6 @@ import { createShift } from './createShift'
 import type { Shift } from './createShift'
 import { deleteBackward } from './deleteBackward'
 import { insertGlide, pickSuggestion } from './insertWord'
-import { persistLearnedWords } from './learnedWords'
 import type {
   KeyTarget,
   Suggestions,
@@ -26,7 +25,6 @@ export interface TypingController extends KeyTarget {
   insertGlide(points: GlideInput['points']): boolean
   /** Whether `tap`, between a letter and the space bar, more likely ends the word. Null when unknown. */
   isSpaceIntended(tap: TypedCharacter): boolean | null
-  removeLearnedWord(word: string): void
 }
 
 export function createTypingController(
@@ -36,7 +34,6 @@ export function createTypingController(
   const shift = createShift(context)
   let state = IDLE_STATE
   let stateRevision = -1
-  let removedWordCount = 0
 
   const getCachedSuggestions = memoizeLast<
     [TypingState, ...dependencies: unknown[]],
@@ -61,7 +58,8 @@ export function createTypingController(
         editor.getSnapshot().textAfter,
         shift.getState(),
         preferences.get(),
-        removedWordCount
+        context.state.vocabularyPhrases,
+        context.state.learnedWordsRevision
       ),
   }
 
@@ -81,11 +79,6 @@ export function createTypingController(
         textBefore: word.textBefore,
         characters,
       })
-    },
-    removeLearnedWord(word) {
-      predictor.removeLearnedWord(word)
-      removedWordCount++
-      persistLearnedWords(context)
     },
   }
 }

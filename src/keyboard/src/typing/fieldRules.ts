@@ -16,3 +16,13 @@ export function allowsSuggestions(field: Field): boolean {
 export function allowsLearning(field: Field): boolean {
   return isProseField(field) && !field.isPrivate
 }
+
+/** False when the host cannot identify the field, or when its privacy rules changed. */
+export function isSameField(first: Field, second: Field): boolean {
+  return (
+    first.id !== null &&
+    first.id === second.id &&
+    first.type === second.type &&
+    first.isPrivate === second.isPrivate
+  )
+}

@@ -89,6 +89,23 @@ describe('learning', () => {
     expect(typeInField(keyboard, { id: 'third' }, 'teh ')).toBe('I saw the ')
   })
 
+  it('removes a learned prediction from the bar at a reset', () => {
+    const keyboard = revertInTwoFields()
+    typeInField(keyboard, { id: 'third' }, 'teh and saw '.repeat(5))
+    const suggestionsBeforeReset = keyboard.getSuggestions()
+
+    for (const label of [
+      'Keyboard options',
+      'Reset learned words',
+      'Forget',
+      'Done',
+    ])
+      keyboard.tapLabel(label)
+
+    expect(suggestionsBeforeReset).toContain('teh')
+    expect(keyboard.getSuggestions()).not.toContain('teh')
+  })
+
   it('forgets every word when it is reset in the app', () => {
     const keyboard = revertInTwoFields()
 

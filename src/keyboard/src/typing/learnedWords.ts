@@ -37,7 +37,14 @@ export function recordRevertedCorrection(
   schedulePersist(context)
 }
 
+export function removeLearnedWord(context: EngineContext, word: string): void {
+  context.predictor.removeLearnedWord(word)
+  context.state.learnedWordsRevision++
+  persistLearnedWords(context)
+}
+
 export function resetLearnedWords(context: EngineContext): void {
   context.predictor.resetLearnedWords()
+  context.state.learnedWordsRevision++
   persistLearnedWords(context)
 }

@@ -23,6 +23,16 @@ describe('an insertion', () => {
     expect(keyboard.getText()).toBe('Meet at Blue Door tonight.')
   })
 
+  it('keeps that case after a malformed settings document', () => {
+    const settings = createSettingsContent({ vocabularyPhrases: ['npm'] })
+    const keyboard = createVoiceKeyboard({ documents: { settings } })
+    keyboard.writeDocument('settings', '{')
+
+    keyboard.dictateText('npm is slow.')
+
+    expect(keyboard.getText()).toBe('npm is slow.')
+  })
+
   it('is not repeated or offered by a restarted keyboard that reads the same result', () => {
     const { dictateText, storage, documents } = createVoiceKeyboard()
     dictateText('Hello.')

@@ -2,16 +2,12 @@ import type {
   DictationResult,
   TranslationResult,
 } from '@orbquill/contracts/handoff'
-import { settingsDocumentSchema } from '@orbquill/contracts/keyboardSettings'
 import { countGraphemes } from 'unicode-segmenter/grapheme'
 import type { EngineContext } from '../engine/types'
-import { parseJson } from '../utils/parseJson'
 import { planInsertion } from './planInsertion'
 import type { Insertion } from './planInsertion'
 
 export interface Inserter {
-  /** Keeps the content, whose vocabulary is parsed only for an insertion. */
-  setSettingsContent(content: string | null): void
   insertResult(result: DictationResult | TranslationResult): void
   /** True until the text or the cursor changes. */
   canUndo(): boolean
@@ -25,7 +21,6 @@ export function createInserter({
   predictor,
   emitEffect,
 }: EngineContext): Inserter {
-  let settingsContent: string | null = null
   let lastInsertion: {
     text: string
     replacedText: string
@@ -43,8 +38,7 @@ export function createInserter({
       fieldType: state.field.type,
       language,
       isCommonWord: (word) => predictor.isCommonWord(word),
-      vocabularyPhrases: parseJson(settingsDocumentSchema, settingsContent)
-        ?.vocabularyPhrases,
+      vocabularyPhrases: state.vocabularyPhrases,
     })
   }
 
@@ -68,9 +62,6 @@ export function createInserter({
 
   return {
     canUndo,
-    setSettingsContent(content) {
-      settingsContent = content
-    },
     insertResult(result) {
       const insertion =
         result.status === 'transcribed'

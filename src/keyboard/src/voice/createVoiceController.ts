@@ -1,6 +1,5 @@
-import type { EngineContext, VoiceController } from '../engine/types'
-import { SETTINGS_DOCUMENT_NAME } from '../options/applySettingsDocument'
-import type { KeyboardEvent } from '../protocol'
+import type { EngineContext, ShowEvent, VoiceController } from '../engine/types'
+import { isSameField } from '../typing/fieldRules'
 import { createDelivery } from './createDelivery'
 import { createInserter } from './createInserter'
 import { createNotices } from './createNotices'
@@ -52,16 +51,8 @@ export function createVoiceController(context: EngineContext): VoiceController {
   }
 
   /** Android also sends `show` when a field restarts its input, which must not end a dictation. */
-  function handleShow({
-    field,
-    nonce,
-  }: Extract<KeyboardEvent, { type: 'show' }>): void {
-    const isSameField =
-      field.id !== null &&
-      field.id === previousField.id &&
-      field.type === previousField.type &&
-      field.isPrivate === previousField.isPrivate
-    if (!isSameField) client.detachRequest()
+  function handleShow({ field, nonce }: ShowEvent): void {
+    if (!isSameField(field, previousField)) client.detachRequest()
     previousField = field
     requests.setNonce(nonce)
   }
@@ -69,7 +60,6 @@ export function createVoiceController(context: EngineContext): VoiceController {
   function handleDocument(name: string, content: string | null): void {
     if (name === 'session') client.applySessionDocument(content)
     if (name === 'level') animation.applyLevelDocument(content)
-    if (name === SETTINGS_DOCUMENT_NAME) inserter.setSettingsContent(content)
   }
 
   return {
