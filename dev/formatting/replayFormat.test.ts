@@ -77,6 +77,8 @@ it('returns the text outside the context window unchanged', () => {
 
 it('names the invalid property in its error', () => {
   expect(() => replayFormat({ transcript: 'Hi.', fieldType: 'date' })).toThrow(
-    /fieldType/
+    expect.objectContaining({
+      issues: [expect.objectContaining({ path: ['fieldType'] })],
+    })
   )
 })

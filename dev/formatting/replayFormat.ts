@@ -1,22 +1,20 @@
 import { KEYBOARD_LANGUAGES } from '@orbquill/contracts/keyboardSettings'
 import { createSnapshot } from '@orbquill/keyboard/editor/editorSnapshot'
-import { isQueryField } from '@orbquill/keyboard/insertion/fitDictation'
 import { createPredictor } from '@orbquill/keyboard/prediction/createPredictor'
+import type { Predictor } from '@orbquill/keyboard/prediction/types'
+import { isQueryField } from '@orbquill/keyboard/typing/fieldRules'
 import { planInsertion } from '@orbquill/keyboard/voice/planInsertion'
 import * as z from 'zod'
 import {
   DEFAULT_FORMATTING_SETTINGS,
   formatTranscript,
 } from '@/features/formatting/formatTranscript'
+import { getPrimaryLanguage } from '@/features/formatting/languages/getLanguageRules'
 import { readBundledResource } from '../../src/keyboard/test/readBundledResource'
+import { replayFieldSchema } from '../keyboard/replayFieldSchema'
 
-const inputSchema = z.object({
+const inputSchema = replayFieldSchema.extend({
   transcript: z.string(),
-  textBefore: z.string().nullish(),
-  textAfter: z.string().nullish(),
-  fieldType: z
-    .enum(['text', 'email', 'url', 'search', 'number', 'phone', 'password'])
-    .default('text'),
   language: z.string().default('en'),
   terms: z
     .array(
@@ -28,19 +26,10 @@ const inputSchema = z.object({
     .default([]),
 })
 
-/** Returns the whole field after a transcript is formatted and inserted at the cursor. */
-export function replayFormat(input: unknown): { text: string } {
-  const result = inputSchema.safeParse(input)
-  if (!result.success) {
-    throw new Error(`invalid format input: ${z.prettifyError(result.error)}`)
-  }
-  const { transcript, terms, fieldType } = result.data
-  const textBefore = result.data.textBefore ?? ''
-  const textAfter = result.data.textAfter ?? ''
-  // A speech engine reports a language without its region.
-  const [language] = result.data.language.toLowerCase().split(/[-_]/)
-
-  const vocabularyPhrases = terms.map((term) => term.replacement || term.phrase)
+function loadPredictor(
+  language: string,
+  vocabularyPhrases: string[]
+): Predictor {
   const predictor = createPredictor({
     readResource: readBundledResource,
     learnedWordsSnapshot: null,
@@ -48,6 +37,23 @@ export function replayFormat(input: unknown): { text: string } {
   const keyboardLanguage = KEYBOARD_LANGUAGES.find((code) => code === language)
   predictor.setLanguages([keyboardLanguage ?? 'en'])
   predictor.setVocabulary(vocabularyPhrases)
+  return predictor
+}
+
+/** Returns the whole field after a transcript is formatted and inserted at the cursor. */
+export function replayFormat(input: unknown): { text: string } {
+  const {
+    transcript,
+    terms,
+    fieldType,
+    textBefore,
+    textAfter,
+    language: languageTag,
+  } = inputSchema.parse(input)
+  // A speech engine reports a language without its region.
+  const language = getPrimaryLanguage(languageTag)
+  const vocabularyPhrases = terms.map((term) => term.replacement || term.phrase)
+  const predictor = loadPredictor(language, vocabularyPhrases)
 
   const formattedText = formatTranscript(transcript, {
     ...DEFAULT_FORMATTING_SETTINGS,

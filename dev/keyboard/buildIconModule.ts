@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module'
 import svgpath from 'svgpath'
+import { roundValue } from '../benchmark/statistics'
 
 const ICON_NAMES = [
   'arrow-big-up',
@@ -109,7 +110,7 @@ function normalizePath(path: string): string {
     })
   return segments
     .flat()
-    .map((token) => (typeof token === 'number' ? +token.toFixed(2) : token))
+    .map((token) => (typeof token === 'number' ? roundValue(token, 2) : token))
     .join(' ')
 }
 

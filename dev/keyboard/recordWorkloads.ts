@@ -1,12 +1,12 @@
-import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { createPredictor } from '@orbquill/keyboard/prediction/createPredictor'
 import { LEARNED_WORDS_STORAGE_KEY } from '@orbquill/keyboard/typing/learnedWords'
 import fc from 'fast-check'
 import type { FakeHostOptions } from '../../src/keyboard/test/createFakeHost'
-import type { TouchSample } from '../../src/keyboard/test/createTouchDriver'
 import { createSettingsContent } from '../../src/keyboard/test/factories'
 import { readBundledResource } from '../../src/keyboard/test/readBundledResource'
+import { readRecords } from '../typing/datasets'
+import type { WordRecord } from '../typing/datasets'
 import { createRecorder } from './createRecorder'
 import type { Recording } from './createRecorder'
 
@@ -16,16 +16,6 @@ const GLIDE_COUNT = 300
 const LONG_FIELD_TEXT = 'This is a sentence. '.repeat(5000)
 const INVENTED_WORD_COUNT = 5000
 const LONG_WORD_LENGTH = 500
-
-interface TapRecord {
-  context: string | null
-  taps: TouchSample[]
-}
-
-interface SwipeRecord {
-  context: string | null
-  points: TouchSample[]
-}
 
 export type Workloads = Record<
   | 'start'
@@ -41,24 +31,17 @@ export type Workloads = Record<
   Recording
 >
 
-function readRecords<Value>(path: string): Value[] {
-  return readFileSync(path, 'utf8')
-    .trim()
-    .split('\n')
-    .map((line) => JSON.parse(line))
-}
-
 /** Types people's taps, repeating the records as needed. `prefix` precedes each sentence. */
 function recordTyping(
-  records: TapRecord[],
+  records: WordRecord[],
   pressCount: number,
   options: FakeHostOptions,
   prefix = ''
 ): Recording {
   const recorder = createRecorder(options)
   for (let index = 0, typedCount = 0; typedCount < pressCount; index++) {
-    const { context, taps } = records[index % records.length]
-    recorder.host.setEditorContent({ textBefore: prefix + (context ?? '') })
+    const { context, taps = [] } = records[index % records.length]
+    recorder.host.setEditorContent({ textBefore: prefix + context })
     recorder.driver.playTaps(taps)
     recorder.driver.tapTarget('key-space')
     typedCount += taps.length + 1
@@ -93,21 +76,17 @@ function buildFullStorage(): Record<string, string> {
 
 function recordLongWord(): Recording {
   const { recording, driver } = createRecorder({})
-  for (const letter of 'international'
-    .repeat(LONG_WORD_LENGTH)
-    .slice(0, LONG_WORD_LENGTH)) {
-    driver.tapTarget(`key-${letter}`)
-  }
+  const word = ''.padEnd(LONG_WORD_LENGTH, 'international')
+  for (const letter of word) driver.tapTarget(`key-${letter}`)
   return recording
 }
 
-function recordGlides(records: SwipeRecord[]): Recording {
+function recordGlides(records: WordRecord[]): Recording {
   const { recording, host, driver } = createRecorder({})
   const stride = Math.ceil(records.length / GLIDE_COUNT)
-  for (const { context, points } of records.filter(
-    (_, index) => index % stride === 0
-  )) {
-    host.setEditorContent({ textBefore: context ?? '' })
+  const sampledRecords = records.filter((_, index) => index % stride === 0)
+  for (const { context, points = [] } of sampledRecords) {
+    host.setEditorContent({ textBefore: context })
     driver.playGlide(points)
     host.advanceTime(1000)
   }
@@ -136,12 +115,8 @@ export function recordWorkloads(
   dataDirectory: string,
   pressCount: number
 ): Workloads {
-  const taps = readRecords<TapRecord>(
-    join(dataDirectory, 'taps_velocitap.jsonl')
-  )
-  const swipes = readRecords<SwipeRecord>(
-    join(dataDirectory, 'swipes_futo.jsonl')
-  )
+  const taps = readRecords(join(dataDirectory, 'taps_velocitap.jsonl'))
+  const swipes = readRecords(join(dataDirectory, 'swipes_futo.jsonl'))
   const storage = buildFullStorage()
   const documents = { settings: createSettingsContent() }
   return {

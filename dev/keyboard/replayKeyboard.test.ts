@@ -33,14 +33,17 @@ describe('replayKeyboard', () => {
     expect(replayKeyboard(input).text).toBe('A good day')
   })
 
-  it('returns the words in the bar and the ranking', () => {
-    const { suggestions, candidates } = replayKeyboard({
-      textBefore: 'At the ',
-      typedText: 'statoin',
-    })
+  it('returns the words in the bar', () => {
+    const input = { textBefore: 'At the ', typedText: 'statoin' }
+    expect(replayKeyboard(input).suggestions.slice(0, 2)).toEqual([
+      'statoin',
+      'station',
+    ])
+  })
 
-    expect(suggestions.slice(0, 2)).toEqual(['statoin', 'station'])
-    expect(candidates[0]).toBe('station')
+  it("returns the decoder's ranking", () => {
+    const input = { textBefore: 'At the ', typedText: 'statoin' }
+    expect(replayKeyboard(input).candidates[0]).toBe('station')
   })
 
   it('reaches every page, long press and capital', () => {
@@ -56,7 +59,11 @@ describe('replayKeyboard', () => {
   })
 
   it('names the invalid field', () => {
-    expect(() => replayKeyboard({ languages: ['it'] })).toThrow('languages[0]')
+    expect(() => replayKeyboard({ languages: ['it'] })).toThrow(
+      expect.objectContaining({
+        issues: [expect.objectContaining({ path: ['languages', 0] })],
+      })
+    )
   })
 
   it('names a character that no key types', () => {

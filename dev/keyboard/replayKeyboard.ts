@@ -1,6 +1,8 @@
 import { KEYBOARD_LANGUAGES } from '@orbquill/contracts/keyboardSettings'
+import { isKeypadField } from '@orbquill/keyboard/layout/defineKeypadRows'
 import { z } from 'zod'
 import { createTestKeyboard } from '../../src/keyboard/test/createTestKeyboard'
+import { replayFieldSchema } from './replayFieldSchema'
 
 /** Far outside the keyboard, and far longer than a word. They bound the simulated work. */
 const MAX_KEY_UNITS = 100
@@ -17,13 +19,8 @@ const samplesSchema = z
   )
   .default([])
 
-const inputSchema = z
-  .object({
-    textBefore: z.string().nullish(),
-    textAfter: z.string().nullish(),
-    fieldType: z
-      .enum(['text', 'email', 'url', 'search', 'number', 'phone', 'password'])
-      .default('text'),
+const inputSchema = replayFieldSchema
+  .extend({
     languages: z.array(z.enum(KEYBOARD_LANGUAGES)).min(1).default(['en']),
     taps: samplesSchema,
     glidePoints: samplesSchema,
@@ -31,8 +28,7 @@ const inputSchema = z
   })
   .refine(
     ({ fieldType, taps, glidePoints }) =>
-      !['number', 'phone'].includes(fieldType) ||
-      taps.length + glidePoints.length === 0,
+      !isKeypadField(fieldType) || taps.length + glidePoints.length === 0,
     'taps and glidePoints are in letter-key units, and this fieldType has no letter keys'
   )
 
@@ -47,10 +43,6 @@ export interface KeyboardReplay {
 
 /** Plays `input` as touches on a new engine, which has default settings and nothing learned. */
 export function replayKeyboard(input: unknown): KeyboardReplay {
-  const result = inputSchema.safeParse(input)
-  if (!result.success) {
-    throw new Error(`invalid keyboard input: ${z.prettifyError(result.error)}`)
-  }
   const {
     textBefore,
     textAfter,
@@ -59,10 +51,10 @@ export function replayKeyboard(input: unknown): KeyboardReplay {
     taps,
     glidePoints,
     typedText,
-  } = result.data
+  } = inputSchema.parse(input)
   const keyboard = createTestKeyboard({
-    textBefore: textBefore ?? '',
-    textAfter: textAfter ?? '',
+    textBefore,
+    textAfter,
     field: { type: fieldType },
     languages,
   })

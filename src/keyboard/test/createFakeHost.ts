@@ -5,12 +5,12 @@ import type {
   KeyboardEvent,
   KeyboardEventPayload,
   KeyboardOutput,
-  ViewElement,
 } from '../src/protocol'
 import { createViewAssembler } from '../src/view/createViewAssembler'
 import type { View } from '../src/view/createViewDiffer'
 import { createFakeEditor } from './createFakeEditor'
 import type { EditorContent } from './createFakeEditor'
+import { createViewQueries } from './createViewQueries'
 import { createEnvironment, createField } from './factories'
 
 const DEFAULT_START_TIME_MS = Date.UTC(2027, 0, 1)
@@ -110,17 +110,6 @@ export function createFakeHost(
     })
   }
 
-  function getElements(): ViewElement[] {
-    return view.layers.flatMap((layer) => layer.elements)
-  }
-
-  function findElement(elementId: string): ViewElement | undefined {
-    for (const layer of view.layers) {
-      const element = layer.elements.find(({ id }) => id === elementId)
-      if (element) return element
-    }
-  }
-
   sendEvent({
     type: 'start',
     platform: options.platform ?? 'ios',
@@ -131,37 +120,17 @@ export function createFakeHost(
   showKeyboard()
 
   return {
+    ...createViewQueries(() => view),
     editor,
     storage,
     documents,
     sendEvent,
     advanceTime,
     showKeyboard,
-    getElements,
-    findElement,
     getView: () => view,
     getTimeMs: () => timeMs,
     getText: editor.getText,
     hideKeyboard: () => sendEvent({ type: 'hide' }),
-    getElement(elementId: string): ViewElement {
-      const element = findElement(elementId)
-      if (!element) throw new Error(`no visible element has id ${elementId}`)
-      return element
-    },
-    getLabeledElement(label: string): ViewElement {
-      const element = getElements().find(
-        ({ accessibility }) => accessibility?.label === label
-      )
-      if (!element) throw new Error(`no visible element has label ${label}`)
-      return element
-    },
-    /** The words in the bar, from the left. */
-    getSuggestions: (): string[] =>
-      getElements().flatMap(({ id, accessibility }) =>
-        id.startsWith('suggestion-') && accessibility
-          ? [accessibility.label]
-          : []
-      ),
     /** Changes the field as its app or a tap in the text would. */
     setEditorContent(content: Partial<EditorContent>): void {
       Object.assign(

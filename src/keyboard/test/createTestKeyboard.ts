@@ -6,9 +6,7 @@ import { createTouchDriver } from './createTouchDriver'
 import { createTypist } from './createTypist'
 import { readBundledResource } from './readBundledResource'
 
-export type TestKeyboard = ReturnType<typeof createTestKeyboard>
-
-/** The real engine and resources in a fake host, with the means to touch and type. */
+/** The real engine and resources in a fake host, with a touch driver and a typist. */
 export function createTestKeyboard(
   options: FakeHostOptions & { readResource?: ResourceReader } = {}
 ) {

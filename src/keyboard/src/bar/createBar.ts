@@ -28,7 +28,7 @@ export function createBar(
   voice: VoiceController
 ): Component {
   const { state, labels, preferences } = context
-  /** The question lapses when `suggestions` are no longer the current ones. */
+  /** The confirmation is shown only while `suggestions` is the current object. */
   let pendingRemoval: { word: string; suggestions: Suggestions } | null = null
 
   const splitBar = memoizeLast((frame: Frame) =>

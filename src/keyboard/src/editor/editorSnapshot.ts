@@ -2,6 +2,8 @@ import type { EditorText } from '../protocol'
 
 /** The protocol's limit. It keeps the cost of a key independent of the field's length. */
 const MAX_CONTEXT_LENGTH = 256
+const LEADING_LOW_SURROGATE = /^[\udc00-\udfff]/
+const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/
 
 export const UNKNOWN_TEXT: EditorText = {
   textBefore: null,
@@ -9,7 +11,7 @@ export const UNKNOWN_TEXT: EditorText = {
   selectedText: '',
 }
 
-/** The engine's belief about the text around the cursor. */
+/** The engine's mirror of the text around the cursor. */
 export interface EditorSnapshot {
   /** False when the editor reports no text. `textBefore` then holds only what was typed since. */
   isKnown: boolean
@@ -25,10 +27,10 @@ export function truncateSnapshot(snapshot: EditorSnapshot): EditorSnapshot {
     ...snapshot,
     textBefore: snapshot.textBefore
       .slice(-MAX_CONTEXT_LENGTH)
-      .replace(/^[\udc00-\udfff]/, ''),
+      .replace(LEADING_LOW_SURROGATE, ''),
     textAfter: snapshot.textAfter
       .slice(0, MAX_CONTEXT_LENGTH)
-      .replace(/[\ud800-\udbff]$/, ''),
+      .replace(TRAILING_HIGH_SURROGATE, ''),
   }
 }
 

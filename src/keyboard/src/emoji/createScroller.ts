@@ -3,7 +3,7 @@ import { clamp } from '../utils/geometry'
 
 const FLING_TIMER_ID = 'fling'
 const FRAME_INTERVAL_MS = 16
-/** The share of its velocity that a fling keeps per frame. It coasts for about a second. */
+/** The share of its velocity that a fling keeps per frame. A fling lasts about a second. */
 const FRICTION = 0.95
 /** In points per millisecond. Slower movement is not visible. */
 const MIN_VELOCITY = 0.05
@@ -15,7 +15,7 @@ export interface Scroller {
   /** Also stops a fling. */
   scrollTo(offset: number): void
   /** `velocity` is in points per millisecond. */
-  fling(velocity: number): void
+  startFling(velocity: number): void
 }
 
 export function createScroller(
@@ -30,7 +30,7 @@ export function createScroller(
     return clamp(offset, 0, getMaxOffset())
   }
 
-  function fling(velocity: number): void {
+  function startFling(velocity: number): void {
     isFlinging =
       Math.abs(velocity) >= MIN_VELOCITY &&
       offset === getOffset() &&
@@ -38,13 +38,13 @@ export function createScroller(
     if (!isFlinging) return
     timers.start(FLING_TIMER_ID, FRAME_INTERVAL_MS, () => {
       offset += velocity * FRAME_INTERVAL_MS
-      fling(velocity * FRICTION)
+      startFling(velocity * FRICTION)
     })
   }
 
   return {
     getOffset,
-    fling,
+    startFling,
     isFlinging: () => isFlinging,
     scrollTo(nextOffset) {
       timers.cancel(FLING_TIMER_ID)

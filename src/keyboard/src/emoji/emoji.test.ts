@@ -7,7 +7,7 @@ function openPanel(options = {}) {
   return keyboard
 }
 
-function searchFor(query, options = {}) {
+function typeSearchQuery(query, options = {}) {
   const keyboard = openPanel(options)
   keyboard.tapTarget('emoji-search')
   keyboard.typeText(query)
@@ -85,7 +85,7 @@ describe('emoji panel', () => {
   })
 
   it('remembers the skin tone that a long press chose', () => {
-    const keyboard = searchFor('waving hand')
+    const keyboard = typeSearchQuery('waving hand')
 
     keyboard.startLongPress('emoji-0-0')
     keyboard.sendTouch('up', 'choice-👋🏾')
@@ -126,17 +126,19 @@ describe('emoji search', () => {
     ['es', 'piña', '🍍'],
   ])('in %s ranks the best match for %j first', (language, query, emoji) => {
     expect(
-      getVisibleEmoji(searchFor(query, { languages: [language] }))[0]
+      getVisibleEmoji(typeSearchQuery(query, { languages: [language] }))[0]
     ).toBe(emoji)
   })
 
   it('keeps the query out of the field', () => {
-    expect(searchFor('cat\b\b\b\b', { textBefore: 'Hi' }).getText()).toBe('Hi')
+    expect(typeSearchQuery('cat\b\b\b\b', { textBefore: 'Hi' }).getText()).toBe(
+      'Hi'
+    )
   })
 
   it('omits emoji that the system font lacks', () => {
-    expect(getVisibleEmoji(searchFor('melting', { emojiVersion: 13 }))).toEqual(
-      []
-    )
+    expect(
+      getVisibleEmoji(typeSearchQuery('melting', { emojiVersion: 13 }))
+    ).toEqual([])
   })
 })

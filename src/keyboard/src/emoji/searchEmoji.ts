@@ -12,12 +12,23 @@ export function splitSearchTerms(text: string): string[] {
   return foldedText.match(/[a-z0-9]+/g) ?? []
 }
 
-/** From 0, the best: the label, words of the label, a keyword, the label's start, the rest. */
+/** A lower rank is listed first. */
+const MATCH_RANKS = {
+  wholeLabel: 0,
+  labelWords: 1,
+  keywords: 2,
+  labelPrefix: 3,
+  other: 4,
+}
+
 function rankMatch({ searchText }: Emoji, phrase: string): number {
-  if (searchText.startsWith(`${phrase}|`)) return 0
+  if (searchText.startsWith(`${phrase}|`)) return MATCH_RANKS.wholeLabel
   const phraseIndex = searchText.indexOf(phrase)
-  if (phraseIndex < 0) return searchText.startsWith(phrase.trimEnd()) ? 3 : 4
-  return phraseIndex < searchText.indexOf('|') ? 1 : 2
+  if (phraseIndex > searchText.indexOf('|')) return MATCH_RANKS.keywords
+  if (phraseIndex >= 0) return MATCH_RANKS.labelWords
+  return searchText.startsWith(phrase.trimEnd())
+    ? MATCH_RANKS.labelPrefix
+    : MATCH_RANKS.other
 }
 
 /** The emoji in which every term of `query` starts a word, best match first. */
@@ -30,7 +41,7 @@ export function searchEmoji(catalog: Emoji[], query: string): Emoji[] {
     catalog
   )
   const phrase = `${prefixes.join('')} `
-  const matchesByRank: Emoji[][] = [[], [], [], [], []]
+  const matchesByRank = Object.values(MATCH_RANKS).map((): Emoji[] => [])
   for (const emoji of matches)
     matchesByRank[rankMatch(emoji, phrase)].push(emoji)
   return matchesByRank.flat().slice(0, MAX_RESULT_COUNT)

@@ -67,7 +67,8 @@ export function startGridGesture(
       if (phase === 'popup') picker.popup.selectAt(point)
     },
     end() {
-      if (phase === 'scroll') scroller.fling(getScrollVelocity(recentPoints))
+      if (phase === 'scroll')
+        scroller.startFling(getScrollVelocity(recentPoints))
       if (phase === 'popup') picker.popup.commit()
       if (phase === 'tap' && cell) {
         context.playKeyFeedback('character')

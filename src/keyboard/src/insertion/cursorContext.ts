@@ -8,8 +8,11 @@ const LEADING_ABBREVIATION =
 const TRAILING_ABBREVIATION =
   /(^|[\s(\d])(etc|usw|Inc|Ltd|Corp|Co|Jr|Sr|Ave|([A-Za-z]\.)+[A-Za-z])\.$/
 
+/** A final mark, and any closing brackets and quotation marks after it. */
 const SENTENCE_END = /[.!?。！？؟।]([)\]"'”“’」』]|\s?»)*$/
+/** An empty line, or one with only a bullet, heading mark, list number or checkbox. */
 const LINE_START = /(^|\n)\s*([-*•>–—]|#+ |\d+\)|- \[.\])?\s*$/
+/** A mark that can also close a quotation opens one only at the start of a word. */
 const OPENING_QUOTE = /(^|[\s([:—])["'“‘]$|[„「『]$|«\s?$/
 const OPENING_BRACKETS = /[([{¿¡（]+$/
 const EMOJI =

@@ -10,6 +10,9 @@ const FIRST_WORD = /^([¿¡("“„«\s]*)([\p{L}\p{M}][\p{L}\p{M}\d'’-]*)/u
 const CAPITALIZED_PRONOUN = /^(I|I['’].*|Ihnen|Ihre[mnrs]?)$/
 /** "plan B". A single vowel is a word in one of the languages. */
 const LETTER_NAME = /^(?![AEOUY])[A-Z]$/
+const FRENCH_ELISION = /^([CDJLMNST]|Qu)['’]/
+/** A first word that is an email address, a host name or a URL. */
+const ADDRESS_START = /^\S*(@|\.\w\w|:\/)/
 
 function startsWithPhrase(text: string, phrase: string): boolean {
   return (
@@ -25,7 +28,7 @@ function isCommonCompound(
   { isCommonWord, language }: DictationContext
 ): boolean {
   const [firstPart] = word.split(/['’-]/)
-  if (language === 'fr' && /^([CDJLMNST]|Qu)['’]/.test(word)) return true
+  if (language === 'fr' && FRENCH_ELISION.test(word)) return true
   if (hasCapital(word.slice(1))) return false
   return (
     isCommonWord(word.replace(/’/g, "'")) ||
@@ -68,7 +71,7 @@ export function fitCase(text: string, context: DictationContext): string {
   }
 
   const hasFixedCase =
-    hasCapital(word) || /^\S*(@|\.\w\w|:\/)/.test(body) || isVocabulary
+    hasCapital(word) || ADDRESS_START.test(body) || isVocabulary
   const needsCapital =
     position === 'start' && context.fieldType === 'text' && !hasFixedCase
   return needsCapital ? marks + capitalizeWord(body) : text

@@ -1,4 +1,3 @@
-import type { FieldType } from '../protocol/events'
 import { fitCase } from './fitCase'
 import {
   fitFinalPunctuation,
@@ -9,6 +8,13 @@ import { fitSpacing } from './fitSpacing'
 import { formatEmailAddress, formatUrl } from './formatAddress'
 import { formatNumber, formatPhoneNumber } from './formatNumber'
 import type { DictationContext } from './types'
+
+/** Captures the last line, and the one space that may follow it. */
+const LAST_LINE = /([^\n]*\S)( ?)$/
+const PERIOD_REPLACING_MARK = /^ ?[,;:!?](\s|$)/
+const ATTACHED_MARK = /^[,.);:!?](\s|$)/
+/** French keeps a space before `;:!?`. */
+const FRENCH_ATTACHED_MARK = /^[,.)](\s|$)/
 
 function fitProse(text: string, context: DictationContext): string {
   const casedText = fitCase(
@@ -58,16 +64,12 @@ export function getReplacedSuffix(
   insertedText: string,
   language: string
 ): string {
-  const [, sentence, spaces] = /([^\n]*\S)( ?)$/.exec(textBefore ?? '') ?? []
+  const [, sentence, spaces] = LAST_LINE.exec(textBefore ?? '') ?? []
   if (!sentence) return ''
 
   const endsInPeriod = `${removeFinalPeriod(sentence)}.` === sentence
-  if (endsInPeriod && /^ ?[,;:!?](\s|$)/.test(insertedText)) return `.${spaces}`
-  const attachedMark = language === 'fr' ? /^[,.)](\s|$)/ : /^[,.);:!?](\s|$)/
+  if (endsInPeriod && PERIOD_REPLACING_MARK.test(insertedText))
+    return `.${spaces}`
+  const attachedMark = language === 'fr' ? FRENCH_ATTACHED_MARK : ATTACHED_MARK
   return attachedMark.test(insertedText) ? spaces : ''
-}
-
-/** A browser's address bar also takes search queries. */
-export function isQueryField(fieldType: FieldType): boolean {
-  return fieldType === 'search' || fieldType === 'url'
 }

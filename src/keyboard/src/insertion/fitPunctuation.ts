@@ -3,16 +3,22 @@ import { hasSentenceCapital } from './fitCase'
 import type { DictationContext } from './types'
 
 const FOLLOWING_MARK = /^[)\]"”“’»\s]*[.,;:!?…。、，！？]/
+/** A final "¿vienes?", whose closing mark belongs to its opening one. */
+const CLOSED_INVERTED_CLAUSE = /[¿¡][^?!]*[?!]$/
+const OPEN_INVERTED_CLAUSE = /[¿¡][^.?!\n]*$/
+/** Captures the character before the marks. French has a space between them. */
+const FINAL_QUESTION_OR_EXCLAMATION = /([^\s?!])\s?[?!？！]+$/
+/** The period of ".5" or ".NET" is no mark. */
+const LEADING_MARK = /^([,;:(]|\.(?!\S))/
 
 /** Keeps an ellipsis and the period of an abbreviation. */
 export function removeFinalPeriod(text: string): string {
   return endsWithAbbreviation(text) ? text : text.replace(/([^.])[.。]$/, '$1')
 }
 
-/** A mark that closes the dictation's own ¿ or ¡ stays. */
 function removeSentenceEnd(text: string): string {
-  if (/[¿¡][^?!]*[?!]$/.test(text)) return text
-  return removeFinalPeriod(text).replace(/([^\s?!])\s?[?!？！]+$/, '$1')
+  if (CLOSED_INVERTED_CLAUSE.test(text)) return text
+  return removeFinalPeriod(text).replace(FINAL_QUESTION_OR_EXCLAMATION, '$1')
 }
 
 function continuesSentence(
@@ -47,8 +53,8 @@ export function fitFinalPunctuation(
 /** Removes a first mark that the user has already typed. */
 export function removeDuplicateMark(text: string, textBefore: string): string {
   const isInsideInvertedMarks =
-    /^[¿¡]/.test(text) && /[¿¡][^.?!\n]*$/.test(textBefore)
+    /^[¿¡]/.test(text) && OPEN_INVERTED_CLAUSE.test(textBefore)
   const isRepeated =
-    /^([,;:(]|\.(?!\S))/.test(text) && textBefore.trimEnd().endsWith(text[0])
+    LEADING_MARK.test(text) && textBefore.trimEnd().endsWith(text[0])
   return isInsideInvertedMarks || isRepeated ? text.replace(/^. ?/, '') : text
 }

@@ -9,8 +9,17 @@ const THAI_OR_LAO_PAIR = /^[\u0E00-\u0EFF]{2}$/
 /** A sigil, or a hyphen, dash or slash that touches its word. */
 const JOINING_END = /(^|\s)[#$£€]$|@$|\S[-–—/]$/
 const ELISION_END = /(^|[\s(])([cdjlmnst]|\w*qu)['’]$/i
-const JOINING_START =
-  /^([,;:!?…%)\]}”’»]|\.(?!\d|[A-Z]{2})|["'“]($|[\s.,;:!?)])|'s\b|[-–—/][^\s\d])/
+/** Text that attaches to the word before it. */
+const JOINING_STARTS = [
+  /^[,;:!?…%)\]}”’»]/,
+  // A period, except in ".5" and ".NET".
+  /^\.(?!\d|[A-Z]{2})/,
+  // A quotation mark that no word follows.
+  /^["'“]($|[\s.,;:!?)])/,
+  /^'s\b/,
+  // A hyphen, dash or slash that touches a word.
+  /^[-–—/][^\s\d]/,
+]
 /** French sets a space inside guillemets and before two-part marks. */
 const FRENCH_SPACED_PAIR = /^«|[;:!?»]$/
 
@@ -37,7 +46,7 @@ function needsSpace(
     ELISION_END.test(ending)
   )
     return false
-  return !JOINING_START.test(rightText)
+  return !JOINING_STARTS.some((pattern) => pattern.test(rightText))
 }
 
 export function fitSpacing(

@@ -52,10 +52,19 @@ const COMMON_DOMAIN =
 
 /** How an engine writes a spelled word: "J-O-H-N". */
 const SPELLED_LETTERS = /\b[A-Z](-[A-Z]){2,}\b/gi
+const FINAL_MARKS = /([^.!?。])[.!?。]+$/
+/** A field that already holds the start of an address: "example.com/". */
+const PARTIAL_URL = /^\S+[./]\S*$/
+/** An optional scheme, and a host name or IPv4 address. */
+const URL_ORIGIN = /^([a-z]+:\/\/)?([\wÀ-ÿ-]+\.)+([a-z]{2,6}|\d+)(?=$|[/:?#])/i
+/** Two words, or two sentences, with only a space between them. */
+const SEPARATE_WORDS = /[\wÀ-ÿ] [\wÀ-ÿ]|\S\. [A-Z]/
+/** A top-level domain that is no country code. */
+const LONG_DOMAIN = /\.[a-z]{3,}$/i
 
 /** Writes spoken symbols, and removes the engine's commas and final mark. */
 function replaceSymbolNames(text: string, language: string): string {
-  let address = text.replace(/,/g, '').replace(/([^.!?。])[.!?。]+$/, '$1')
+  let address = text.replace(/,/g, '').replace(FINAL_MARKS, '$1')
   for (const [symbol, names] of Object.entries(
     SYMBOL_NAMES.get(language) ?? {}
   )) {
@@ -85,15 +94,14 @@ export function formatUrl(
 ): string | null {
   const address = replaceSymbolNames(text, language)
   const url = address.replace(/\s/g, '')
-  if (/^\S+[./]\S*$/.test(textBefore ?? '')) return url.toLowerCase()
+  if (PARTIAL_URL.test(textBefore ?? '')) return url.toLowerCase()
 
-  const [origin] =
-    /^([a-z]+:\/\/)?([\wÀ-ÿ-]+\.)+([a-z]{2,6}|\d+)(?=$|[/:?#])/i.exec(url) ?? []
+  const [origin] = URL_ORIGIN.exec(url) ?? []
   if (!origin) return null
   // Without a common domain, "what is node.js" and "polka dot dress" are queries.
-  const hasSeparateWords = /[\wÀ-ÿ] [\wÀ-ÿ]|\S\. [A-Z]/.test(address)
+  const hasSeparateWords = SEPARATE_WORDS.test(address)
   const hasUnknownSpokenDomain =
-    / \. /.test(address) && /\.[a-z]{3,}$/i.test(origin)
+    address.includes(' . ') && LONG_DOMAIN.test(origin)
   if (
     (hasSeparateWords || hasUnknownSpokenDomain) &&
     !COMMON_DOMAIN.test(origin)

@@ -5,6 +5,13 @@ const DECIMAL_WORD = /(^|\d )(?:point|dot|virgule|komma|coma|punto) (?=\d)/
 const NEGATIVE_SIGN = /(^|\s)(-|minus|negative|moins|menos) ?$/
 /** Digits alone would misstate a number that has one of these words. */
 const UNSUPPORTED_QUANTITY = /[mb]illi?[oó]n|milliard|half|demi|halb|medio/
+/** Captures the text before the digits, and the digits with their separators. */
+const SINGLE_NUMBER = /^(\D*?)(\.?\d(?:[\d\s.,:/-]*\d)?)\D*$/
+/** What an engine writes between spoken digits: "1, 2, 3", "1-2-3". */
+const DIGIT_GROUP_SEPARATOR = /[.,]?\s|-/g
+/** The period of "1.234", but not of "0.234" or "1.5". */
+const THOUSANDS_PERIOD = /(?<!^0)\.(?=\d{3}(\D|$))/g
+const INTERNATIONAL_PREFIX = /^\D*(\+|plus|más)/
 
 /** Null when `text` is not one number or one sequence of digits. */
 export function formatNumber(text: string, language: string): string | null {
@@ -14,14 +21,12 @@ export function formatNumber(text: string, language: string): string | null {
     (_match, digit: string) =>
       (digit.trim() || '0') + (hasDecimalComma ? ',' : '.')
   )
-  const [, prefix, digits] =
-    /^(\D*?)(\.?\d(?:[\d\s.,:/-]*\d)?)\D*$/.exec(numericText) ?? []
+  const [, prefix, digits] = SINGLE_NUMBER.exec(numericText) ?? []
   if (!digits || UNSUPPORTED_QUANTITY.test(numericText)) return null
 
-  const number = digits.replace(/[.,]?\s|-/g, '')
+  const number = digits.replace(DIGIT_GROUP_SEPARATOR, '')
   const sign = NEGATIVE_SIGN.test(prefix) ? '-' : ''
-  if (hasDecimalComma)
-    return sign + number.replace(/(?<!^0)\.(?=\d{3}(\D|$))/g, '')
+  if (hasDecimalComma) return sign + number.replace(THOUSANDS_PERIOD, '')
   return sign + (language === 'en' ? number.replace(/,/g, '') : number)
 }
 
@@ -35,5 +40,5 @@ export function formatPhoneNumber(
     .replace(/triple (\d)/g, '$1$1$1')
   const digits = numericText.replace(/\D/g, '')
   if (digits === '') return null
-  return /^\D*(\+|plus|más)/.test(numericText) ? `+${digits}` : digits
+  return INTERNATIONAL_PREFIX.test(numericText) ? `+${digits}` : digits
 }

@@ -1,3 +1,4 @@
+import { startsWithGermanCapital } from './startsWithGermanCapital'
 import type { DictationContext } from './types'
 
 // The lexicon knows most names. These rules cover those that are also common words.
@@ -45,39 +46,32 @@ const NAME_WITH_SURNAME = /^(?!(Will|May) [^.!]*\?)\w+ [A-Z][a-z]/
 const NON_NAME_WORD =
   /^(An?|The|My|Your|His|Her|Our|Their|This|That|Some|Next|Last|Every|In|On|At|To|By|Of|For|From|With|Near|About|Like|After|Before|And|Or|But|If|Is|Are|Was|Not|\w{2,}(ing|ed))$/
 
-/** The German articles that never stand alone as a pronoun, and inflected greetings. */
-const GERMAN_DETERMINER =
-  /(^|\s)(am|im|zum|zur|vom|beim|ins|[mdk]?eine[mnrs]?|guten|vielen|(an|auf|aus|bei|für|in|mit|nach|über|um|vor) (das|de[mnr]|die)) ?$/i
-/** An adjective before its noun, or a superlative: "eine gute Idee", "am besten". */
-const GERMAN_ADJECTIVE_PHRASE = /^[^\s.,!?]+ ([^\s.,!?]+ )?[A-ZÄÖÜ]|^\S+sten\b/
-/** A question that opens with a plural verb addresses the reader: "Können Sie". */
-const GERMAN_QUESTION_VERB =
-  /\b(Können|Könnten|Würden|Möchten|Wollen|Haben|Hätten|Sind|Wären) ?$/
+function getFirstWord(text: string): string {
+  return text.split(/[^\wÀ-ÿ]/, 1)[0]
+}
 
-/** A noun or the formal address, spelled like a lower-case word: "am Morgen". */
-function startsWithGermanCapital(text: string, textBefore: string): boolean {
-  return /^Sie\b/.test(text)
-    ? GERMAN_QUESTION_VERB.test(textBefore)
-    : GERMAN_DETERMINER.test(textBefore) && !GERMAN_ADJECTIVE_PHRASE.test(text)
+function expectsCommonWord(textBefore: string): boolean {
+  return WORD_BEFORE_VERB.test(textBefore) || DETERMINER.test(textBefore)
 }
 
 function startsWithAmbiguousName(text: string, textBefore: string): boolean {
   const [name] = POSSIBLE_NAME.exec(text) ?? []
-  if (!name || WORD_BEFORE_VERB.test(textBefore) || DETERMINER.test(textBefore))
-    return false
+  if (!name || expectsCommonWord(textBefore)) return false
+
+  const expectsNoun =
+    PHRASE_BEFORE_NOUN.test(textBefore) || WORD_BEFORE_SUBJECT.test(textBefore)
+  const isPossibleVerb =
+    name === 'Will' || name === 'May' || VERB_WITH_OBJECT.test(text)
   return (
     WORD_BEFORE_NAME.test(textBefore) ||
-    (!/^(Will|May)$/.test(name) &&
-      (PHRASE_BEFORE_NOUN.test(textBefore) ||
-        WORD_BEFORE_SUBJECT.test(textBefore)) &&
-      !VERB_WITH_OBJECT.test(text)) ||
+    (expectsNoun && !isPossibleVerb) ||
     WORD_AFTER_NAME.test(text.slice(name.length)) ||
     NAME_WITH_SURNAME.test(text)
   )
 }
 
 function startsWithListedName(text: string, textBefore: string): boolean {
-  const [firstWord] = text.split(/[^\wÀ-ÿ]/, 1)
+  const firstWord = getFirstWord(text)
   return (
     TITLE.test(firstWord) ||
     TITLE.test(textBefore) ||
@@ -107,12 +101,11 @@ function startsWithCompoundName(
 
 /** Whether the user has already capitalized the first word of `text` inside a sentence. */
 function isCapitalizedEarlier(text: string, textBefore: string): boolean {
-  const [firstWord] = text.split(/[^\wÀ-ÿ]/, 1)
+  const firstWord = getFirstWord(text)
   return (
     firstWord !== '' &&
     !NON_NAME_WORD.test(firstWord) &&
-    !WORD_BEFORE_VERB.test(textBefore) &&
-    !DETERMINER.test(textBefore) &&
+    !expectsCommonWord(textBefore) &&
     new RegExp(`[a-zß-ÿ] ${firstWord}[ ,.?!]`).test(textBefore)
   )
 }

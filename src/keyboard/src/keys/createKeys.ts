@@ -23,7 +23,7 @@ import type { KeysSession } from './types'
 
 /** Touches this many points into the bar or the one-handed gutter still belong to the keys. */
 const OVERSHOOT_MARGIN = 8
-/** Within a burst of typing, this much of the bar does. */
+/** Replaces `OVERSHOOT_MARGIN` for the bar within a burst of typing. */
 const BURST_OVERSHOOT_MARGIN = 18
 
 export interface Keys extends Component {

@@ -11,13 +11,13 @@ import { allowsSuggestions } from '../typing/fieldRules'
 import type { KeysSession } from './types'
 
 /**
- * How far, in key units, a letter's touch target reaches into the cell of a function key
+ * How far, in key units, a letter's touch target extends into the cell of a function key
  * beside or below it. Letters are pressed far more often, and autocorrect can repair a
  * stray letter but not a stray shift or backspace.
  */
-const LETTER_REACH = { x: 0.28, y: 0.22 }
-/** Within a burst, where shift and backspace are almost never meant. */
-const BURST_LETTER_REACH = { x: 0.45, y: 0.35 }
+const LETTER_HIT_SLOP = { x: 0.28, y: 0.22 }
+/** Applies within a burst, where shift and backspace are rarely intended. */
+const BURST_LETTER_HIT_SLOP = { x: 0.45, y: 0.35 }
 /** Shorter than the time that it takes to notice a typo or to read a suggestion. */
 const BURST_INTERVAL_MS = 280
 /** Taps for letters and taps for the space bar overlap this many rows around its top edge. */
@@ -34,17 +34,17 @@ export function isInBurst(
   )
 }
 
-function findLetterInReach(
+function findLetterWithinSlop(
   layout: Layout,
   { x, y }: TouchPoint,
-  reach: KeyPoint
+  hitSlop: KeyPoint
 ): Key | undefined {
-  const reachX = reach.x * layout.pitch.x
+  const slopX = hitSlop.x * layout.pitch.x
   return [
     { x, y },
-    { x, y: y - reach.y * layout.pitch.y },
-    { x: x - reachX, y },
-    { x: x + reachX, y },
+    { x, y: y - hitSlop.y * layout.pitch.y },
+    { x: x - slopX, y },
+    { x: x + slopX, y },
   ]
     .map((point) => findNearestKey(layout, point))
     .find(isLetterKey)
@@ -86,10 +86,10 @@ export function findIntendedKey(session: KeysSession, point: TouchPoint): Key {
   const isUnlikelyKey =
     ['shift', 'backspace'].includes(nearestKey.action.type) &&
     isInBurst(session, point)
-  const reach = isUnlikelyKey ? BURST_LETTER_REACH : LETTER_REACH
+  const hitSlop = isUnlikelyKey ? BURST_LETTER_HIT_SLOP : LETTER_HIT_SLOP
   return (
     resolveSpaceOverlap(session, layout, point) ??
-    findLetterInReach(layout, point, reach) ??
+    findLetterWithinSlop(layout, point, hitSlop) ??
     nearestKey
   )
 }

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest'
 import { buildGlidePath } from '../../test/buildGlidePath'
 import { createTestKeyboard } from '../../test/createTestKeyboard'
 
-function glideAfter(textBefore, word, options = {}) {
+function glideWordAfter(textBefore, word, options = {}) {
   const keyboard = createTestKeyboard({ textBefore, ...options })
   keyboard.playGlide(buildGlidePath(word))
   return keyboard
@@ -16,12 +16,12 @@ describe('glide typing', () => {
     ['Guess (', 'Guess (what'],
     ['Wait.', 'Wait. What'],
   ])('spaces and capitalizes a word after %j', (textBefore, expected) => {
-    expect(glideAfter(textBefore, 'what').getText()).toBe(expected)
+    expect(glideWordAfter(textBefore, 'what').getText()).toBe(expected)
   })
 
   it('separates the word from the one after the cursor', () => {
     expect(
-      glideAfter('Guess ', 'what', { textAfter: 'happened' }).getText()
+      glideWordAfter('Guess ', 'what', { textAfter: 'happened' }).getText()
     ).toBe('Guess what happened')
   })
 
@@ -31,7 +31,7 @@ describe('glide typing', () => {
     ['?', 'Guess what?'],
     ["'s", "Guess what's"],
   ])('spaces a following %j', (text, expected) => {
-    const keyboard = glideAfter('Guess ', 'what')
+    const keyboard = glideWordAfter('Guess ', 'what')
 
     keyboard.typeText(text)
 
@@ -48,7 +48,7 @@ describe('glide typing', () => {
   })
 
   it('removes the whole word with one backspace', () => {
-    const keyboard = glideAfter('Guess ', 'what')
+    const keyboard = glideWordAfter('Guess ', 'what')
 
     keyboard.typeText('\b')
 
@@ -56,7 +56,7 @@ describe('glide typing', () => {
   })
 
   it('replaces the word with an alternative from the bar', () => {
-    const keyboard = glideAfter('A ', 'pit')
+    const keyboard = glideWordAfter('A ', 'pit')
     const [alternative] = keyboard.getSuggestions()
 
     keyboard.tapLabel(alternative)
@@ -65,7 +65,7 @@ describe('glide typing', () => {
   })
 
   it('reads a glide between adjacent keys', () => {
-    expect(glideAfter('Can ', 'we').getText()).toBe('Can we')
+    expect(glideWordAfter('Can ', 'we').getText()).toBe('Can we')
   })
 
   it('reads a glide that starts with a pause on an accented key', () => {
@@ -114,7 +114,7 @@ describe('glide typing', () => {
 
   it('is off in a password field', () => {
     expect(
-      glideAfter('', 'what', { field: { type: 'password' } }).getText()
+      glideWordAfter('', 'what', { field: { type: 'password' } }).getText()
     ).toBe('t')
   })
 })

@@ -18,7 +18,7 @@ export function typeKeyText(
 ): void {
   session.getTarget().typeText(session.shift.apply(text), touch)
   session.lastTapTimeMs = session.context.state.timeMs
-  // A letter nearly always follows these two.
+  // A letter nearly always follows a space or an apostrophe.
   if (text === ' ' || isApostrophe(text)) session.layouts.setPage('letters')
 }
 

@@ -8,7 +8,7 @@ import { pressKey } from './keyActions'
 import { renderKeyPreview } from './renderTouchFeedback'
 import type { KeysSession } from './types'
 
-/** A finger within this many points of the modifier has skidded, not slid to another key. */
+/** A touch within this many points of the modifier's cell selects no other key. */
 const MIN_SLIDE_DISTANCE = 14
 
 /**

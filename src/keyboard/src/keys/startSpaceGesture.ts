@@ -4,10 +4,10 @@ import { pressKey } from './keyActions'
 import { renderPressedKey } from './renderTouchFeedback'
 import type { KeysSession } from './types'
 
-/** A shorter or quicker movement is a thumb that skids while it types a space. */
+/** A touch below either threshold is a tap, which types a space. */
 const MIN_DRAG_DISTANCE = 20
 const MIN_DRAG_DURATION_MS = 130
-/** About the width of a character, so that the cursor keeps pace with the finger. */
+/** About the width of a character, so that the cursor moves as far as the touch. */
 const POINTS_PER_STEP = 9
 
 /** A tap types a space. A horizontal drag moves the cursor. */

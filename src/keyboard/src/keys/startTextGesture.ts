@@ -15,13 +15,13 @@ import type { KeysSession } from './types'
 /**
  * A touch stops being a tap once it has covered `distance` key units and lasted
  * `durationMs`. The first pair admits a glide between adjacent keys, and the second a
- * quick flick that is too long to be a slip.
+ * short glide that covers more distance than a tap can.
  */
 const SLIDE_THRESHOLDS = [
   { distance: 0.7, durationMs: 90 },
   { distance: 1.8, durationMs: 60 },
 ]
-/** In a burst of taps, fingers skid and two thumbs can merge into one moving touch. */
+/** In a burst, taps drift further, and the screen can report two taps as one moving touch. */
 const FAST_TAPPING_SLIDE_THRESHOLDS = [
   { distance: 0.7, durationMs: 250 },
   { distance: 1.8, durationMs: 150 },
@@ -73,14 +73,11 @@ export function startTextGesture(
     const distance = getDistance(startTouch, convertToKeyUnits(layout, point))
     const durationMs = point.timeMs - startPoint.timeMs
     if (distance > HOLD_TOLERANCE) cancelHoldTimer(context)
-    if (
-      thresholds.some(
-        (minimum) =>
-          distance >= minimum.distance && durationMs >= minimum.durationMs
-      )
-    ) {
-      phase = canGlide ? 'glide' : 'slide'
-    }
+    const isSlide = thresholds.some(
+      (minimum) =>
+        distance >= minimum.distance && durationMs >= minimum.durationMs
+    )
+    if (isSlide) phase = canGlide ? 'glide' : 'slide'
   }
 
   function insertGlide(): boolean {

@@ -1,3 +1,4 @@
+import { locateGlidedWord } from './cursorWord'
 import { allowsSuggestions } from './fieldRules'
 import { recordWord } from './learnedWords'
 import type { AppliedCorrection, TypingSession } from './types'
@@ -11,9 +12,7 @@ export function commitWord({
   const { editor, labels } = context
   const state = getState()
   if (state.type === 'glided' && allowsSuggestions(context.state.field)) {
-    const textBefore = editor
-      .getSnapshot()
-      .textBefore.slice(0, -state.word.length)
+    const { textBefore } = locateGlidedWord(editor.getSnapshot(), state.word)
     recordWord(context, { textBefore, word: state.word, source: 'corrected' })
   }
   if (state.type !== 'composing') return null

@@ -1,48 +1,18 @@
-import type { EditorSnapshot } from '../editor/editorSnapshot'
-import { getLeadingWord, getTrailingWord } from '../editor/textBoundaries'
 import type { EngineContext } from '../engine/types'
 import { MAXIMUM_WORD_LENGTH } from '../prediction/lexicon/alphabet'
-import type { TypedCharacter } from '../prediction/types'
 import type { Shift } from './createShift'
+import { attachTouches, findCursorWord } from './cursorWord'
 import { allowsSuggestions } from './fieldRules'
-import { isInsideAddress, needsLeadingSpace } from './punctuation'
+import { isInsideAddress } from './punctuation'
 import type { CursorWord, Suggestion, Suggestions, TypingState } from './types'
 
-export const SUGGESTION_COUNT = 3
+const SUGGESTION_COUNT = 3
 
 const NO_SUGGESTIONS: Suggestions = {
   word: null,
   correction: null,
   candidates: [],
   items: [],
-}
-
-function findCursorWord({ textBefore, textAfter }: EditorSnapshot): CursorWord {
-  const head = getTrailingWord(textBefore)
-  const tail = getLeadingWord(textAfter)
-  const text = head + tail
-  // A word picked directly after punctuation gets a space in front of it.
-  const space = text === '' && needsLeadingSpace(textBefore) ? ' ' : ''
-  return {
-    textBefore: textBefore.slice(0, textBefore.length - head.length) + space,
-    text,
-    tailLength: tail.length,
-  }
-}
-
-/** Pairs the end of `word` with the touches that typed it. */
-export function attachTouches(
-  word: CursorWord,
-  state: TypingState
-): TypedCharacter[] {
-  const typed =
-    state.type === 'composing' && word.tailLength === 0 ? state.characters : []
-  const offset = word.text.length - typed.length
-  return word.text
-    .split('')
-    .map(
-      (character, index) => typed[index - offset] ?? { character, touch: null }
-    )
 }
 
 function isSafeCorrection(word: CursorWord, correction: string): boolean {
@@ -88,6 +58,34 @@ function listItems(
   ]
 }
 
+function predictSuggestions(
+  context: EngineContext,
+  word: CursorWord,
+  state: TypingState,
+  shift: Shift
+): Suggestions {
+  const prediction = context.predictor.predictWord({
+    textBefore: word.textBefore,
+    characters: attachTouches(word, state),
+  })
+  const proposal = prediction.correction
+  const candidates =
+    word.text === ''
+      ? [...new Set(prediction.candidates.map(shift.apply))]
+      : prediction.candidates
+  const shouldCorrect =
+    proposal !== null &&
+    state.type === 'composing' &&
+    context.preferences.get().typingOptions.autocorrect &&
+    isSafeCorrection(word, proposal)
+  const correction = shouldCorrect ? proposal : null
+  const items = listItems(context, word.text, correction, candidates).slice(
+    0,
+    SUGGESTION_COUNT
+  )
+  return { word, correction, candidates, items }
+}
+
 export function computeSuggestions(
   context: EngineContext,
   state: TypingState,
@@ -112,24 +110,5 @@ export function computeSuggestions(
     return NO_SUGGESTIONS
   }
 
-  const prediction = context.predictor.predictWord({
-    textBefore: word.textBefore,
-    characters: attachTouches(word, state),
-  })
-  const proposal = prediction.correction
-  const candidates =
-    word.text === ''
-      ? [...new Set(prediction.candidates.map(shift.apply))]
-      : prediction.candidates
-  const shouldCorrect =
-    proposal !== null &&
-    state.type === 'composing' &&
-    context.preferences.get().typingOptions.autocorrect &&
-    isSafeCorrection(word, proposal)
-  const correction = shouldCorrect ? proposal : null
-  const items = listItems(context, word.text, correction, candidates).slice(
-    0,
-    SUGGESTION_COUNT
-  )
-  return { word, correction, candidates, items }
+  return predictSuggestions(context, word, state, shift)
 }

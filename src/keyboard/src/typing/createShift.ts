@@ -1,8 +1,8 @@
 import type { EngineContext } from '../engine/types'
-import { isProseField } from './fieldRules'
-import { needsCapital } from './punctuation'
 import { capitalizeWord, convertToUpperCase } from '../utils/letterCase'
 import { memoizeLast } from '../utils/memoizeLast'
+import { isProseField } from './fieldRules'
+import { needsCapital } from './punctuation'
 
 const DOUBLE_TAP_TIMEOUT_MS = 350
 

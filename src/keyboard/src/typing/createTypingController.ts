@@ -1,9 +1,10 @@
 import type { EngineContext } from '../engine/types'
 import type { GlideInput, TypedCharacter } from '../prediction/types'
 import { memoizeLast } from '../utils/memoizeLast'
-import { attachTouches, computeSuggestions } from './computeSuggestions'
+import { computeSuggestions } from './computeSuggestions'
 import { createShift } from './createShift'
 import type { Shift } from './createShift'
+import { attachTouches } from './cursorWord'
 import { deleteBackward } from './deleteBackward'
 import { insertGlide, pickSuggestion } from './insertWord'
 import type {

@@ -1,4 +1,4 @@
-import type { Field } from '../protocol'
+import type { Field, FieldType } from '../protocol'
 
 /** Whether the field holds words, as opposed to an address, a number or a secret. */
 export function isProseField({ type }: Field): boolean {
@@ -7,6 +7,11 @@ export function isProseField({ type }: Field): boolean {
 
 export function isSecretField({ type }: Field): boolean {
   return type === 'password' || type === 'pin'
+}
+
+/** A browser's address bar also takes search queries. */
+export function isQueryField(fieldType: FieldType): boolean {
+  return fieldType === 'search' || fieldType === 'url'
 }
 
 export function allowsSuggestions(field: Field): boolean {

@@ -2,6 +2,7 @@ import { getLeadingWord } from '../editor/textBoundaries'
 import type { GlideInput } from '../prediction/types'
 import { capitalizeWord } from '../utils/letterCase'
 import { commitWord } from './commitWord'
+import { locateGlidedWord } from './cursorWord'
 import { recordWord } from './learnedWords'
 import { isSeparator, needsCapital, needsLeadingSpace } from './punctuation'
 import type { CursorWord, TypingSession } from './types'
@@ -12,11 +13,9 @@ function getReplacedWord({
   getSuggestions,
 }: TypingSession): CursorWord | null {
   const state = getState()
-  if (state.type !== 'glided') return getSuggestions().word
-  const textBefore = context.editor
-    .getSnapshot()
-    .textBefore.slice(0, -state.word.length)
-  return { textBefore, text: state.word, tailLength: 0 }
+  return state.type === 'glided'
+    ? locateGlidedWord(context.editor.getSnapshot(), state.word)
+    : getSuggestions().word
 }
 
 /** Replaces the word at the cursor with `pickedWord`, or inserts it between words. */

@@ -145,7 +145,7 @@ describe('learning', () => {
     )
   })
 
-  it.each([{ isPrivate: true }, { type: 'password' }])(
+  it.each([{ isPrivate: true }, { type: 'password', allowsCorrection: true }])(
     'stores nothing from a field with %j',
     (field) => {
       const keyboard = revertInTwoFields(field)

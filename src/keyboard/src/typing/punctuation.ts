@@ -11,7 +11,7 @@ const OPENING_MARKS = `([{"'“‘„«¿¡`
 const CLOSING_MARKS = `)]}"'”’»`
 /** The characters that end a word and apply its pending correction. */
 const SEPARATORS = ' \n.,!?;:…)]}"”»'
-/** Abbreviations that rarely end a sentence. Dotted ones, such as "e.g.", match by their form. */
+/** Abbreviations that rarely end a sentence. `DOTTED_ABBREVIATION` covers forms such as "e.g.". */
 const ABBREVIATIONS = new Set([
   'approx.',
   'bzw.',
@@ -28,16 +28,26 @@ const ABBREVIATIONS = new Set([
   'vs.',
 ])
 
+const ATTACHED_MARK = /^[.,…)\]}!?;:]$/
+/** French keeps a space before `!?;:`. */
+const FRENCH_ATTACHED_MARK = /^[.,…)\]}]$/
+/** A hyphen, a slash or a French elision, which the next word joins. */
+const JOINING_END = /([-/]|(^[cdjlmnst]|qu)['’])$/i
+const ADDRESS_SYMBOL = /[@#/\\_=&$+~]/
+/** A final period or colon that is no part of an ellipsis: "example.", "http:". */
+const ADDRESS_SEPARATOR = /(^|[^.])[.:]$/
+const DOTTED_ABBREVIATION = /^([a-z]\.){2,}$/
+
 export function isSeparator(text: string): boolean {
   return text.length === 1 && SEPARATORS.includes(text)
 }
 
-/** Whether `mark` takes the place of an automatic space. French keeps a space before `!?;:`. */
+/** Whether `mark` replaces the automatic space before it. */
 export function attachesToWord(
   mark: string,
   language: KeyboardLanguage
 ): boolean {
-  return (language === 'fr' ? /^[.,…)\]}]$/ : /^[.,…)\]}!?;:]$/).test(mark)
+  return (language === 'fr' ? FRENCH_ATTACHED_MARK : ATTACHED_MARK).test(mark)
 }
 
 /** Whether a whole word that follows `textBefore` needs a space in front of it. */
@@ -46,8 +56,7 @@ export function needsLeadingSpace(textBefore: string): boolean {
   const hasOnlyOpeningMarks = [...token].every((character) =>
     OPENING_MARKS.includes(character)
   )
-  // A hyphen, a slash and a French elision join the next word.
-  return !hasOnlyOpeningMarks && !/([-/]|(^[cdjlmnst]|qu)['’])$/i.test(token)
+  return !hasOnlyOpeningMarks && !JOINING_END.test(token)
 }
 
 /** Whether `textBefore` ends in a word and one space, which a second space turns into a period. */
@@ -62,7 +71,8 @@ export function acceptsPeriod(textBefore: string): boolean {
 
 /** Whether a word after `textBefore` continues an address, a path, a tag or an identifier. */
 export function isInsideAddress(textBefore: string): boolean {
-  return /[@#/\\_=&$+~]|(^|[^.])[.:]$/.test(getTrailingToken(textBefore))
+  const token = getTrailingToken(textBefore)
+  return ADDRESS_SYMBOL.test(token) || ADDRESS_SEPARATOR.test(token)
 }
 
 function endsSentence(text: string): boolean {
@@ -78,7 +88,7 @@ function endsSentence(text: string): boolean {
     word.endsWith('.') &&
     !word.endsWith('..') &&
     !ABBREVIATIONS.has(word) &&
-    !/^([a-z]\.){2,}$/.test(word)
+    !DOTTED_ABBREVIATION.test(word)
   )
 }
 

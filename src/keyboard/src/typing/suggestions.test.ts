@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest'
 import { createTestKeyboard } from '../../test/createTestKeyboard'
 
-function typeAfter(textBefore, typedText, options = {}) {
+function typeTextAfter(textBefore, typedText, options = {}) {
   const keyboard = createTestKeyboard({ textBefore, ...options })
   keyboard.typeText(typedText)
   return keyboard
@@ -18,29 +18,29 @@ describe('autocorrect', () => {
     'teh2 ',
     "'hello' ",
   ])('leaves %j alone', (text) => {
-    expect(typeAfter('See ', text).getText()).toBe(`See ${text}`)
+    expect(typeTextAfter('See ', text).getText()).toBe(`See ${text}`)
   })
 
   it('corrects at the return key', () => {
-    expect(typeAfter('Not ', 'taht\n').getText()).toBe('Not that\n')
+    expect(typeTextAfter('Not ', 'taht\n').getText()).toBe('Not that\n')
   })
 
   it('corrects inside parentheses', () => {
-    expect(typeAfter('Not ', '(taht)').getText()).toBe('Not (that)')
+    expect(typeTextAfter('Not ', '(taht)').getText()).toBe('Not (that)')
   })
 
   it('does not correct a word that was already in the field', () => {
-    expect(typeAfter('Not taht', ' ').getText()).toBe('Not taht ')
+    expect(typeTextAfter('Not taht', ' ').getText()).toBe('Not taht ')
   })
 
   it('does not correct the first half of a word', () => {
-    expect(typeAfter('Not ', 'taht ', { textAfter: 'one' }).getText()).toBe(
+    expect(typeTextAfter('Not ', 'taht ', { textAfter: 'one' }).getText()).toBe(
       'Not taht one'
     )
   })
 
   it('does not correct in a field that forbids it', () => {
-    const keyboard = typeAfter('Not ', 'taht ', {
+    const keyboard = typeTextAfter('Not ', 'taht ', {
       field: { allowsCorrection: false },
     })
 
@@ -48,7 +48,7 @@ describe('autocorrect', () => {
   })
 
   it('does not revert after the cursor has moved', () => {
-    const keyboard = typeAfter('Not ', 'taht ')
+    const keyboard = typeTextAfter('Not ', 'taht ')
 
     keyboard.setEditorContent({ textBefore: 'Not', textAfter: ' that ' })
     keyboard.typeText('\b')
@@ -59,11 +59,11 @@ describe('autocorrect', () => {
 
 describe('double space', () => {
   it('adds no period after punctuation', () => {
-    expect(typeAfter('Really?', '  ').getText()).toBe('Really?  ')
+    expect(typeTextAfter('Really?', '  ').getText()).toBe('Really?  ')
   })
 
   it('adds no period after a pause', () => {
-    const keyboard = typeAfter('Well', ' ')
+    const keyboard = typeTextAfter('Well', ' ')
 
     keyboard.advanceTime(2000)
     keyboard.typeText(' ')
@@ -74,7 +74,7 @@ describe('double space', () => {
 
 describe('suggestion bar', () => {
   it('highlights the pending correction', () => {
-    const { accessibility } = typeAfter('At the ', 'statoin').getElement(
+    const { accessibility } = typeTextAfter('At the ', 'statoin').getElement(
       'suggestion-0'
     )
 
@@ -82,7 +82,7 @@ describe('suggestion bar', () => {
   })
 
   it('keeps the word as typed when it is picked', () => {
-    const keyboard = typeAfter('At the ', 'statoin')
+    const keyboard = typeTextAfter('At the ', 'statoin')
 
     keyboard.tapLabel('statoin')
 
@@ -90,7 +90,7 @@ describe('suggestion bar', () => {
   })
 
   it('completes a word', () => {
-    const keyboard = typeAfter('See you ', 'tomor')
+    const keyboard = typeTextAfter('See you ', 'tomor')
 
     keyboard.tapLabel('tomorrow')
 
@@ -98,7 +98,7 @@ describe('suggestion bar', () => {
   })
 
   it('inserts a predicted next word', () => {
-    const keyboard = typeAfter('Thank ', '')
+    const keyboard = typeTextAfter('Thank ', '')
 
     keyboard.tapLabel('you')
 
@@ -109,7 +109,7 @@ describe('suggestion bar', () => {
     ['!', 'Thank you! '],
     [' ', 'Thank you '],
   ])('merges %j with the space after a picked word', (text, expected) => {
-    const keyboard = typeAfter('Thank ', '')
+    const keyboard = typeTextAfter('Thank ', '')
     keyboard.tapLabel('you')
 
     keyboard.typeText(text)
@@ -118,7 +118,7 @@ describe('suggestion bar', () => {
   })
 
   it('keeps the French space before a question mark', () => {
-    const keyboard = typeAfter('Mais ', 'pourq', { languages: ['fr'] })
+    const keyboard = typeTextAfter('Mais ', 'pourq', { languages: ['fr'] })
     keyboard.tapLabel('pourquoi')
 
     keyboard.typeText('?')
@@ -140,7 +140,9 @@ describe('suggestion bar', () => {
 
   it('is empty in a password field', () => {
     expect(
-      typeAfter('', 'hel', { field: { type: 'password' } }).getSuggestions()
+      typeTextAfter('', 'hel', {
+        field: { type: 'password', allowsCorrection: true },
+      }).getSuggestions()
     ).toEqual([])
   })
 })

@@ -18,7 +18,7 @@ export interface ViewDiffer {
 
 export function createViewDiffer(): ViewDiffer {
   const sentLayers = new Map<string, ViewLayer>()
-  let sentOutline = ''
+  let sentLayoutKey = ''
 
   return {
     diff({ height, background, layers }) {
@@ -28,9 +28,9 @@ export function createViewDiffer(): ViewDiffer {
         (layer) => !isDeepEqual(layer, sentLayers.get(layer.id))
       )
       for (const layer of layers) sentLayers.set(layer.id, layer)
-      const outline = [height, background, ...visibleLayerIds].join()
-      if (changedLayers.length === 0 && outline === sentOutline) return null
-      sentOutline = outline
+      const layoutKey = [height, background, ...visibleLayerIds].join()
+      if (changedLayers.length === 0 && layoutKey === sentLayoutKey) return null
+      sentLayoutKey = layoutKey
       return { height, background, visibleLayerIds, changedLayers }
     },
     reset() {

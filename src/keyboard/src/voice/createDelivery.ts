@@ -78,7 +78,7 @@ export function createDelivery(
         if (type === 'hide') dismissOffer()
         isAwaitingEditor = false
       } else if (editor.getRevision() !== lastRevision) {
-        // The user is typing and needs the suggestions back.
+        // A key edited the field, so the bar returns to the suggestions.
         dismissOffer()
       }
       lastRevision = editor.getRevision()

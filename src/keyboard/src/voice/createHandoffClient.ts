@@ -15,6 +15,7 @@ import type {
 import type { EngineContext } from '../engine/types'
 import { parseJson } from '../utils/parseJson'
 import { createClosedRequests } from './createClosedRequests'
+import { writeDocument } from './writeDocument'
 
 const HEARTBEAT_TIMER_ID = 'voice-heartbeat'
 /** When the keyboard is killed, its dictation ends at the last heartbeat and loses at most this much. */
@@ -29,7 +30,7 @@ export interface HandoffListener {
   onResponse(response: FinalResponse, wasAttached: boolean): void
   /** The app never answered `request`, which is now canceled. */
   onUnanswered(request: HandoffRequest): void
-  /** The app stopped answering. Whatever it recorded stays with it. */
+  /** The app's heartbeat timed out. The app retains the audio that it recorded. */
   onStalled(): void
 }
 
@@ -69,11 +70,7 @@ export function createHandoffClient(
       request,
       closedRequestIds: closedRequests.getIds(),
     }
-    emitEffect({
-      type: 'writeDocument',
-      name: 'request',
-      content: JSON.stringify(document),
-    })
+    writeDocument(context, 'request', document)
   }
 
   function sendHeartbeat(): void {
@@ -135,16 +132,10 @@ export function createHandoffClient(
   }
 
   function checkTimeouts(attachedRequest: HandoffRequest): void {
+    const { requestId, startedAt } = attachedRequest
     if (answeredAt === null) {
-      if (
-        isRecent(
-          attachedRequest.startedAt,
-          state.timeMs,
-          FIRST_RESPONSE_TIMEOUT_MS
-        )
-      )
-        return
-      closeRequest(attachedRequest.requestId)
+      if (isRecent(startedAt, state.timeMs, FIRST_RESPONSE_TIMEOUT_MS)) return
+      closeRequest(requestId)
       listener.onUnanswered(attachedRequest)
     } else if (!isRecent(answeredAt, state.timeMs, HEARTBEAT_TIMEOUT_MS)) {
       detachRequest()

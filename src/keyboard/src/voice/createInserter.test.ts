@@ -32,16 +32,25 @@ describe('an insertion', () => {
 
     expect(keyboard.getText()).toBe('npm is slow.')
   })
+})
 
-  it('is not repeated or offered by a restarted keyboard that reads the same result', () => {
+describe('a restarted keyboard that reads an inserted result', () => {
+  function restartKeyboardAfterInsertion() {
     const { dictateText, storage, documents } = createVoiceKeyboard()
     dictateText('Hello.')
     const restartedKeyboard = createVoiceKeyboard({ storage })
-
     restartedKeyboard.writeDocument('session', documents.session)
+    return restartedKeyboard
+  }
 
-    expect(restartedKeyboard.getText()).toBe('')
-    expect(restartedKeyboard.findElement('voice-accept')).toBeUndefined()
+  it('does not insert it again', () => {
+    expect(restartKeyboardAfterInsertion().getText()).toBe('')
+  })
+
+  it('does not offer it', () => {
+    expect(
+      restartKeyboardAfterInsertion().findElement('voice-accept')
+    ).toBeUndefined()
   })
 })
 

@@ -23,19 +23,29 @@ describe('the panel', () => {
     )
   })
 
-  it('moves the orb with the level, even under reduced motion', () => {
-    const keyboard = createVoiceKeyboard({
-      environment: { isReducedMotionEnabled: true },
+  describe('under reduced motion', () => {
+    const environment = { isReducedMotionEnabled: true }
+
+    it('does not animate the orb in silence', () => {
+      const keyboard = createVoiceKeyboard({ environment })
+      keyboard.startRecording()
+      const silentOrb = keyboard.getElement('voice-orb')
+
+      keyboard.advanceTime(200)
+
+      expect(keyboard.getElement('voice-orb')).toEqual(silentOrb)
     })
-    keyboard.startRecording()
-    const silentOrb = keyboard.getElement('voice-orb')
-    keyboard.advanceTime(200)
-    expect(keyboard.getElement('voice-orb')).toEqual(silentOrb)
 
-    keyboard.writeDocument('level', '{"version":1,"level":1}')
-    keyboard.advanceTime(200)
+    it('moves the orb with the level', () => {
+      const keyboard = createVoiceKeyboard({ environment })
+      keyboard.startRecording()
+      const silentOrb = keyboard.getElement('voice-orb')
 
-    expect(keyboard.getElement('voice-orb')).not.toEqual(silentOrb)
+      keyboard.writeDocument('level', '{"version":1,"level":1}')
+      keyboard.advanceTime(200)
+
+      expect(keyboard.getElement('voice-orb')).not.toEqual(silentOrb)
+    })
   })
 
   it('sends only the orb for an animation frame', () => {
@@ -102,17 +112,35 @@ describe('the bar', () => {
     return keyboard
   }
 
-  it('shows the hint without full access, until the next key', () => {
+  function tapOrbWithoutFullAccess() {
     const keyboard = createVoiceKeyboard({
       environment: { hasFullAccess: false },
     })
-
     keyboard.tapTarget('orb')
-    expect(keyboard.getElementText('voice-message')).toMatch(
+    return keyboard
+  }
+
+  function translateUnreadSelection() {
+    const keyboard = createVoiceKeyboard()
+    keyboard.sendEvent({
+      type: 'editor',
+      editor: { textBefore: '', textAfter: '', selectedText: null },
+    })
+    keyboard.tapTarget('voice-translate')
+    return keyboard
+  }
+
+  it('shows the hint without full access', () => {
+    expect(tapOrbWithoutFullAccess().getElementText('voice-message')).toMatch(
       /Voice needs the app link/
     )
+  })
+
+  it('removes the hint at the next key', () => {
+    const keyboard = tapOrbWithoutFullAccess()
 
     keyboard.tapTarget('key-a')
+
     expect(keyboard.getElementText('voice-message')).toBeUndefined()
   })
 
@@ -168,16 +196,13 @@ describe('the bar', () => {
   })
 
   it('does not send a selection that it could not read whole', () => {
-    const keyboard = createVoiceKeyboard()
-    keyboard.sendEvent({
-      type: 'editor',
-      editor: { textBefore: '', textAfter: '', selectedText: null },
-    })
+    expect(translateUnreadSelection().documents.request).toBeUndefined()
+  })
 
-    keyboard.tapTarget('voice-translate')
-
-    expect(keyboard.documents.request).toBeUndefined()
-    expect(keyboard.getElementText('voice-message')).toMatch(/Too long/)
+  it('reports a selection that it could not read whole as too long', () => {
+    expect(translateUnreadSelection().getElementText('voice-message')).toMatch(
+      /Too long/
+    )
   })
 
   it('does not offer to translate a password', () => {

@@ -5,7 +5,7 @@ import type {
   KeyboardTranslationRequest,
 } from '@orbquill/contracts/handoff'
 import type { EngineContext } from '../engine/types'
-import { isQueryField } from '../insertion/fitDictation'
+import { isQueryField } from '../typing/fieldRules'
 import { openKeyboardMode, openModels, openTranslate } from './appLinks'
 import { canShowInField } from './createDelivery'
 import type { Delivery } from './createDelivery'
@@ -45,7 +45,7 @@ export function createVoiceRequests(
     return `${nonce}-${++idCount}`
   }
 
-  /** The notice remains for the case that the system refuses to open the app. */
+  /** The notice is the fallback when the system refuses to open the app. */
   function requestKeyboardMode(): void {
     notices.show('keyboardModeOff')
     openKeyboardMode(context, createId())
@@ -70,7 +70,7 @@ export function createVoiceRequests(
     openTranslate(context, request.selectedText)
   }
 
-  function openRemedy({ errorCode }: ErrorResponse): void {
+  function openRecoveryScreen({ errorCode }: ErrorResponse): void {
     const needsTranslateTab =
       errorCode === 'notEntitled' || errorCode === 'missingPacks'
     if (errorCode === 'noModel') openModels(context)
@@ -91,7 +91,7 @@ export function createVoiceRequests(
     notices.dismiss()
     if (response.status === 'error') {
       notices.show(getNoticeCode(response))
-      if (wasAttached) openRemedy(response)
+      if (wasAttached) openRecoveryScreen(response)
     } else if (response.status === 'transcribed') {
       delivery.deliverResult(response, wasAttached)
     } else if (lastTranslation?.requestId === response.requestId) {

@@ -11,8 +11,12 @@ const RULES_BY_LANGUAGE = new Map([
   ['es', SPANISH_RULES],
 ])
 
+/** "en" for the tags "en-GB" and "en_US". */
+export function getPrimaryLanguage(languageTag: string): string {
+  return languageTag.toLowerCase().split(/[-_]/)[0]
+}
+
 /** Null for other languages and for `auto`: one language's filler is another's word. */
 export function getLanguageRules(language: string): LanguageRules | null {
-  const [primaryLanguage] = language.toLowerCase().split(/[-_]/)
-  return RULES_BY_LANGUAGE.get(primaryLanguage) ?? null
+  return RULES_BY_LANGUAGE.get(getPrimaryLanguage(language)) ?? null
 }
