@@ -15,7 +15,7 @@ export interface MeetingResult {
 
 const ROUGE_WORD_COUNT = 200
 
-function toPercent(share: number): number {
+function convertToPercent(share: number): number {
   return roundValue(100 * share, 1)
 }
 
@@ -30,7 +30,7 @@ function computeMeanRouge(results: MeetingResult[], order: number): number {
       order
     )
   })
-  return toPercent(computeMean(scores))
+  return convertToPercent(computeMean(scores))
 }
 
 /** Pools all meetings. An item is correct when a sentence with `label` has its `startSec`. */
@@ -49,7 +49,7 @@ function evaluateSection(
       )
     )
   )
-  return { f1: toPercent(computeF1(overlap)), ...overlap }
+  return { f1: convertToPercent(computeF1(overlap)), ...overlap }
 }
 
 export function evaluateNotes(

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest'
-import { computeProbability } from '@/features/notes/sections/scoring'
+import { computeProbability } from '@/features/notes/sections/scoreCandidates'
 import { fitLogisticRegression } from './fitLogisticRegression'
 
 it('recovers the weights that produced the targets', () => {

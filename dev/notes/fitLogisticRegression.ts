@@ -28,7 +28,7 @@ export function fitLogisticRegression(examples: Example[]): Weights {
   const intercept = { values: examples.map(() => 1), weight: 0, penalty: 0 }
   const logits = examples.map(() => 0)
 
-  for (let sweep = 0; sweep < SWEEP_COUNT; sweep++) {
+  for (let sweepIndex = 0; sweepIndex < SWEEP_COUNT; sweepIndex++) {
     for (const column of [intercept, ...columns]) {
       let gradient = column.penalty * column.weight
       let curvature = column.penalty

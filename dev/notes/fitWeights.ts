@@ -127,13 +127,15 @@ async function crossValidateWeights(
     ({ series }) => seriesNames.indexOf(series) % FOLD_COUNT
   )
   const results: MeetingResult[] = []
-  for (let fold = 0; fold < FOLD_COUNT; fold++) {
-    const weights = fitSectionWeights(
-      examples.filter((_examples, index) => folds[index] !== fold)
+  for (let foldIndex = 0; foldIndex < FOLD_COUNT; foldIndex++) {
+    const trainingExamples = examples.filter(
+      (_examples, index) => folds[index] !== foldIndex
     )
-    for (const meeting of meetings.filter(
-      (_meeting, index) => folds[index] === fold
-    )) {
+    const testMeetings = meetings.filter(
+      (_meeting, index) => folds[index] === foldIndex
+    )
+    const weights = fitSectionWeights(trainingExamples)
+    for (const meeting of testMeetings) {
       results.push({ meeting, notes: await extractNotes(meeting, weights) })
     }
   }

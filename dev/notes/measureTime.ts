@@ -56,7 +56,8 @@ const rows = []
 for (const durationMinutes of DURATIONS_MINUTES) {
   const input = concatenateMeetings(meetings, 60 * durationMinutes)
   const runs = []
-  for (let run = 0; run < RUN_COUNT; run++) runs.push(await measureRun(input))
+  for (let runIndex = 0; runIndex < RUN_COUNT; runIndex++)
+    runs.push(await measureRun(input))
   rows.push({
     durationMinutes,
     sentenceCount: input.sentences.length,

@@ -20,6 +20,8 @@ describe('replayNotes', () => {
   it('names the invalid field', async () => {
     await expect(
       replayNotes({ sentences: [{ text: 'Hello.', endSec: 1 }] })
-    ).rejects.toThrow('sentences[0].startSec')
+    ).rejects.toMatchObject({
+      issues: [{ path: ['sentences', 0, 'startSec'] }],
+    })
   })
 })

@@ -15,9 +15,5 @@ const inputSchema = z.object({
 
 /** Returns the notes that the app makes of a transcript. */
 export async function replayNotes(input: unknown): Promise<Notes> {
-  const result = inputSchema.safeParse(input)
-  if (!result.success) {
-    throw new Error(`invalid notes input: ${z.prettifyError(result.error)}`)
-  }
-  return extractNotes(result.data)
+  return extractNotes(inputSchema.parse(input))
 }

@@ -2,7 +2,7 @@ import type { PhraseSet } from './parsePhrases'
 import { isAdjacentWord, type Token } from './tokens'
 
 /**
- * The length of the longest of `phrases` that starts at `index`, or 0. It tries two words,
+ * The character count of the longest of `phrases` that starts at `index`, or 0. It tries two words,
  * one word, and an elided prefix such as the "d'" of "d'eau".
  */
 export function getPhraseLength(

@@ -3,6 +3,9 @@ import { joinTokens, tokenizeSimpleWords, type Token } from './tokens'
 
 /** Covers a long sentence, and bounds the work per word. */
 const MAX_PHRASE_WORD_COUNT = 32
+const MAX_SHORT_PHRASE_WORD_COUNT = 4
+/** Each is one more than speech repeats its kind. A card number has 16 digits. */
+const MIN_LOOP_COUNTS = { digits: 17, word: 6, shortPhrase: 4, longPhrase: 3 }
 
 /** A syllable or symbol repeated within one word. Digits are exempt: "10000000000". */
 const CHARACTER_LOOP = /([^\d\s]{1,6}?)\1{9,}/g
@@ -19,12 +22,16 @@ interface Loop {
   endIndex: number
 }
 
-/** People say a word up to five times and a short phrase three times; a code repeats digits. */
+function isDigitSequence(phrase: Token[]): boolean {
+  return phrase.every(({ key }) => /^\d+$/.test(key) || DIGIT_NAMES.has(key))
+}
+
 function getMinLoopCount(phrase: Token[]): number {
-  if (phrase.every(({ key }) => /^\d+$/.test(key) || DIGIT_NAMES.has(key)))
-    return 17
-  if (phrase.length === 1) return 6
-  return phrase.length <= 4 ? 4 : 3
+  if (isDigitSequence(phrase)) return MIN_LOOP_COUNTS.digits
+  if (phrase.length === 1) return MIN_LOOP_COUNTS.word
+  return phrase.length <= MAX_SHORT_PHRASE_WORD_COUNT
+    ? MIN_LOOP_COUNTS.shortPhrase
+    : MIN_LOOP_COUNTS.longPhrase
 }
 
 function findLoop(tokens: Token[], startIndex: number): Loop | null {
@@ -57,12 +64,12 @@ export function collapseRepetitionLoops(text: string): string {
   while (index < tokens.length) {
     const loop = findLoop(tokens, index)
     if (loop) {
-      keptTokens.push(...tokens.slice(index, index + loop.phraseWordCount))
-      // A loop that was cut off lacks the mark that ends its first copy.
+      const repeatIndex = index + loop.phraseWordCount
+      keptTokens.push(...tokens.slice(index, repeatIndex))
+      // A truncated loop lacks the mark that ends its first copy.
       if (loop.endIndex === tokens.length - 1) {
-        tokens[loop.endIndex].separator ||= tokens[
-          index + loop.phraseWordCount
-        ].separator.replace(/[^.!?。]/g, '')
+        const finalMark = tokens[repeatIndex].separator.replace(/[^.!?。]/g, '')
+        tokens[loop.endIndex].separator ||= finalMark
       }
       index = loop.endIndex
     } else {
@@ -70,8 +77,4 @@ export function collapseRepetitionLoops(text: string): string {
     }
   }
   return joinTokens(keptTokens).replace(CHARACTER_LOOP, '$1$1$1')
-}
-
-export function hasRepetitionLoop(text: string): boolean {
-  return collapseRepetitionLoops(text) !== text
 }

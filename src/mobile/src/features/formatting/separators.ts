@@ -5,13 +5,16 @@ export interface SeparatorParts {
   leading: string
 }
 
-const LEADING_SYMBOLS =
-  /(?:^|\s)((?:« ?|[¿¡„([$£#@])+)$|\s((?:["“'‘€+-]|[¿¡($])+)$/
+/** Symbols that always belong to the next word. */
+const OPENING_SYMBOLS = /(?:^|\s)((?:« ?|[¿¡„([$£#@])+)$/
+/** Quotation marks and signs belong to the next word only after a space. */
+const SPACED_SYMBOLS = /\s(["“'‘€+¿¡($-]+)$/
 
 export function splitSeparator(separator: string): SeparatorParts {
-  const match = LEADING_SYMBOLS.exec(separator)
+  const match =
+    OPENING_SYMBOLS.exec(separator) ?? SPACED_SYMBOLS.exec(separator)
   return {
     trailing: separator.slice(0, match?.index).replace(/ $/, ''),
-    leading: match ? (match[1] ?? match[2]) : '',
+    leading: match?.[1] ?? '',
   }
 }

@@ -14,6 +14,11 @@ const SQUARE_BRACKET_TAG =
 const PARENTHETICAL =
   /\([^()]{1,80}\)|（[^（）]{1,40}）|\*{1,2}[^*]{1,60}\*{1,2}/g
 
+/** Stands for a removed tag until the punctuation around it is repaired. */
+const TAG_MARKER = '\uFFFC'
+/** A run of markers. Captures the mark and the space before it, then those after it. */
+const MARKED_TAGS = /([.,!?;:]?)( ?)\uFFFC(?:[ .,]*\uFFFC)*([.,!?;:]*)( ?)/g
+
 const SOUND_WORDS = parsePhrases(
   `music, applause, applauding, laughter, laugh, laughs, laughing, chuckles, chuckling,
   giggles, giggling, cough, coughs, coughing, sigh, sighs, sighing, sneeze, sneezes,
@@ -48,9 +53,13 @@ const ASIDE_WORDS = parsePhrases(
 )
 
 /** Two characters on each side suffice, because runs of spaces are already collapsed. */
-function isOutsideSentence(text: string, start: number, end: number): boolean {
-  const textBefore = text.slice(Math.max(0, start - 2), start)
-  const textAfter = text.slice(end, end + 2)
+function isOutsideSentence(
+  text: string,
+  startOffset: number,
+  endOffset: number
+): boolean {
+  const textBefore = text.slice(Math.max(0, startOffset - 2), startOffset)
+  const textAfter = text.slice(endOffset, endOffset + 2)
   return (
     /(^|[.!?。)*])\s*$/.test(textBefore) && !/^\s?[a-zß-ÿ,]/.test(textAfter)
   )
@@ -77,9 +86,10 @@ function isSoundTag(
     : hasSoundWord && !isAside
 }
 
-/** Stands for a removed tag until the punctuation around it is repaired. */
-const TAG_MARKER = '\uFFFC'
-const MARKED_TAGS = /([.,!?;:]?)( ?)\uFFFC(?:[ .,]*\uFFFC)*([.,!?;:]*)( ?)/g
+/** Keeps one of the marks around a removed tag. A comma before it yields to any mark after it. */
+function selectMark(markBefore: string, markAfter: string): string {
+  return markBefore === ',' ? markAfter || markBefore : markBefore || markAfter
+}
 
 export function removeSoundTags(text: string): string {
   return text
@@ -90,10 +100,7 @@ export function removeSoundTags(text: string): string {
     .replace(ENGINE_MARKUP, TAG_MARKER)
     .replace(
       MARKED_TAGS,
-      (_match, markBefore, spaceBefore, markAfter, spaceAfter) => {
-        const mark =
-          markBefore === ',' ? markAfter || ',' : markBefore || markAfter
-        return mark + (spaceBefore || spaceAfter)
-      }
+      (_match, markBefore, spaceBefore, markAfter, spaceAfter) =>
+        selectMark(markBefore, markAfter) + (spaceBefore || spaceAfter)
     )
 }

@@ -149,27 +149,25 @@ describe('extractNotes', () => {
     )
     const language = fc.constantFrom('en', 'fr', 'de', 'es', 'it')
 
-    await fc.assert(
-      fc.asyncProperty(
-        fc.array(spokenWord, { size: 'medium' }),
-        language,
-        async (words, language) => {
-          const { summary, ...sections } = await extractNotes({
-            sentences: createSegments(words.join(' ')),
-            language,
-          })
-          const noteTexts = [
-            summary,
-            ...Object.values(sections)
-              .flat()
-              .map(({ text }) => text),
-          ]
+    const property = fc.asyncProperty(
+      fc.array(spokenWord, { size: 'medium' }),
+      language,
+      async (words, language) => {
+        const spokenText = words.join(' ')
+        const { summary, ...sections } = await extractNotes({
+          sentences: createSegments(spokenText),
+          language,
+        })
+        const itemTexts = Object.values(sections)
+          .flat()
+          .map(({ text }) => text)
 
-          expect(listWords(words.join(' '))).toEqual(
-            expect.arrayContaining(listWords(noteTexts.join(' ')))
-          )
-        }
-      )
+        expect(listWords(spokenText)).toEqual(
+          expect.arrayContaining([summary, ...itemTexts].flatMap(listWords))
+        )
+      }
     )
+
+    await fc.assert(property, { seed: 20270107 })
   })
 })

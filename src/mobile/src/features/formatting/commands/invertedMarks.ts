@@ -44,13 +44,12 @@ export function addInvertedMark(
     return
   }
 
-  const [firstToken] =
-    clauses.find((clause) =>
-      openingClausePattern.test(getClauseText(clause))
-    ) ??
-    clauses
-      .filter((clause) => !trailingClausePattern.test(getClauseText(clause)))
-      .pop() ??
-    clauses[0]
+  const openingClause = clauses.find((clause) =>
+    openingClausePattern.test(getClauseText(clause))
+  )
+  const mainClauses = clauses.filter(
+    (clause) => !trailingClausePattern.test(getClauseText(clause))
+  )
+  const [firstToken] = openingClause ?? mainClauses.at(-1) ?? clauses[0]
   firstToken.separator += mark
 }

@@ -13,6 +13,12 @@ const ADJECTIVES = parsePhrases(
   rainy, lengthy, heavy, rocky, cold, warm, wet, lean, hectic, crazy, productive, turbulent, cool,
   blue, green, yellow, orange, purple, black, white, gray, grey, tiny`
 )
+const ADJECTIVE_SUFFIX = /..(ous|ful|less|[^t]able|[^e]ed)$/
+/** "two-week", "post-war". */
+const HYPHENATED_ADJECTIVE = /-(day|week|month|year|hour|minute|war)$/
+/** Any word with "'s" that is not a known contraction. */
+const POSSESSIVE_NOUN =
+  /^(?!(it|that|he|she|there|here|what|who|let|everything)'s).+'s$/
 
 const SUBJECT_PRONOUNS = `i, i'm, i'll, i've, i'd, we, we're, we'll, we've, you're, you'll, he,
   he's, she, she's, it's, they, they're, they'll, that's, there's, let's`
@@ -34,13 +40,11 @@ export const ENGLISH_RULES: LanguageRules = {
     `the best, the worst, the same, the other, each other, one another, the most, a little, a second,
     a test, plan a, option a, an a, to use, can use, to add, care of, kind of, sort of, deal with`
   ),
-  possessivePattern:
-    /^(?!(it|that|he|she|there|here|what|who|let|everything)'s).+'s$/,
+  possessivePattern: POSSESSIVE_NOUN,
   isAdjective: (word) =>
     ADJECTIVES.has(word) ||
-    /..(ous|ful|less|[^t]able|[^e]ed)$|-(day|week|month|year|hour|minute|war)$/.test(
-      word
-    ),
+    ADJECTIVE_SUFFIX.test(word) ||
+    HYPHENATED_ADJECTIVE.test(word),
   wordsBeforeObject: parsePhrases(
     `of, with, without, use, uses, using, add, insert, press, select, versus,
     sort by, sorted by, group by, grouped by, filter by, separated by, split by`

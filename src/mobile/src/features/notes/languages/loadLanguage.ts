@@ -1,4 +1,7 @@
-import { getLanguageRules } from '@/features/formatting/languages/getLanguageRules'
+import {
+  getLanguageRules,
+  getPrimaryLanguage,
+} from '@/features/formatting/languages/getLanguageRules'
 import type { LanguageRules } from '@/features/formatting/languages/types'
 import { tokenizeCompoundWords } from '@/features/formatting/tokens'
 import { buildCueTrie, type CueTrie } from '../cueMatching'
@@ -54,7 +57,7 @@ export function loadLanguage({
   const code =
     language === 'auto'
       ? detectLanguageCode(sentences)
-      : language.toLowerCase().split(/[-_]/)[0]
+      : getPrimaryLanguage(language)
   const rules = RULES_BY_LANGUAGE.get(code)
   const formattingRules = getLanguageRules(code)
   if (!rules || !formattingRules) return null

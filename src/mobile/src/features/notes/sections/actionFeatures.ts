@@ -6,7 +6,7 @@ import {
   getClosingProximity,
   getRelativePosition,
   getUsageSalience,
-} from './scoring'
+} from './sentenceStatistics'
 import type { Features } from './types'
 
 /** A deadline such as "by next week" opens a list of this many tasks. */

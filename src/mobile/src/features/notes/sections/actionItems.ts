@@ -8,7 +8,7 @@ import type { Sentence, Transcript } from '../transcript/types'
 import { getActionFeatures } from './actionFeatures'
 import { getReaction, isDelayedAnswer, listReplies } from './dialogue'
 import { findTask, type Task } from './findTask'
-import { isConcrete, isNoun, isShortCall } from './scoring'
+import { isConcrete, isNoun, isShortCall } from './sentenceStatistics'
 import type { Candidate } from './types'
 
 const CONTEXT_SENTENCE_COUNT = 3
@@ -43,11 +43,8 @@ function findAntecedentIndices(
   if (hasCue(sentences[index], 'deferral') && sentences[index - 1]?.isQuestion)
     return [index - 1]
   if (countObjectTerms(sentences[index]) > 0) return []
-  for (
-    let offset = 1;
-    offset <= Math.min(index, CONTEXT_SENTENCE_COUNT);
-    offset++
-  ) {
+  const maxOffset = Math.min(index, CONTEXT_SENTENCE_COUNT)
+  for (let offset = 1; offset <= maxOffset; offset++) {
     const previous = sentences[index - offset]
     if (countObjectTerms(previous) === 0) continue
     return previous.isQuestion || hasCue(sentences[index], 'anaphor')
@@ -161,11 +158,7 @@ export function findActionCandidate(
   if (
     !task ||
     isPlainQuestion(sentence) ||
-    getReaction(transcript, index) === 'rejected'
-  )
-    return null
-
-  if (
+    getReaction(transcript, index) === 'rejected' ||
     isDoneInMeeting(transcript, index, task) ||
     isAgenda(transcript, index, task)
   )

@@ -6,7 +6,7 @@ import {
   getClosingProximity,
   getRelativePosition,
   getUsageSalience,
-} from './scoring'
+} from './sentenceStatistics'
 import type { Features } from './types'
 
 const NEARBY_SENTENCE_COUNT = 8

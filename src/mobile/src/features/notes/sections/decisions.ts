@@ -9,7 +9,7 @@ import type { Sentence, Transcript } from '../transcript/types'
 import { getDecisionFeatures } from './decisionFeatures'
 import { getReaction, type Reaction } from './dialogue'
 import { findProposal, type Proposal } from './findProposal'
-import { isConcrete, isShortCall } from './scoring'
+import { isConcrete, isShortCall } from './sentenceStatistics'
 import type { Candidate } from './types'
 
 /** A longer sentence argues for an option more often than it settles one. */

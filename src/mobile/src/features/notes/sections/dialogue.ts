@@ -11,7 +11,7 @@ import {
 } from '../transcript/sentenceQueries'
 import type { Sentence, Transcript } from '../transcript/types'
 
-/** A transcript has no speaker labels, so the next few sentences stand in for the reply. */
+/** A transcript has no speaker labels, so this many sentences count as the reply. */
 const REPLY_SENTENCE_COUNT = 3
 const MIN_NEW_SUBJECT_TERM_COUNT = 3
 /** Later replies react to a sentence with one of these. */
@@ -86,7 +86,7 @@ export function isDelayedAnswer(sentence: Sentence | undefined): boolean {
   )
 }
 
-/** How the meeting reacts to the sentence at `index`, before it turns to something else. */
+/** How the meeting reacts to the sentence at `index`, before the subject changes. */
 export function getReaction(transcript: Transcript, index: number): Reaction {
   const sentence = transcript.sentences[index]
   let reaction: Reaction = 'none'
@@ -107,6 +107,24 @@ export function getReaction(transcript: Transcript, index: number): Reaction {
   return reaction
 }
 
+/** The "not" of "why not" or "do not forget to" negates nothing. */
+function isInNegationScope(
+  sentence: Sentence,
+  negationIndex: number,
+  { startIndex, endIndex }: Omit<CueMatch, 'cue'>
+): boolean {
+  return (
+    negationIndex >= startIndex - NEGATION_SCOPE_WORD_COUNT &&
+    negationIndex < endIndex &&
+    isSameClause(
+      sentence,
+      Math.min(negationIndex, startIndex),
+      Math.max(negationIndex, startIndex)
+    ) &&
+    !isInsideCue(sentence, negationIndex, 'request', 'proposal', 'agreement')
+  )
+}
+
 /** Whether the speaker negates the words of `span`, or dismisses them later in the sentence. */
 export function isNegated(
   sentence: Sentence,
@@ -117,16 +135,8 @@ export function isNegated(
   )
   return (
     isDismissed ||
-    listMatches(sentence, 'negation').some(
-      ({ startIndex }) =>
-        startIndex >= span.startIndex - NEGATION_SCOPE_WORD_COUNT &&
-        startIndex < span.endIndex &&
-        isSameClause(
-          sentence,
-          Math.min(startIndex, span.startIndex),
-          Math.max(startIndex, span.startIndex)
-        ) &&
-        !isInsideCue(sentence, startIndex, 'request', 'proposal', 'agreement')
+    listMatches(sentence, 'negation').some(({ startIndex }) =>
+      isInNegationScope(sentence, startIndex, span)
     )
   )
 }

@@ -19,7 +19,8 @@ const OWNER_CUES: Cue[] = [
   'plan',
   'directive',
 ]
-/** Leaves room for two clitics: "je vous l'envoie". */
+const OBJECT_CUES: Cue[] = ['determiner', 'personalPronoun', 'number']
+/** Allows two clitics: "je vous l'envoie". */
 const MAX_SUBJECT_DISTANCE = 3
 
 /** The words from a task's owner to its verb. `cue` says who the owner is. */
@@ -71,40 +72,33 @@ function findAuxiliaryTask(
   return { ...owner, endIndex: verbIndex + 1, hasTaskVerb: false }
 }
 
+function followsName({ words }: Sentence, verbIndex: number): boolean {
+  return words
+    .slice(Math.max(0, verbIndex - MAX_SUBJECT_DISTANCE), verbIndex)
+    .some(({ symbol }) => symbol === '@name')
+}
+
+/** An English imperative can have the form of a noun ("test results"), so it needs an object. */
+function getImperativeOwner(sentence: Sentence, verbIndex: number): Cue | null {
+  const { words, bodyIndex } = sentence
+  if (!isInsideCue(sentence, verbIndex + 1, ...OBJECT_CUES)) return null
+  // "Emma, order the cake", or "Emma to order the cake".
+  const isAddressed =
+    words[verbIndex].startsClause ||
+    (verbIndex === bodyIndex + 2 && words[verbIndex - 1].symbol === 'to')
+  if (isAddressed && followsName(sentence, verbIndex)) return 'assignment'
+  return verbIndex === bodyIndex ? 'instruction' : null
+}
+
 function getFiniteVerbOwner(
   sentence: Sentence,
   { startIndex, endIndex }: CueMatch
 ): Cue | null {
-  const { words, bodyIndex } = sentence
-  const precedingWords = words.slice(
-    Math.max(0, startIndex - MAX_SUBJECT_DISTANCE),
-    startIndex
-  )
-  const followsName = precedingWords.some(({ symbol }) => symbol === '@name')
-  const opensSentence = startIndex === bodyIndex
+  const hasInfinitiveForm =
+    endIndex === startIndex + 1 &&
+    isInsideCue(sentence, startIndex, 'taskVerb', 'choiceVerb')
+  if (hasInfinitiveForm) return getImperativeOwner(sentence, startIndex)
 
-  // An English imperative has the form of the infinitive, and often of a noun: "test results".
-  if (
-    isInsideCue(sentence, startIndex, 'taskVerb', 'choiceVerb') &&
-    endIndex === startIndex + 1
-  ) {
-    if (
-      !isInsideCue(
-        sentence,
-        endIndex,
-        'determiner',
-        'personalPronoun',
-        'number'
-      )
-    )
-      return null
-    // "Emma, order the cake", or "Emma to order the cake".
-    const isAddressed =
-      words[startIndex].startsClause ||
-      (startIndex === bodyIndex + 2 && words[startIndex - 1].symbol === 'to')
-    if (followsName && isAddressed) return 'assignment'
-    return opensSentence ? 'instruction' : null
-  }
   const hasSubject = listMatches(sentence, 'taskSubject').some(
     (subject) =>
       subject.startIndex >= startIndex - MAX_SUBJECT_DISTANCE &&
@@ -112,7 +106,8 @@ function getFiniteVerbOwner(
   )
   if (hasSubject) return 'commitment'
   if (isInsideCue(sentence, startIndex - 1, 'determiner')) return null
-  if (followsName) return 'assignment'
+  if (followsName(sentence, startIndex)) return 'assignment'
+  const opensSentence = startIndex === sentence.bodyIndex
   return opensSentence || isInsideCue(sentence, startIndex - 1, 'deadline')
     ? 'instruction'
     : null

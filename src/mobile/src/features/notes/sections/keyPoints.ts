@@ -11,7 +11,7 @@ import {
   getRelativePosition,
   sumPairSalience,
   sumTermSalience,
-} from './scoring'
+} from './sentenceStatistics'
 import type { Candidate } from './types'
 
 const MIN_WORD_COUNT = 5
@@ -20,7 +20,7 @@ const MIN_TERM_COUNT = 2
 /** About two minutes of speech, in which a meeting states its subject. */
 const OPENING_WORD_COUNT = 300
 
-/** Whether `sentence` only reacts, leans on the sentence before it, or runs the meeting. */
+/** Whether `sentence` is a reply, depends on the previous sentence, or concerns procedure. */
 function isAside(sentence: Sentence): boolean {
   if (
     hasCue(sentence, 'deferral', 'objection') ||

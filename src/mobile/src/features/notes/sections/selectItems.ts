@@ -46,13 +46,13 @@ function countQuotedTerms(
   )
 }
 
-/** The readable `candidates`, each stated once and in its fullest form. */
-export function selectItems(
+/** The best `MAX_ITEM_COUNT` readable `candidates`, with the most terms first. */
+function rankCandidates(
   transcript: Transcript,
   candidates: ScoredCandidate[]
 ): Candidate[] {
   const { sentences } = transcript
-  const qualified = candidates
+  return candidates
     .filter(
       ({ index }) =>
         sentences[index].isComplete &&
@@ -69,19 +69,25 @@ export function selectItems(
         countQuotedTerms(transcript, second) -
         countQuotedTerms(transcript, first)
     )
+}
 
+/** The readable `candidates`, each stated once and in its fullest form. */
+export function selectItems(
+  transcript: Transcript,
+  candidates: ScoredCandidate[]
+): Candidate[] {
+  const { sentences } = transcript
   const quotedIndices = new Set<number>()
   const selected: Candidate[] = []
-  for (const candidate of qualified) {
+  for (const candidate of rankCandidates(transcript, candidates)) {
     const indices = listSentenceIndices(candidate)
     if (indices.some((index) => quotedIndices.has(index))) continue
     const quotedSentences = [...quotedIndices].map((index) => sentences[index])
-    if (
-      indices.every((index) =>
-        quotedSentences.some((quoted) => isRepeat(sentences[index], quoted))
-      )
+    const isRepeated = indices.every((index) =>
+      quotedSentences.some((quoted) => isRepeat(sentences[index], quoted))
     )
-      continue
+    if (isRepeated) continue
+
     selected.push(candidate)
     for (const index of indices) quotedIndices.add(index)
   }

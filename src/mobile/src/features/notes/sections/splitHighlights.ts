@@ -1,14 +1,14 @@
 import { countTermsOutside, hasCue } from '../transcript/sentenceQueries'
 import type { Transcript } from '../transcript/types'
-import { isShortCall } from './scoring'
+import { isShortCall } from './sentenceStatistics'
 import type { Candidate, Quotation } from './types'
 
 const MAX_SUMMARY_SENTENCE_COUNT = 3
-/** A transcript without any highlight is very short or unpunctuated, so its start will do. */
+/** A transcript without any highlight is very short or unpunctuated, so the search covers only its start. */
 const FALLBACK_SENTENCE_COUNT = 20
 const MIN_FALLBACK_TERM_COUNT = 2
 
-/** The sentence that says most, even if another section lists it. */
+/** The sentence with the most terms, even if another section lists it. */
 function findFallbackSummary(
   { sentences }: Transcript,
   omitted: Quotation[]

@@ -15,9 +15,11 @@ const UNSPACED_CHARACTER = /^[\p{Script=Han}ก-ໆ]/u
 /** Katakana, Hangul, Hebrew and Arabic write a content word in fewer characters. */
 const COMPACT_CONTENT_WORD = /^(?:[ァ-ヺー가-힣]{2}|[א-ي]{4})/
 const CLAUSE_MARK = /[,;:–—¿]/
+/** Matches only after a stem of three letters or more. */
+const INFLECTION_SUFFIX = /(?<=...)(?:ing|e[dns]?|s)$/
 
 function getStem(key: string): string {
-  return key.replace(/(?<=...)(?:ing|e[dns]?|s)$/, '').slice(0, STEM_LENGTH)
+  return key.replace(INFLECTION_SUFFIX, '').slice(0, STEM_LENGTH)
 }
 
 function getGenericTerm({ key }: Token, next: Token): string | null {

@@ -11,6 +11,9 @@ import { getFalseStartLength, isClauseOpener } from './falseStarts'
 const MAX_RESTART_WORD_COUNT = 5
 /** "The cook cooks" has no broken-off word. */
 const INFLECTION = /^e?[dnrst]?$/
+/** A single letter or a consonant cluster, which is no word: "w", "th", "sp". */
+const WORD_ONSET = /^([b-w]|[stwc]h|[bcfgt]r|[bcfps]l|s[pt]|mm)$/
+
 /** Hesitation sounds that are no word in any language, and those of Chinese and Japanese. */
 const GENERIC_FILLER =
   /(?:えーっ?と|えっと|ええと|えー|あのー|そのー|うーん|[嗯呃]+|(?:あの|まあ|那个|那個)(?=[、，,]))[、，,]? ?|(?<=^| )(?:[Ee]h+m+|[Uu]h+m*|[Hh]m+|[Ээ]-?[эм]+),? /g
@@ -38,7 +41,7 @@ function isWordFragment(
   const isRestart = index === 0 && (isPrefix || isClauseOpener(next, language))
   if (text !== key && !isRestart) return false
   return (
-    /^([b-w]|[stwc]h|[bcfgt]r|[bcfps]l|s[pt]|mm)$/.test(key) ||
+    WORD_ONSET.test(key) ||
     (isPrefix && (key.length <= 2 || language.stopWords.has(next.key)))
   )
 }
@@ -62,7 +65,7 @@ function isLongFragment(
   )
 }
 
-/** The number of words at `index` that the speaker says again at once: 2 in "we can we can go". */
+/** The number of words at `index` that the speaker repeats immediately: 2 in "we can we can go". */
 function getRestartLength(
   tokens: Token[],
   index: number,
@@ -95,12 +98,11 @@ function dropWords(
   const output: Token[] = []
   for (let index = 0; index < tokens.length; index++) {
     const { separator } = tokens[index]
-    for (
-      let count = getDropCount(index);
-      count > 0;
-      count = getDropCount(index)
-    )
-      index += count
+    let dropCount = getDropCount(index)
+    while (dropCount > 0) {
+      index += dropCount
+      dropCount = getDropCount(index)
+    }
     output.push({ separator, text: tokens[index].text, key: tokens[index].key })
   }
   return output
@@ -118,12 +120,12 @@ export function removeDisfluencies(
   const tokens = removeFillers(spokenTokens, language.formattingRules)
   const hasFillers =
     unmarkedText !== text || tokens.length < spokenTokens.length
-  const wholeWords = dropWords(tokens, (index) =>
-    Number(
+  const wholeWords = dropWords(tokens, (index) => {
+    const isFragment =
       isWordFragment(tokens, index, language) ||
-        (hasFillers && isLongFragment(tokens, index, language))
-    )
-  )
+      (hasFillers && isLongFragment(tokens, index, language))
+    return isFragment ? 1 : 0
+  })
   const singleWords = dropWords(wholeWords, (index) =>
     getRestartLength(wholeWords, index, language)
   )

@@ -20,6 +20,10 @@ export function hasFinalMark(text: string): boolean {
   return FINAL_MARK.test(text.slice(-2))
 }
 
+export function getLastWord(text: string): string {
+  return text.slice(text.lastIndexOf(' ') + 1)
+}
+
 function isSentenceEnd(text: string, endIndex: number): boolean {
   if (text[endIndex - 1] !== '.') return true
   const before = text.slice(Math.max(0, endIndex - CONTEXT_LENGTH), endIndex)
@@ -58,9 +62,8 @@ function continuesSentence(
   const gapSec = next.startSec - fragment.endSec
   if (gapSec < MIN_GAP_SEC || gapSec > MAX_GAP_SEC) return false
   if (text.length > MAX_FRAGMENT_LENGTH || hasFinalMark(text)) return false
-  const lastWord = text.slice(text.lastIndexOf(' ') + 1)
-  if (language && awaitsNextWord(lastWord, language)) return true
-  // Without a capital, a missing final mark does not show that the sentence goes on.
+  if (language && awaitsNextWord(getLastWord(text), language)) return true
+  // Without a capital, a missing final mark does not show that the sentence continues.
   if (!/^[¿¡]?\p{Lu}/u.test(text)) return false
   return /^[\p{Ll}\d]/u.test(next.text) || text.endsWith(',')
 }

@@ -27,7 +27,7 @@ export interface Sentence extends NoteItem {
   isFluent: boolean
 }
 
-/** How a meeting uses a term. These counts stand in for knowledge of its topic. */
+/** How a meeting uses a term. These counts replace a model of its topic. */
 export interface TermUsage {
   /** Mentions in a noun phrase with a determiner. */
   nounCount: number

@@ -1,9 +1,8 @@
 import type { Cue } from '../languages/types'
 import { hasCue, listTermPairs } from '../transcript/sentenceQueries'
 import type { Sentence, TermUsage, Transcript, Word } from '../transcript/types'
-import type { Features, Weights } from './types'
 
-/** About three minutes of speech, in which a meeting hands out its tasks. */
+/** About three minutes of speech, in which a meeting assigns its tasks. */
 const CLOSING_WORD_COUNT = 500
 
 /** About five minutes of speech. The fitted weights come from far longer meetings. */
@@ -30,15 +29,6 @@ export function isConcrete(
       .slice(sentence.bodyIndex + 1)
       .some((word) => word.symbol === '@name' || isNoun(transcript, word))
   )
-}
-
-export function computeProbability(
-  features: Features,
-  weights: Weights
-): number {
-  let logit = weights.bias
-  for (const name in features) logit += weights[name] * Number(features[name])
-  return 1 / (1 + Math.exp(-logit))
 }
 
 /** From 0 for a term of one sentence to 1 for a term of every sentence. */
