@@ -9,6 +9,9 @@ import {
 } from '@orbquill/keyboard/prediction/lexicon/wordAttributes'
 import type { LexiconContent, LexiconWord } from './types'
 
+const NO_CAPITAL_MASK = 0
+const FIRST_CAPITAL_MASK = 1
+
 export function encodeAttributes(
   { words, isOffensive }: LexiconContent,
   trie: Trie
@@ -20,7 +23,7 @@ export function encodeAttributes(
     const caseMask = getCaseMask(spelling)
     attributes[findWord(trie, word)] =
       caseMasks.indexOf(
-        caseMasks.includes(caseMask) ? caseMask : caseMask & 1
+        caseMasks.includes(caseMask) ? caseMask : caseMask & FIRST_CAPITAL_MASK
       ) |
       (isAlsoLowerCase ? ALSO_LOWER_CASE : 0) |
       (isVerified ? 0 : UNVERIFIED) |
@@ -39,9 +42,10 @@ function getCaseMask(spelling: string): number {
 
 /** The most used patterns of capitals. A word with another pattern keeps only its first capital. */
 function selectCaseMasks(words: LexiconWord[]): number[] {
+  // These initial weights rank the two fallback masks above any sum of probabilities.
   const weights = new Map([
-    [0, 2],
-    [1, 1],
+    [NO_CAPITAL_MASK, 2],
+    [FIRST_CAPITAL_MASK, 1],
   ])
   for (const { spelling, probability } of words) {
     const caseMask = getCaseMask(spelling)

@@ -10,7 +10,8 @@ import {
   computeSampledChecksum,
   type Lexicon,
 } from '@orbquill/keyboard/prediction/lexicon/lexiconFile'
-import { type Trie } from '@orbquill/keyboard/prediction/lexicon/trie'
+import type { Trie } from '@orbquill/keyboard/prediction/lexicon/trie'
+import { sumValues } from '../benchmark/statistics'
 import { buildCharacterModel } from './buildCharacterModel'
 import { encodeAttributes } from './encodeAttributes'
 import { encodeNgrams } from './encodeNgrams'
@@ -34,10 +35,9 @@ export function encodeLexicon(
       content.words.map(({ spelling }) => normalizeWord(spelling))
     ),
   }
-  const wordBytes = Object.values(wordSections).reduce(
-    (sum, section) => sum + section.byteLength,
-    RESERVED_BYTES
-  )
+  const wordBytes =
+    RESERVED_BYTES +
+    sumValues(Object.values(wordSections).map(({ byteLength }) => byteLength))
   if (wordBytes > maximumBytes) {
     throw new Error(
       `${content.words.length} words need ${wordBytes} bytes, more than maximumBytes ${maximumBytes}`

@@ -1,3 +1,4 @@
+import { MINIMUM_COMPOUND_PART_LENGTH } from '@orbquill/keyboard/prediction/languageRules'
 import { capitalizeWord } from '@orbquill/keyboard/utils/letterCase'
 import type { ScowlSpelling } from '../sources/scowl'
 import type { LexiconWord } from '../types'
@@ -6,6 +7,16 @@ type WordCase = Pick<LexiconWord, 'spelling' | 'isAlsoLowerCase'>
 
 /** SCOWL's lists above this level hold archaic words and misspellings. */
 export const MAXIMUM_VERIFIED_LEVEL = 70
+
+/** SCOWL's level for the words that are frequent enough to form compounds and derivations. */
+const MAXIMUM_STEM_LEVEL = 40
+/** SCOWL's level for widely known names. A rarer name never outranks a lower-case word. */
+const MAXIMUM_COMMON_NAME_LEVEL = 50
+
+/** An unlisted word up to this length is taken for an abbreviation, and a longer one for a name. */
+export const MAXIMUM_ABBREVIATION_LENGTH = 3
+/** A compound may start with "up" or "re", but a short last part matches by chance. */
+const MINIMUM_HEAD_LENGTH = 2
 
 /** A word more frequent than its lower-case form's level allows is mostly used as a name. */
 const COMMON_WORD_LIMITS = [
@@ -32,7 +43,10 @@ export function chooseEnglishCase(
       isCommonWord(word, scowl, MAXIMUM_VERIFIED_LEVEL) ||
       isDerivedWord(word, scowl)
     return {
-      spelling: isCommon || word.length <= 3 ? word : capitalizeWord(word),
+      spelling:
+        isCommon || word.length <= MAXIMUM_ABBREVIATION_LENGTH
+          ? word
+          : capitalizeWord(word),
       isAlsoLowerCase: true,
     }
   }
@@ -52,7 +66,7 @@ export function chooseEnglishCase(
   }
   const isName =
     probability > limit.probability &&
-    level <= 50 &&
+    level <= MAXIMUM_COMMON_NAME_LEVEL &&
     !SHORT_ABBREVIATION.test(spelling)
   return { spelling: isName ? spelling : word, isAlsoLowerCase: true }
 }
@@ -60,7 +74,7 @@ export function chooseEnglishCase(
 function isCommonWord(
   word: string,
   scowl: Map<string, ScowlSpelling[]>,
-  maximumLevel = 40
+  maximumLevel = MAXIMUM_STEM_LEVEL
 ): boolean {
   return (scowl.get(word) ?? []).some(
     ({ spelling, level }) => spelling === word && level <= maximumLevel
@@ -73,7 +87,11 @@ function isDerivedWord(
   scowl: Map<string, ScowlSpelling[]>
 ): boolean {
   if (isCommonWord(word.replace(SUFFIX, ''), scowl)) return true
-  for (let index = 2; index <= word.length - 4; index++) {
+  for (
+    let index = MINIMUM_HEAD_LENGTH;
+    index <= word.length - MINIMUM_COMPOUND_PART_LENGTH;
+    index++
+  ) {
     if (
       isCommonWord(word.slice(0, index), scowl) &&
       isCommonWord(word.slice(index), scowl)

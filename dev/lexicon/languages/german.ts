@@ -3,9 +3,11 @@ import {
   capitalizeWord,
   removeAccents,
 } from '@orbquill/keyboard/utils/letterCase'
+import { sumValues } from '../../benchmark/statistics'
 import { readGermanLemmas } from '../sources/germanDictionaries'
 import { foldWord } from '../sources/wordFrequencies'
 import type { LexiconWord } from '../types'
+import { MAXIMUM_ABBREVIATION_LENGTH } from './englishCase'
 import { listUnlistedWords } from './unlistedWords'
 
 /** A noun this much more frequent than the verb with the same form always gets its capital. */
@@ -78,7 +80,8 @@ export function listGermanWords(
 
 function guessSpelling(word: string): string {
   const spelling = word.replace(FOLDED_SHARP_S, 'ß')
-  return word.length <= 3 || LOWER_CASE_ENDING.test(word)
+  return word.length <= MAXIMUM_ABBREVIATION_LENGTH ||
+    LOWER_CASE_ENDING.test(word)
     ? spelling
     : capitalizeWord(spelling)
 }
@@ -102,9 +105,11 @@ function sumUnambiguousForms(
   const sums = new Map<string, number>()
   for (const forms of verbLemmas) {
     const words = forms.map(foldWord)
-    const sum = words
-      .filter((word) => !nouns.has(word))
-      .reduce((total, word) => total + (frequencies.get(word) ?? 0), 0)
+    const sum = sumValues(
+      words
+        .filter((word) => !nouns.has(word))
+        .map((word) => frequencies.get(word) ?? 0)
+    )
     for (const word of words) sums.set(word, Math.max(sums.get(word) ?? 0, sum))
   }
   return sums

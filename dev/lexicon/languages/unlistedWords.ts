@@ -1,11 +1,13 @@
 import { normalizeWord } from '@orbquill/keyboard/prediction/lexicon/alphabet'
 import { readScowl } from '../sources/scowl'
 import type { LexiconWord } from '../types'
-import { chooseEnglishCase } from './englishCase'
+import { MAXIMUM_ABBREVIATION_LENGTH, chooseEnglishCase } from './englishCase'
 import { createTypoDetector } from './typos'
 
 /** Below this, most unlisted words are foreign or misspelled. */
 const MINIMUM_PROBABILITY = 3e-7
+/** Shorter halves of a word are frequent words by chance. */
+const MINIMUM_HALF_LENGTH = 3
 
 /** The word as it is typed without accents, ligatures, apostrophes and hyphens. */
 function simplifyWord(word: string): string {
@@ -22,7 +24,11 @@ function isMissedSpace(
   frequencies: Map<string, number>
 ): boolean {
   const getProbability = (text: string): number => frequencies.get(text) ?? 0
-  for (let index = 3; index <= word.length - 3; index++) {
+  for (
+    let index = MINIMUM_HALF_LENGTH;
+    index <= word.length - MINIMUM_HALF_LENGTH;
+    index++
+  ) {
     if (
       getProbability(word.slice(0, index)) * getProbability(word.slice(index)) >
       getProbability(word)
@@ -59,7 +65,7 @@ export function listUnlistedWords(
     .map(([word, probability]) => ({
       // Most names have the same capitals in every language.
       spelling:
-        word.length > 3 && scowl.has(word)
+        word.length > MAXIMUM_ABBREVIATION_LENGTH && scowl.has(word)
           ? chooseEnglishCase(word, 1, scowl).spelling
           : guessSpelling(word),
       probability,

@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/geometry'
 import type { Candidate } from '../candidates'
 import { mergeCosts } from '../costs'
 import type { KeyMap } from '../keyMap'
@@ -26,21 +27,27 @@ export function isSpaceLikelier(
     )
 
   const shorterWord = decoder.decodeWord(characters.slice(0, -1))
-  const spaceCost = sumCandidates(shorterWord.wholeWords, shorterWord.keepCost)
-  const { keepCost, wholeWords, completions } = decoder.decodeWord(characters)
-  const letterCost = sumCandidates([...wholeWords, ...completions], keepCost)
-  const textEvidence = letterCost - spaceCost - letterPreference
-  return (
-    touchEvidence +
-      Math.min(
-        Math.max(textEvidence, -maximumTextEvidence),
-        maximumTextEvidence
-      ) >
-    0
+  const spaceCost = mergeCandidateCosts(
+    shorterWord.wholeWords,
+    shorterWord.keepCost
   )
+  const { keepCost, wholeWords, completions } = decoder.decodeWord(characters)
+  const letterCost = mergeCandidateCosts(
+    [...wholeWords, ...completions],
+    keepCost
+  )
+  const textEvidence = clamp(
+    letterCost - spaceCost - letterPreference,
+    -maximumTextEvidence,
+    maximumTextEvidence
+  )
+  return touchEvidence + textEvidence > 0
 }
 
-function sumCandidates(candidates: Candidate[], keepCost: number): number {
+function mergeCandidateCosts(
+  candidates: Candidate[],
+  keepCost: number
+): number {
   return candidates.reduce(
     (total, { cost }) => mergeCosts(total, cost),
     keepCost
