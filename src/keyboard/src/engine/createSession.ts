@@ -50,20 +50,15 @@ export function createSession(
   }
 
   function showField({ field, editor: report, environment }: ShowEvent): void {
-    const isNewField = !isSameField(field, state.field)
-    if (isNewField)
+    if (!isSameField(field, state.field)) {
       predictor.startField({ allowsLearning: allowsLearning(field) })
-    // Android also sends `show` when an app reformats its text, which can follow every key.
-    const isReformatted =
-      state.isVisible && !isNewField && report.textBefore !== ''
-    if (!isReformatted) {
-      touchRouter.cancelGestures()
-      tree.reset()
     }
+    touchRouter.cancelGestures()
     state.isVisible = true
     state.field = field
-    setEnvironment(environment)
+    state.environment = environment
     editor.reset(report)
+    tree.reset()
     // iOS creates a new view at every appearance.
     viewDiffer.reset()
   }
