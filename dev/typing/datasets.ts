@@ -6,6 +6,9 @@ const samplesSchema = z
   .optional()
 
 const recordSchema = z.object({
+  participant: z.string().optional(),
+  /** The text that the word is from. */
+  document: z.string().optional(),
   /** The correct text before the word. */
   context: z
     .string()
@@ -22,6 +25,10 @@ const recordSchema = z.object({
 export type WordRecord = z.infer<typeof recordSchema>
 
 const WORD = /[A-Za-z]+(?:'[A-Za-z]+)*/g
+
+/** The decoder's costs were fitted on the other folds, so changing the split invalidates it. */
+const FOLD_COUNT = 6
+const HELD_OUT_FOLDS = [3, 5]
 
 export function readLines(path: string): string[] {
   return new TextDecoder()
@@ -46,10 +53,30 @@ export function readRecords(path: string): WordRecord[] {
 export function listSentenceWords(sentences: string[]): WordRecord[] {
   return sentences.flatMap((sentence) =>
     Array.from(sentence.matchAll(WORD), (match) => ({
+      document: sentence,
       context: sentence.slice(0, match.index),
       typed: match[0],
       expected: match[0],
       alternatives: [],
     }))
   )
+}
+
+/** Whether the record was left out of fitting. One typist, document or word is in a single fold. */
+export function isHeldOut({
+  participant,
+  document,
+  expected,
+}: WordRecord): boolean {
+  return HELD_OUT_FOLDS.includes(
+    hashText(participant ?? document ?? expected) % FOLD_COUNT
+  )
+}
+
+/** A multiplicative hash with the FNV prime, without its poorly mixed low bits. */
+function hashText(text: string): number {
+  let hash = 7
+  for (const character of text)
+    hash = Math.imul(hash ^ character.charCodeAt(0), 0x01000193)
+  return hash >>> 9
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest'
 import { buildGlidePath } from '../../src/keyboard/test/buildGlidePath'
-import { listSentenceWords } from './datasets'
+import { isHeldOut, listSentenceWords } from './datasets'
 import {
   measureErrorReduction,
   measureKeystrokeSavings,
@@ -59,6 +59,24 @@ it('gives each word of a sentence the text before it', () => {
     { context: '', typed: 'No' },
     { context: 'No, ', typed: "don't" },
   ])
+})
+
+describe('isHeldOut', () => {
+  const listHeldOutFlags = (overrides) =>
+    Array.from({ length: 600 }, (_, index) =>
+      isHeldOut(createRecord({ expected: `word${index}`, ...overrides }))
+    )
+
+  it('holds out about a third of the words', () => {
+    expect(listHeldOutFlags({}).filter(Boolean).length / 600).toBeCloseTo(
+      1 / 3,
+      1
+    )
+  })
+
+  it('keeps the words of one participant together', () => {
+    expect(new Set(listHeldOutFlags({ participant: 'p1' })).size).toBe(1)
+  })
 })
 
 it.each(['fr', 'de', 'es'] as const)(

@@ -35,6 +35,10 @@ export function measureWordErrors(
   )
 }
 
+export function measureWordAccuracy(records: WordRecord[]): number {
+  return 100 - measureWordErrors(records)
+}
+
 /** The percentage of word errors that autocorrect removes, net of those that it adds. */
 export function measureErrorReduction(
   records: WordRecord[],
