@@ -8,8 +8,11 @@ import { listEnglishWords } from './languages/english'
 import { listFrenchWords } from './languages/french'
 import { listGermanWords } from './languages/german'
 import { listSpanishWords } from './languages/spanish'
+import { listHomophones } from './listHomophones'
 import { readOffensiveWords } from './offensiveWords'
+import { readPronunciations } from './sources/pronunciations'
 import { readWordList } from './sources/readWordList'
+import { readStandardSpellings } from './sources/scowl'
 import { readSphinxModel } from './sources/sphinxModel'
 import { foldWord, readWordFrequencies } from './sources/wordFrequencies'
 import { EMPTY_MODEL, type LexiconContent, type LexiconWord } from './types'
@@ -63,6 +66,10 @@ export function collectContent(
   return {
     words: [...words, ...listMissingWords(offensiveWords.words, words)],
     isOffensive: offensiveWords.isOffensive,
+    homophones:
+      language === 'en'
+        ? listHomophones(words, readPronunciations(), readStandardSpellings())
+        : [],
     trigramModel,
   }
 }

@@ -1,3 +1,4 @@
+import { findHomophones } from '@orbquill/keyboard/prediction/lexicon/homophones'
 import { openLexicon } from '@orbquill/keyboard/prediction/lexicon/lexiconFile'
 import {
   findNgramContext,
@@ -11,6 +12,7 @@ import {
 } from '@orbquill/keyboard/prediction/lexicon/wordAttributes'
 import { expect, it } from 'vitest'
 import { encodeLexicon } from './encodeLexicon'
+import type { LexiconContent } from './types'
 
 const createDistribution = (entries = []) => ({
   probabilities: new Map(entries),
@@ -18,14 +20,15 @@ const createDistribution = (entries = []) => ({
 })
 
 /** "you" follows "see" 6 times in 10, and "soon" follows "see you" 9 times in 10. */
-const CONTENT = {
-  words: ['see', 'you', 'soon', 'iPhone', 'darn'].map((spelling) => ({
+const CONTENT: LexiconContent = {
+  words: ['see', 'sea', 'you', 'soon', 'iPhone', 'darn'].map((spelling) => ({
     spelling,
     probability: 0.1,
     isAlsoLowerCase: false,
     isVerified: true,
   })),
   isOffensive: (word) => word === 'darn',
+  homophones: [['sea', 'see']],
   trigramModel: {
     words: ['see', 'you', 'soon', '</s>'],
     unigramProbabilities: [0.1, 0.1, 0.1, 0.001],
@@ -76,6 +79,15 @@ it.each([
   )
 
   expect(cost).toBeCloseTo(-Math.log(expected), 1)
+})
+
+it.each([
+  ['see', 'sea'],
+  ['sea', 'see'],
+])('finds the homophone of "%s"', (word, expected) => {
+  expect(findHomophones(lexicon, findWord(lexicon, word))).toEqual([
+    findWord(lexicon, expected),
+  ])
 })
 
 it('refuses words that do not fit', () => {

@@ -10,7 +10,7 @@ import {
   computeSampledChecksum,
   type Lexicon,
 } from '@orbquill/keyboard/prediction/lexicon/lexiconFile'
-import type { Trie } from '@orbquill/keyboard/prediction/lexicon/trie'
+import { findWord, type Trie } from '@orbquill/keyboard/prediction/lexicon/trie'
 import { sumValues } from '../benchmark/statistics'
 import { buildCharacterModel } from './buildCharacterModel'
 import { encodeAttributes } from './encodeAttributes'
@@ -31,6 +31,9 @@ export function encodeLexicon(
     ...trie,
     ...encodeAttributes(content, trie),
     ...encodeWordClasses(content.trigramModel, trie),
+    homophones: Uint32Array.from(content.homophones.flat(), (word) =>
+      findWord(trie, word)
+    ),
     characterCosts: buildCharacterModel(
       content.words.map(({ spelling }) => normalizeWord(spelling))
     ),

@@ -9,9 +9,9 @@ const OUTPUT_DIRECTORY = new URL(
   import.meta.url
 )
 
-/** Each word count is what fits the file size. English leaves two thirds of its file to n-grams. */
+/** Each word count is what fits the file size. English leaves over half of its file to n-grams. */
 const LIMITS = {
-  en: { byteCount: 8_000_000, wordCount: 145_000 },
+  en: { byteCount: 8_000_000, wordCount: 165_000 },
   fr: { byteCount: 3_000_000, wordCount: 155_000 },
   de: { byteCount: 3_000_000, wordCount: 118_000 },
   es: { byteCount: 3_000_000, wordCount: 170_000 },

@@ -35,5 +35,7 @@ export const EMPTY_MODEL: TrigramModel = {
 export interface LexiconContent {
   words: LexiconWord[]
   isOffensive(normalizedWord: string): boolean
+  /** Normalized words that sound the same. */
+  homophones: [string, string][]
   trigramModel: TrigramModel
 }

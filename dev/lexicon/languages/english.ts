@@ -14,6 +14,14 @@ const MAXIMUM_UNSEEN_LEVEL = 50
 /** Up to this level, SCOWL's words come from dictionaries. Above it, only its names are reliable. */
 const MAXIMUM_DICTIONARY_LEVEL = 80
 const LISTED_NAME = /^[A-Z][a-z]{3}/
+/** The less reliable a word's list is, the more text must use it. Rare possessives follow a rule. */
+const MINIMUM_PROBABILITIES = {
+  verified: 1e-8,
+  name: 2e-8,
+  dictionary: 3e-8,
+  unlisted: 5e-8,
+  possessive: 1e-7,
+}
 /** Web text has "dont" once for every 30 "don't". This also covers sloppier contractions. */
 const APOSTROPHE_OMISSION_RATE = 0.06
 /** "a lot" is 80 times as frequent as "alot"; real compounds are closer to their two words. */
@@ -39,7 +47,7 @@ export function listEnglishWords(
       spelling: word,
       level: Infinity,
     }
-    if (probability < getMinimumProbability(word, level)) continue
+    if (probability < getMinimumProbability(spelling, level)) continue
     const isListed =
       level <= MAXIMUM_DICTIONARY_LEVEL || LISTED_NAME.test(spelling)
     if (!isListed && isProbableTypo(word)) continue
@@ -59,11 +67,14 @@ export function listEnglishWords(
   return words
 }
 
-/** The less authority a word's list has, the more text must use it. Rare possessives follow a rule. */
-function getMinimumProbability(word: string, level: number): number {
-  if (level > MAXIMUM_DICTIONARY_LEVEL || word.endsWith("'s")) return 1e-7
-  if (level > MAXIMUM_VERIFIED_LEVEL) return 3e-8
-  return level > MAXIMUM_UNSEEN_LEVEL ? 1e-8 : 0
+function getMinimumProbability(spelling: string, level: number): number {
+  if (spelling.endsWith("'s")) return MINIMUM_PROBABILITIES.possessive
+  if (level <= MAXIMUM_UNSEEN_LEVEL) return 0
+  if (level <= MAXIMUM_VERIFIED_LEVEL) return MINIMUM_PROBABILITIES.verified
+  if (LISTED_NAME.test(spelling)) return MINIMUM_PROBABILITIES.name
+  return level <= MAXIMUM_DICTIONARY_LEVEL
+    ? MINIMUM_PROBABILITIES.dictionary
+    : MINIMUM_PROBABILITIES.unlisted
 }
 
 function mixFrequencies(

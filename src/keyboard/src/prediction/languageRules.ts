@@ -3,13 +3,14 @@ import { EDIT_COSTS } from './tap/parameters'
 import type { Respelling } from './wordSource'
 
 export interface LanguageRules {
-  /** Spellings by sound that take more than one single-letter edit to correct. */
+  /** Spellings by sound that single-letter edits make too costly. */
   respellings: readonly Respelling[]
   /** A prefix or suffix that attaches to more words than a lexicon can list. */
   affix: RegExp
   /** Chat spellings, which are typed on purpose in any context, however rare they are in text. */
   shorthand: readonly string[]
   hasCompoundNouns: boolean
+  capitalizesNouns: boolean
 }
 
 /** Shorter parts of a compound match by chance. */
@@ -26,6 +27,7 @@ export const LANGUAGE_RULES: Record<KeyboardLanguage, LanguageRules> = {
     ].flatMap((line) => line.split(' ')),
     affix: /'(?:s|ll|d)$/,
     hasCompoundNouns: false,
+    capitalizesNouns: false,
   },
   fr: {
     respellings: parseRespellings(
@@ -34,18 +36,23 @@ export const LANGUAGE_RULES: Record<KeyboardLanguage, LanguageRules> = {
     shorthand: 'c g t pk pr ds tt'.split(' '),
     affix: /^(?:[cdjlmnst]|\w*qu)'/,
     hasCompoundNouns: false,
+    capitalizesNouns: false,
   },
   de: {
     respellings: parseRespellings('ae=ä oe=ö ue=ü ss=ß ß=ss f>ph kw>qu x>chs'),
     shorthand: 'n ne nen nich is'.split(' '),
     affix: /'s$|in(?:nen)?$|chen$/,
     hasCompoundNouns: true,
+    capitalizesNouns: true,
   },
   es: {
-    respellings: parseRespellings('y>ll ll>y k>qu x>cc ni>ñ ny>ñ'),
+    respellings: parseRespellings(
+      'y>ll ll>y k>qu x>cc ni>ñ ny>ñ b>v v>b j>g g>j'
+    ),
     shorthand: 'q k x d xq pq tb pa'.split(' '),
     affix: /(?:me|te|se|nos|l[aeo]s?|mente)$/,
     hasCompoundNouns: false,
+    capitalizesNouns: false,
   },
 }
 

@@ -19,8 +19,11 @@ export interface WordSource {
   /** The share of the search effort that the source receives, from 0 to 1. */
   searchShare: number
   respellings: readonly Respelling[]
-  getCost(node: number): number
+  /** `contextWeight` scales the effect of the previous words on the cost. It defaults to 1. */
+  getCost(node: number, contextWeight?: number): number
   getSpelling(node: number): string
+  /** By how much a name's unigram cost exceeds a common name's. 0 for any other word. */
+  getNameRarity(node: number): number
   isOffensive(node: number): boolean
   /** The likeliest words below `node`. */
   findCompletions(node: number): number[]

@@ -12,11 +12,15 @@ import {
 import { LANGUAGE_MODEL } from './parameters'
 import { COST_STEP } from './trie'
 import {
+  CASE_INDEX_BITS,
   OFFENSIVE,
   UNVERIFIED,
   getSpelling,
   hasAttribute,
 } from './wordAttributes'
+
+/** About the unigram cost of a weekday, a month or a large country. */
+const COMMON_NAME_COST = 10
 
 export interface ActiveLanguage {
   lexicon: Lexicon
@@ -51,15 +55,17 @@ export class LexiconSource implements WordSource {
     this.context = findNgramContext(this.trie, secondLastNode, lastNode)
   }
 
-  getCost(node: number): number {
+  getCost(node: number, contextWeight = 1): number {
     const { trie } = this
     const unigramWeight =
       this.context.lastNode === SENTENCE_START
         ? LANGUAGE_MODEL.unigramWeightAtSentenceStart
         : LANGUAGE_MODEL.unigramWeight
+    const unigramCost = trie.wordCosts[node] * COST_STEP
+    const contextCost = getNgramCost(trie, this.context, node) - unigramCost
     const probability =
-      Math.exp(-getNgramCost(trie, this.context, node)) +
-      unigramWeight * Math.exp(-trie.wordCosts[node] * COST_STEP) +
+      Math.exp(-unigramCost - contextWeight * contextCost) +
+      unigramWeight * Math.exp(-unigramCost) +
       this.followerModel.getProbability(node)
     const cost = this.languageCost - Math.log(probability)
     return hasAttribute(trie, node, UNVERIFIED)
@@ -69,6 +75,15 @@ export class LexiconSource implements WordSource {
 
   getSpelling(node: number): string {
     return getSpelling(this.trie, node)
+  }
+
+  getNameRarity(node: number): number {
+    const isName =
+      hasAttribute(this.trie, node, CASE_INDEX_BITS) &&
+      !this.language.rules.capitalizesNouns
+    return isName
+      ? Math.max(this.trie.wordCosts[node] * COST_STEP - COMMON_NAME_COST, 0)
+      : 0
   }
 
   isOffensive(node: number): boolean {

@@ -29,7 +29,7 @@ it('opens a file at an unaligned offset', () => {
 it.each([
   ['an empty file', () => new Uint8Array()],
   ['a truncated file', () => file.subarray(0, -1)],
-  ['another format version', () => file.slice().fill(0x32, 3, 4)],
+  ['another format version', () => file.slice().fill(0x31, 3, 4)],
   ['a zeroed page', () => file.slice().fill(0, 4_096_000, 4_100_096)],
 ])('rejects %s', (_, createFile) => {
   expect(openLexicon(createFile())).toBeNull()

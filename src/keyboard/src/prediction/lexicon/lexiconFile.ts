@@ -8,6 +8,8 @@ export interface Lexicon extends Trie {
   caseMasks: Uint32Array
   /** Quantized costs of a character given the two before it. */
   characterCosts: Uint8Array
+  /** Pairs of nodes whose words sound the same. Empty in a language without pronunciations. */
+  homophones: Uint32Array
   /** Per node. Empty, like the sections below, in a language without n-grams. */
   wordClasses: Uint8Array
   /** Quantized costs by pair of classes. */
@@ -24,13 +26,14 @@ export interface Lexicon extends Trie {
   trigrams: Uint32Array
 }
 
-/** "OQL1" in little-endian order. The digit is the format version. */
-export const MAGIC_NUMBER = 0x314c514f
+/** "OQL2" in little-endian order. The digit is the format version. */
+export const MAGIC_NUMBER = 0x324c514f
 
 // The 32-bit sections come first, which keeps them aligned without padding.
 const UINT32_SECTIONS = [
   'descendantCounts',
   'caseMasks',
+  'homophones',
   'bigramContexts',
   'bigramOffsets',
   'bigrams',

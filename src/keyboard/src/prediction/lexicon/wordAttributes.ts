@@ -1,7 +1,7 @@
 import type { Lexicon } from './lexiconFile'
 import { getNodeText } from './trie'
 
-/** The bits of `Lexicon.attributes` that index `Lexicon.caseMasks`. */
+/** The bits of `Lexicon.attributes` that index `Lexicon.caseMasks`. Index 0 is lower case. */
 export const CASE_INDEX_BITS = 0b0001_1111
 /** Usually a name, but also a word in lower case: "China" and "china". */
 export const ALSO_LOWER_CASE = 0b0010_0000

@@ -72,6 +72,7 @@ export class PersonalIndex {
       getCost: (node) =>
         -Math.log(WORD_PROBABILITY + followerModel.getProbability(node)),
       getSpelling: (node) => spellings.get(getNodeText(trie, node)) ?? '',
+      getNameRarity: () => 0,
       isOffensive: () => false,
       findCompletions: (node) => [
         ...followerModel.findCompletions(node),

@@ -2,8 +2,8 @@ import { Beam } from '../Beam'
 import { NO_NODE, NO_WORD, ROOT, findDescendant } from '../lexicon/trie'
 import { LOOKAHEAD_WEIGHT, type WordSource } from '../wordSource'
 import { getOmissionCosts } from './editCosts'
-import { EDIT_COSTS } from './parameters'
-import { getTapCost, type Tap } from './touchModel'
+import { CONTEXT_WEIGHT, EDIT_COSTS } from './parameters'
+import type { Tap } from './touchModel'
 
 /** A beam twice as wide corrects hardly any more words. */
 const BEAM_WIDTH = 52
@@ -70,19 +70,19 @@ export class TapSearch {
     previousTap: Tap | undefined,
     typedPrefix: string
   ): void {
-    const { trie, searchShare } = this.source
     this.beam = new Beam(BEAM_MARGIN)
     for (const { node, segment, cost } of this.getHypotheses()) {
-      const previousError = previousTap?.errors[trie.symbols[node]]
       this.addHypothesis(node, segment, cost + tap.extraCost)
-      this.matchChildren(node, segment, cost, tap, previousError)
+      this.matchChildren(node, segment, cost, tap)
     }
     if (previousTap) {
       this.swapTaps(previousTap, tap)
       this.startSecondWords(tap)
     }
     this.applyRewrites(typedPrefix)
-    this.steps.push(this.beam.getBestEntries(BEAM_WIDTH * searchShare))
+    this.steps.push(
+      this.beam.getBestEntries(BEAM_WIDTH * this.source.searchShare)
+    )
   }
 
   private addHypothesis(node: number, segment: Segment, cost: number): void {
@@ -102,8 +102,7 @@ export class TapSearch {
     node: number,
     segment: Segment,
     cost: number,
-    tap: Tap,
-    previousError = 0
+    tap: Tap
   ): void {
     const { symbols, descendantCounts, bestCosts } = this.source.trie
     const { beam } = this
@@ -120,20 +119,10 @@ export class TapSearch {
       if (remainingCost <= 0) break
       const symbol = symbols[child]
       if (tapCosts[symbol] < remainingCost) {
-        this.addHypothesis(
-          child,
-          segment,
-          cost + getTapCost(tap, symbol, previousError)
-        )
+        this.addHypothesis(child, segment, cost + tapCosts[symbol])
       }
       if (omissionCosts[symbol] < remainingCost) {
-        this.matchChildren(
-          child,
-          segment,
-          cost + omissionCosts[symbol],
-          tap,
-          previousError
-        )
+        this.matchChildren(child, segment, cost + omissionCosts[symbol], tap)
       }
     }
   }
@@ -205,7 +194,8 @@ export class TapSearch {
         stateOffset: this.segmentCount++ * wordCosts.length,
         deferredCost: DEFERRED_COST,
       }
-      const firstWordCost = cost + this.source.getCost(node) - DEFERRED_COST
+      const firstWordCost =
+        cost + this.source.getCost(node, CONTEXT_WEIGHT) - DEFERRED_COST
       this.addHypothesis(ROOT, secondSegment, firstWordCost + tap.spaceCost)
       this.matchChildren(
         ROOT,

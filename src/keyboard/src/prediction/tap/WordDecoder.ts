@@ -1,13 +1,20 @@
+import { hasCapital } from '../../utils/letterCase'
 import { rankCandidates, type Candidate } from '../candidates'
 import type { KeyMap } from '../keyMap'
-import { ALPHABET } from '../lexicon/alphabet'
+import { ALPHABET, normalizeWord } from '../lexicon/alphabet'
 import type { Position } from '../position'
 import type { TypedCharacter } from '../types'
 import { getCaseCost, getCompletionCaseCost } from './caseCosts'
-import { collectCompletions, collectWholeWords } from './collectCandidates'
+import {
+  collectCompletions,
+  collectHomophones,
+  collectWholeWords,
+} from './collectCandidates'
+import { getHandOffsetCost } from './handOffset'
 import { getKeepCost } from './keepCost'
+import { CASE_COSTS } from './parameters'
 import { TapSearch } from './TapSearch'
-import { getTapCost, interpretTap, type Tap } from './touchModel'
+import { interpretTap, type Tap } from './touchModel'
 
 export interface DecodedWord {
   /** As typed. */
@@ -57,56 +64,61 @@ export class WordDecoder {
   }
 
   private collectResults(): DecodedWord {
-    const { position, searches, taps } = this
+    const { position, searches, taps, keyMap } = this
     const text = this.characters.map(({ character }) => character).join('')
-    const rankWithCase = (
-      candidates: Candidate[],
-      getCost: typeof getCaseCost
-    ): Candidate[] =>
-      rankCandidates(
-        candidates.map(({ spelling, cost }) => ({
-          spelling,
-          cost:
-            cost + getCost(spelling, text, position.context.isSentenceStart),
-        }))
-      )
-    const wholeWords =
+    const touchCost =
+      getLiteralTouchCost(taps) + getHandOffsetCost(taps, text, keyMap)
+    const readings =
       text === ''
         ? []
         : searches.flatMap((search) =>
             collectWholeWords(search, taps[taps.length - 1])
           )
-    // A mistyped offensive word stays as typed, and is not turned into its innocent neighbor.
-    const offensiveCosts = wholeWords
-      .filter(({ isOffensive }) => isOffensive)
-      .map(({ cost }) => cost)
+    const wholeWords = position.lexiconSources.flatMap((source) =>
+      collectHomophones(source, normalizeWord(text), touchCost)
+    )
+    const nameRarityWeight = hasCapital(text) ? CASE_COSTS.nameRarityWeight : 0
+    let keepCost = touchCost + getKeepCost(text, position)
+    for (const { spelling, cost, isOffensive, nameRarity } of readings) {
+      const readingCost = cost + getHandOffsetCost(taps, spelling, keyMap)
+      // A mistyped offensive word stays as typed, and is not corrected to a similar word.
+      if (isOffensive) keepCost = Math.min(keepCost, readingCost)
+      else
+        wholeWords.push({
+          spelling,
+          cost: readingCost + nameRarityWeight * nameRarity,
+        })
+    }
     return {
       text,
-      keepCost: Math.min(
-        getLiteralTouchCost(taps) + getKeepCost(text, position),
-        ...offensiveCosts
-      ),
-      wholeWords: rankWithCase(
-        wholeWords.filter(({ isOffensive }) => !isOffensive),
-        getCaseCost
-      ),
-      completions: rankWithCase(
+      keepCost,
+      wholeWords: this.rankWithCase(wholeWords, text, getCaseCost),
+      completions: this.rankWithCase(
         searches.flatMap(collectCompletions),
+        text,
         getCompletionCaseCost
       ),
     }
+  }
+
+  private rankWithCase(
+    candidates: Candidate[],
+    typedText: string,
+    getCost: typeof getCaseCost
+  ): Candidate[] {
+    const { isSentenceStart } = this.position.context
+    return rankCandidates(
+      candidates.map(({ spelling, cost }) => ({
+        spelling,
+        cost: cost + getCost(spelling, typedText, isSentenceStart),
+      }))
+    )
   }
 }
 
 /** The cost of each touch being meant for the key that it hit. */
 function getLiteralTouchCost(taps: Tap[]): number {
-  let cost = 0
-  let previousError = 0
-  for (const tap of taps) {
-    cost += getTapCost(tap, tap.symbol, previousError)
-    previousError = tap.errors[tap.symbol]
-  }
-  return cost
+  return taps.reduce((sum, { costs, symbol }) => sum + costs[symbol], 0)
 }
 
 function countCommonPrefix(

@@ -9,8 +9,8 @@ import type { Position } from '../position'
 import { isDeliberateSpelling } from './deliberateSpelling'
 import type { DecodedWord } from './WordDecoder'
 
-/** "THe", but not the plural of an abbreviation such as "IDs". */
-const SECOND_CAPITAL = /^[A-ZÀ-Ý]{2}(?!s$)[a-zß-ÿ]/
+/** "THe" */
+const SECOND_CAPITAL = /^[A-ZÀ-Ý]{2}[a-zß-ÿ]/
 
 /**
  * What a separator replaces the typed word with, or null to keep it. `personalSpelling` is the

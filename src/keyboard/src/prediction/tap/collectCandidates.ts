@@ -1,10 +1,12 @@
 import { Beam } from '../Beam'
 import type { Candidate } from '../candidates'
 import { hasCapital } from '../../utils/letterCase'
-import { NO_NODE, NO_WORD, ROOT } from '../lexicon/trie'
+import { findHomophones } from '../lexicon/homophones'
+import type { LexiconSource } from '../lexicon/LexiconSource'
+import { NO_NODE, NO_WORD, ROOT, findWord } from '../lexicon/trie'
 import { LOOKAHEAD_WEIGHT } from '../wordSource'
 import { getMismatchDegree, getOmissionCosts } from './editCosts'
-import { EDIT_COSTS } from './parameters'
+import { CONTEXT_WEIGHT, EDIT_COSTS } from './parameters'
 import { BEAM_MARGIN, type Segment, type TapSearch } from './TapSearch'
 import type { Tap } from './touchModel'
 
@@ -18,6 +20,7 @@ const PREFIX_MARGIN = 5
 
 export interface Reading extends Candidate {
   isOffensive: boolean
+  nameRarity: number
 }
 
 interface ScoredWord {
@@ -40,7 +43,12 @@ export function collectWholeWords(search: TapSearch, lastTap: Tap): Reading[] {
       wordCosts[node] !== NO_WORD &&
       cost + wordCosts[node] * LOOKAHEAD_WEIGHT < scoreLimit
     )
-      addWord(words, node, segment, cost)
+      addWord(
+        words,
+        node,
+        segment,
+        cost + segment.source.getCost(node, CONTEXT_WEIGHT)
+      )
     const omissionCosts = getOmissionCosts(symbols[node])
     const last = node + descendantCounts[node]
     for (
@@ -64,6 +72,21 @@ export function collectWholeWords(search: TapSearch, lastTap: Tap): Reading[] {
   return spellWords(search, words)
 }
 
+/** The words that sound like `typedWord`, whose touches cost `touchCost`. */
+export function collectHomophones(
+  source: LexiconSource,
+  typedWord: string,
+  touchCost: number
+): Candidate[] {
+  return findHomophones(source.trie, findWord(source.trie, typedWord))
+    .filter((node) => !source.isOffensive(node))
+    .map((node) => ({
+      spelling: source.getSpelling(node),
+      cost:
+        touchCost + EDIT_COSTS.homophone + source.getCost(node, CONTEXT_WEIGHT),
+    }))
+}
+
 /** The words that the taps may be the start of. With no taps, the likeliest next words. */
 export function collectCompletions(search: TapSearch): Candidate[] {
   const words = new Beam<ScoredWord>(Infinity)
@@ -74,7 +97,12 @@ export function collectCompletions(search: TapSearch): Candidate[] {
     if (ignoresEveryTap || segment.firstWordNode !== NO_NODE) continue
     for (const completion of new Set(segment.source.findCompletions(node))) {
       if (!segment.source.isOffensive(completion))
-        addWord(words, completion, segment, cost)
+        addWord(
+          words,
+          completion,
+          segment,
+          cost + segment.source.getCost(completion)
+        )
     }
   }
   return spellWords(search, words)
@@ -89,7 +117,7 @@ function addWord(
   words.addEntry(segment.stateOffset + node, {
     node,
     segment,
-    score: cost + segment.deferredCost + segment.source.getCost(node),
+    score: cost + segment.deferredCost,
   })
 }
 
@@ -106,7 +134,12 @@ function spellWords({ source }: TapSearch, words: Beam<ScoredWord>): Reading[] {
               lastWord,
               source.hasCompoundNouns
             )
-      return { spelling, cost: score, isOffensive: source.isOffensive(node) }
+      return {
+        spelling,
+        cost: score,
+        isOffensive: source.isOffensive(node),
+        nameRarity: source.getNameRarity(node),
+      }
     })
 }
 

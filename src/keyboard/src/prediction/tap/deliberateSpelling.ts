@@ -3,6 +3,7 @@ import { findEntries } from '../lexicon/findEntries'
 import type { Position } from '../position'
 
 const INNER_CAPITAL = /[a-zà-ÿ][A-ZÀ-Ý]/
+const ABBREVIATION_PLURAL = /^[A-ZÀ-Ý]{2,}s$/
 /** Three of a letter, or a final "hh" or "yy", which no misspelling has. */
 const LETTER_RUN = /(.)\1{2,}|([hy])\2$/g
 /** A slip adds one letter to a double ("prettty"), so a longer run is always emphasis. */
@@ -26,6 +27,7 @@ export function isDeliberateSpelling(
     !isInAlphabet(word) ||
     word.endsWith("'") ||
     INNER_CAPITAL.test(typedText) ||
+    ABBREVIATION_PLURAL.test(typedText) ||
     isElongatedWord(word, position) ||
     entries.some(({ isOffensive }) => isOffensive)
   )

@@ -4,8 +4,16 @@ import { normalizeWord } from '../lexicon/alphabet'
 import { getCharacterCost } from '../lexicon/characterModel'
 import type { LexiconSource } from '../lexicon/LexiconSource'
 import { NO_NODE, findWord } from '../lexicon/trie'
+import { UNVERIFIED, hasAttribute } from '../lexicon/wordAttributes'
 import type { Position } from '../position'
-import { CASE_COSTS, KEEP_COSTS } from './parameters'
+import { CASE_COSTS, CONTEXT_WEIGHT, KEEP_COSTS } from './parameters'
+
+/** The lexicons have nearly every shorter name. */
+const MINIMUM_NAME_LENGTH = 3
+/** From this length, an unknown word that is one edit from a known word is usually its typo. */
+const LONG_NAME_LENGTH = 8
+/** The stem has three letters or more, since nearly any two letters are a lexicon entry. */
+const PLURAL = /^.{3,}s$/
 
 /** The cost of the user meaning exactly `typedText`. Infinite without a lexicon. */
 export function getKeepCost(
@@ -13,37 +21,63 @@ export function getKeepCost(
   { context, lexiconSources }: Position
 ): number {
   const word = normalizeWord(typedText)
+  const isCapitalized = hasCapital(typedText)
+  const hasAutomaticCapital = isCapitalized && context.isSentenceStart
   const cost = Math.min(
-    ...lexiconSources.map((source) => getWordCost(source, word))
+    ...lexiconSources.map((source) =>
+      getWordCost(source, word, hasAutomaticCapital)
+    )
   )
   if (isAllCapitals(typedText)) return cost - CASE_COSTS.allCapitalsDiscount
-  return hasCapital(typedText) && !context.isSentenceStart
+  return isCapitalized && !hasAutomaticCapital
     ? cost - CASE_COSTS.capitalizedDiscount
     : cost
 }
 
-function getWordCost(source: LexiconSource, word: string): number {
-  const { affix, shorthand, hasCompoundNouns } = source.language.rules
+function getWordCost(
+  source: LexiconSource,
+  word: string,
+  hasAutomaticCapital: boolean
+): number {
   const knownCost = getKnownWordCost(source, word)
-  if (shorthand.includes(word))
+  if (source.language.rules.shorthand.includes(word))
     return Math.min(knownCost, source.languageCost + KEEP_COSTS.shorthand)
-  if (knownCost < Infinity)
-    return Math.min(knownCost, getUnknownWordCost(source, word))
+  const unknownCost = getUnknownWordCost(source, word)
+  if (knownCost < Infinity) return Math.min(knownCost, unknownCost)
+  const discount = Math.max(
+    hasAutomaticCapital ? getShortNameDiscount(word) : 0,
+    isPluralOfKnownWord(source, word) ? KEEP_COSTS.pluralDiscount : 0
+  )
+  return Math.min(unknownCost - discount, getDerivedWordCost(source, word))
+}
+
+/** The shorter a name is, the likelier it is to be one edit from a word by chance. */
+function getShortNameDiscount({ length }: string): number {
+  return length < MINIMUM_NAME_LENGTH
+    ? 0
+    : CASE_COSTS.shortNameDiscount * Math.max(LONG_NAME_LENGTH - length, 0)
+}
+
+function isPluralOfKnownWord({ trie }: LexiconSource, word: string): boolean {
+  const node = PLURAL.test(word) ? findWord(trie, word.slice(0, -1)) : NO_NODE
+  return node !== NO_NODE && !hasAttribute(trie, node, UNVERIFIED)
+}
+
+function getDerivedWordCost(source: LexiconSource, word: string): number {
+  const { affix, hasCompoundNouns } = source.language.rules
   const partCost = Math.min(
     getKnownWordCost(source, word.replace(affix, '')),
     hasCompoundNouns ? getRarerPartCost(source, word) : Infinity
   )
-  return Math.min(
-    getUnknownWordCost(source, word),
-    KEEP_COSTS.derived + KEEP_COSTS.derivedWeight * partCost
-  )
+  return KEEP_COSTS.derived + KEEP_COSTS.derivedWeight * partCost
 }
 
 function getKnownWordCost(source: LexiconSource, word: string): number {
   const node = findWord(source.trie, word)
   return node === NO_NODE
     ? Infinity
-    : KEEP_COSTS.known + KEEP_COSTS.knownWeight * source.getCost(node)
+    : KEEP_COSTS.known +
+        KEEP_COSTS.knownWeight * source.getCost(node, CONTEXT_WEIGHT)
 }
 
 function getUnknownWordCost(

@@ -17,8 +17,8 @@ const ECHO_DISTANCE = 3
 /** One typed character, as evidence for each thing that the user may have meant by it. */
 export interface Tap {
   symbol: number
-  /** By intended symbol: how far to the right of its key the touch landed, in deviations. */
-  errors: number[]
+  /** Undefined for a character that has no key. */
+  point: KeyPoint | undefined
   /** By intended symbol. The likeliest costs 0. */
   costs: number[]
   /** The cost of the tap being no part of the word. */
@@ -40,7 +40,7 @@ export function interpretTap(
     const costs = convertToCosts(getSubstitutionProbabilities(symbol), isFirst)
     return {
       symbol,
-      errors: costs.map(() => 0),
+      point: undefined,
       costs,
       extraCost,
       spaceCost: Infinity,
@@ -50,13 +50,7 @@ export function interpretTap(
   const point = touch ?? center
   return {
     symbol,
-    // A distant key was not missed: the user aimed at the typed one.
-    errors: keyMap.centers.map(
-      (intended) =>
-        (point.x -
-          (intended && isWithinReach(point, intended) ? intended : center).x) /
-        TOUCH_MODEL.deviationX
-    ),
+    point,
     costs: convertToCosts(
       getSymbolProbabilities(symbol, center, point, keyMap),
       isFirst
@@ -66,34 +60,19 @@ export function interpretTap(
   }
 }
 
-/** The cost of `tap` being meant for `symbol`. A hand tends to repeat its previous error. */
-export function getTapCost(
-  tap: Tap,
-  symbol: number,
-  previousError: number
-): number {
-  return (
-    tap.costs[symbol] -
-    TOUCH_MODEL.errorCorrelation * previousError * tap.errors[symbol]
-  )
-}
-
-function isWithinReach(point: KeyPoint, center: KeyPoint): boolean {
-  return Math.abs(point.x - center.x) < 1 && Math.abs(point.y - center.y) < 1
-}
-
 /** A narrow Gaussian for aimed touches plus a wide one for slips. Not normalized. */
 function getTouchDensity(
   point: KeyPoint,
   center: KeyPoint,
   middleX: number
 ): number {
-  const { deviationX, deviationY, inwardPull, slipCost, slipScale } =
+  const { deviationX, deviationY, inwardPull, thumbSkew, slipCost, slipScale } =
     TOUCH_MODEL
   const x =
     (point.x - center.x + inwardPull * (center.x - middleX)) / deviationX
   const y = (point.y - center.y) / deviationY
-  const cost = (x * x + y * y) / 2
+  const side = Math.sign(center.x - middleX)
+  const cost = (x * x + y * y) / 2 + thumbSkew * side * x * y
   return (
     Math.exp(-cost) +
     Math.exp(-slipCost - cost / (slipScale * slipScale)) +
