@@ -3,7 +3,11 @@ import { createHttpClient } from '@/api/createHttpClient'
 import { fetchCatalog } from '@/features/models/api/fetchCatalog'
 import { fetchLanguagePacks } from '@/features/translation/api/fetchLanguagePacks'
 import { prepareSpeechModel } from '../../dev/speech/prepareSpeechModel'
-import { getCachePath, prepareModel } from '../../dev/translation/prepareModel'
+import {
+  getCachePath,
+  listAvailablePacks,
+  prepareModel,
+} from '../../dev/translation/prepareModel'
 
 export type Installations = Awaited<ReturnType<typeof prepareInstallations>>
 
@@ -24,7 +28,10 @@ async function prepareMicro(backendUrl: string) {
 async function prepareFrench(backendUrl: string) {
   const packs = await fetchLanguagePacks(createHttpClient(backendUrl))
   const entry = packs.find(({ code }) => code === 'fr')!
-  await Promise.all(entry.models.map(prepareModel))
+  // The backend's entry points back at the backend, not at the publisher.
+  const publisherPacks = await listAvailablePacks()
+  const { models } = publisherPacks.find(({ code }) => code === entry.code)!
+  await Promise.all(models.map(prepareModel))
   return {
     rootDirectory: 'languagePacks',
     entry,
