@@ -1,3 +1,4 @@
+import { readDocument } from './keyboardMode'
 import { expect } from './openPhone'
 import type { Phone } from './openPhone'
 
@@ -8,7 +9,8 @@ const KEY_NAMES: Record<string, string> = {
 }
 
 /** Opens the keyboard in one of the notes app's fields, such as Note, Private or Password. */
-export async function openKeyboard({ notes }: Phone, fieldName = 'Note') {
+export async function openKeyboard(phone: Phone, fieldName = 'Note') {
+  const { notes } = phone
   const field = notes.getByRole('textbox', { name: fieldName })
   await notes.getByLabel('Field').selectOption(fieldName)
   await field.click()
@@ -28,6 +30,10 @@ export async function openKeyboard({ notes }: Phone, fieldName = 'Note') {
     async startDictation() {
       await getElement('orb').click()
       await expect(getElement('voice-status')).toContainText('Listening')
+      // The keyboard shows that at the tap, before the app has read the request.
+      await expect
+        .poll(() => readDocument(phone, 'session'))
+        .toMatchObject({ response: { status: 'recording' } })
     },
   }
 }
