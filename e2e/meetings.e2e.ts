@@ -57,7 +57,11 @@ it('Meeting consent and sections', async () => {
 })
 
 it('PDF export', async () => {
-  const phone = await openReadyMeeting()
+  const phone = await openRecorder()
+  await phone.playClip('message.wav', () => startMeeting(phone))
+  await phone.pressButton('Stop')
+  await phone.openTab('Transcript')
+  const title = await phone.app.getByRole('heading').first().innerText()
 
   await phone.pressButton('Export PDF')
   const [download] = await Promise.all([
@@ -70,8 +74,9 @@ it('PDF export', async () => {
   })
   expect(text.split('\n')).toEqual(
     expect.arrayContaining([
-      'Launch planning',
+      title,
       ...Object.keys(EXPECTED_SECTIONS),
+      expect.stringMatching(/running a little late/i),
     ])
   )
 })
